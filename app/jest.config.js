@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'phone',
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+};

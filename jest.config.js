@@ -1,0 +1,16 @@
+// Jest runs CommonJS, so packages that ship only ES modules are compiled too.
+const ES_MODULE_PACKAGES = ['uuid', '@noble'];
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`],
+    },
+    '<rootDir>/app/jest.config.js',
+  ],
+};
