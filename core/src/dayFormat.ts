@@ -1,0 +1,53 @@
+import { noonOf, shiftDays, type Day, type DayRange } from './days';
+
+const STYLES = {
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  heading: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayDateYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  month: { month: 'short' },
+  monthName: { month: 'long' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof STYLES;
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** The day as the locale writes it, in the Gregorian calendar that the books' months follow. */
+export function formatDay(day: Day, locale: string, style: DayStyle = 'date'): string {
+  const key = `${locale} ${style}`;
+  // A kept formatter remembers its zone, so it gets a fixed one and a moment in that zone.
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(locale, { ...STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
+  formatters.set(key, formatter);
+  return formatter.format(new Date(`${day}T12:00:00Z`));
+}
+
+/** "Today", "Yesterday", or the date, with its year only when that is not this one. */
+export function describeDay(day: Day, today: Day, locale: string): string {
+  if (day === today) return 'Today';
+  if (day === shiftDays(today, -1)) return 'Yesterday';
+  const sameYear = noonOf(day).getFullYear() === noonOf(today).getFullYear();
+  return formatDay(day, locale, sameYear ? 'weekdayDate' : 'weekdayDateYear');
+}
+
+export function formatDayRange({ from, to }: DayRange, locale: string): string {
+  if (from === to) return formatDay(from, locale);
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDay(from, locale, sameYear ? 'dayAndMonth' : 'date')} – ${formatDay(to, locale)}`;
+}
+
+/** A moment, in milliseconds, as a date and time on the device's clock. */
+export function formatMoment(moment: number, locale: string): string {
+  const options = {
+    ...STYLES.date,
+    calendar: 'gregory',
+    hour: 'numeric',
+    minute: '2-digit',
+  } as const;
+  return new Intl.DateTimeFormat(locale, options).format(moment);
+}

@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import { daySchema } from './days';
+import {
+  MAX_AMOUNT_MINOR,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_ITEMS,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from './limits';
+import { denominationSchema } from './money/currency';
+import { taxRateSchema } from './money/tax';
+
+// What a ledger is made of. The editor, sync and backups all check against these shapes.
+
+export const ENTRY_TYPES = ['income', 'expense'] as const;
+export const ENTRY_SOURCES = ['manual', 'voice', 'receipt', 'import', 'repeat', 'close'] as const;
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer'] as const;
+
+export const entryTypeSchema = z.enum(ENTRY_TYPES);
+export const paymentMethodSchema = z.enum(PAYMENT_METHODS);
+export const amountSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
+const amountOrZeroSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
+const sumSchema = z.int().min(0);
+/** Milliseconds since 1970. */
+export const momentSchema = z.int().min(0);
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(MAX_NAME_LENGTH, `A name can have up to ${MAX_NAME_LENGTH} characters.`);
+
+const noteSchema = z
+  .string()
+  .max(MAX_NOTE_LENGTH, `A note can have up to ${MAX_NOTE_LENGTH} characters.`);
+
+const versioned = { id: z.uuid(), updatedAt: momentSchema };
+const removable = { ...versioned, deleted: z.boolean() };
+
+export const ledgerSettingsSchema = z.object({
+  ...versioned,
+  ...denominationSchema.shape,
+  name: nameSchema,
+  /** Null while sales tax is off. */
+  taxRate: taxRateSchema.nullable(),
+});
+
+export const categorySchema = z.object({
+  ...removable,
+  name: nameSchema,
+  type: entryTypeSchema,
+  /** The name that a built-in category started with. Its icon and vocabulary outlive a rename. */
+  builtInName: nameSchema.nullable(),
+  /** Where a removed category's entries count now. */
+  successorId: z.uuid().nullable(),
+  /** Null follows the ledger's rate. */
+  taxRate: taxRateSchema.nullable(),
+});
+
+export const receiptItemSchema = z.object({
+  name: z.string().max(MAX_ITEM_NAME_LENGTH),
+  /** Negative for a discount. */
+  amountMinor: z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR).nullable(),
+});
+
+/** What an entry and the rule that repeats it have in common. */
+const booking = {
+  type: entryTypeSchema,
+  amountMinor: amountSchema,
+  categoryId: z.uuid(),
+  note: noteSchema,
+  paymentMethod: paymentMethodSchema.nullable(),
+};
+
+export const entrySchema = z
+  .object({
+    ...removable,
+    ...booking,
+    date: daySchema,
+    source: z.enum(ENTRY_SOURCES),
+    items: z.array(receiptItemSchema).max(MAX_ITEMS),
+    receiptPhotoId: z.uuid().nullable(),
+    /** The sales tax inside the amount. */
+    taxMinor: amountOrZeroSchema.nullable(),
+    /** The import that brought it in, so that the import can be undone. */
+    importId: z.uuid().nullable(),
+    /** Null until the ledger is shared: the owner made it. */
+    authorUid: z.string().max(64).nullable(),
+    createdAt: momentSchema,
+  })
+  .refine(({ taxMinor, amountMinor }) => (taxMinor ?? 0) <= amountMinor, {
+    path: ['taxMinor'],
+    message: 'The tax cannot be more than the amount.',
+  });
+
+export const repeatRuleSchema = z.object({
+  ...removable,
+  ...booking,
+  every: z.enum(['week', 'month']),
+  /** The first entry's day. Later ones fall on its weekday, or its day of the month. */
+  startDate: daySchema,
+  endDate: daySchema.nullable(),
+});
+
+/** A count of the till, with the figures as they stood then. */
+export const dayCloseSchema = z.object({
+  ...removable,
+  date: daySchema,
+  floatMinor: amountOrZeroSchema,
+  cashInMinor: sumSchema,
+  cashOutMinor: sumSchema,
+  bankedMinor: amountOrZeroSchema,
+  takenHomeMinor: amountOrZeroSchema,
+  countedMinor: amountOrZeroSchema,
+});
+
+export const ledgerRecordSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('ledger'), value: ledgerSettingsSchema }),
+  z.object({ kind: z.literal('category'), value: categorySchema }),
+  z.object({ kind: z.literal('entry'), value: entrySchema }),
+  z.object({ kind: z.literal('repeatRule'), value: repeatRuleSchema }),
+  z.object({ kind: z.literal('dayClose'), value: dayCloseSchema }),
+]);
+
+export type EntryType = (typeof ENTRY_TYPES)[number];
+export type EntrySource = (typeof ENTRY_SOURCES)[number];
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export type ReceiptItem = z.infer<typeof receiptItemSchema>;
+export type LedgerRecord = z.infer<typeof ledgerRecordSchema>;
+export type RecordKind = LedgerRecord['kind'];
+export type RecordOf<Kind extends RecordKind> = Extract<LedgerRecord, { kind: Kind }>['value'];
+
+/** Positive for money in, negative for money out. */
+export const signedAmount = ({ type, amountMinor }: { type: EntryType; amountMinor: number }) =>
+  type === 'income' ? amountMinor : -amountMinor;
+
+/** An edit beats the version that it was made on, even on a slow clock. */
+export const nextStamp = (now: number, previous?: { updatedAt: number }) =>
+  Math.max(now, (previous?.updatedAt ?? 0) + 1);

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { daySchema } from '../days';
+import { momentSchema } from '../records';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  expiresAt: momentSchema.nullable(),
+  /** `shop` is the owner's Pro, as staff see it inside that ledger. */
+  source: z.enum(['own', 'shop']),
+});
+
+export const aiUsageSchema = z.object({ monthKey: z.string(), used: z.int(), limit: z.int() });
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email('Enter an email address such as name@example.com.'));
+
+export const installReplySchema = z.object({ token: z.string() });
+
+export const statusQuerySchema = z.object({ today: daySchema });
+export const statusReplySchema = z.object({ entitlement: entitlementSchema, usage: aiUsageSchema });
+
+export const purchaseRequestSchema = z.object({ proof: z.string().min(1).max(20_000) });
+export const purchaseReplySchema = z.object({ entitlement: entitlementSchema });
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const signInRequestSchema = z.object({
+  email: emailSchema,
+  code: z.string().trim().length(SIGN_IN_CODE_LENGTH),
+});
+export const signInReplySchema = z.object({
+  token: z.string(),
+  uid: z.string(),
+  email: z.string(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type AiUsage = z.infer<typeof aiUsageSchema>;
+
+export const NO_PRO: Entitlement = { isPro: false, expiresAt: null, source: 'own' };
+
+export const isProAt = ({ isPro, expiresAt }: Entitlement, now: number) =>
+  isPro && (expiresAt === null || expiresAt > now);

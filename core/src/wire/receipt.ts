@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { MAX_PHOTO_BYTES } from '../limits';
+import { receiptItemSchema } from '../records';
+import { aiUsageSchema } from './account';
+import { aiContextSchema, base64Length, draftSchema } from './ai';
+
+export const receiptRequestSchema = aiContextSchema.extend({
+  image: z
+    .string()
+    .max(base64Length(MAX_PHOTO_BYTES), 'That photo is too large.')
+    .describe('The photo in base64: JPEG, PNG or WebP'),
+});
+
+/** The note is the shop's name. */
+export const receiptResultSchema = draftSchema.extend({
+  amount: z.string().nullable().describe('The total as a decimal, such as "19.80"'),
+  items: z.array(receiptItemSchema),
+  taxMinor: z.int().min(0).nullable(),
+});
+
+export const receiptReplySchema = receiptResultSchema.extend({ usage: aiUsageSchema });
+
+export type ReceiptResult = z.infer<typeof receiptResultSchema>;
