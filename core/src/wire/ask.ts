@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { daySchema, weekOf } from '../days';
+import { MAX_CATEGORIES } from '../limits';
+import { entryTypeSchema, nameSchema } from '../records';
+import { aiUsageSchema } from './account';
+import { aiContextSchema } from './ai';
+
+export const MAX_QUESTION_LENGTH = 300;
+export const MAX_EARLIER_QUESTIONS = 20;
+
+const MAX_YEARS = 50;
+const MAX_DETAIL_DAYS = 100;
+
+/** Rows of a day or month, its sum in minor units and its number of entries. */
+const totalsBy = (period: z.ZodType<string, string>, maxRows: number) =>
+  z.array(z.tuple([period, z.int().min(0), z.int().min(0)])).max(maxRows);
+
+const dayTotalsSchema = totalsBy(daySchema, MAX_YEARS * 366);
+const monthSchema = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
+
+/** All that a question or a summary tells the server about the books. No entry or note is in it. */
+const aggregatesSchema = z.object({
+  days: z.object({ income: dayTotalsSchema, expense: dayTotalsSchema }),
+  categories: z
+    .array(
+      z.object({
+        name: nameSchema,
+        type: entryTypeSchema,
+        months: totalsBy(monthSchema, MAX_YEARS * 12),
+        recentDays: totalsBy(daySchema, MAX_DETAIL_DAYS),
+      }),
+    )
+    .max(MAX_CATEGORIES),
+});
+
+export const askRequestSchema = aiContextSchema.extend({
+  question: z
+    .string()
+    .trim()
+    .min(1, 'Type a question.')
+    .max(MAX_QUESTION_LENGTH, `A question can have up to ${MAX_QUESTION_LENGTH} characters.`),
+  earlierQuestions: z
+    .array(z.string().max(MAX_QUESTION_LENGTH))
+    .max(MAX_EARLIER_QUESTIONS)
+    .describe('The answered questions of this chat, oldest first, for "and last month?"'),
+  aggregates: aggregatesSchema,
+});
+
+const figureSchema = z.object({ label: z.string(), amountMinor: z.int() });
+
+const summaryResultSchema = z.object({
+  text: z.string(),
+  figures: z.array(figureSchema).describe('The figures that the text rests on, the answer first'),
+});
+
+const askResultSchema = summaryResultSchema.extend({
+  declined: z.boolean().describe('The books cannot answer it. This costs no AI action.'),
+  suggestions: z.array(z.string()).describe('Questions to try in place of a declined one'),
+});
+
+export const askReplySchema = askResultSchema.extend({ usage: aiUsageSchema });
+
+export const summaryRequestSchema = aiContextSchema.extend({
+  ledgerId: z.uuid(),
+  weekStart: daySchema.pipe(
+    z.string().refine((day) => weekOf(day).from === day, 'A week starts on a Monday.'),
+  ),
+  aggregates: aggregatesSchema.describe('Of that week and the one before'),
+});
+
+export const summaryReplySchema = summaryResultSchema.extend({ usage: aiUsageSchema });
+
+export type Aggregates = z.infer<typeof aggregatesSchema>;
+export type Figure = z.infer<typeof figureSchema>;
+export type AskRequest = z.infer<typeof askRequestSchema>;
+export type AskResult = z.infer<typeof askResultSchema>;
+export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
+export type SummaryResult = z.infer<typeof summaryResultSchema>;
