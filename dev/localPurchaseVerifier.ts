@@ -1,0 +1,15 @@
+import { Refusal } from '@tillnote/core/refusal';
+import { DAY } from '../server/src/durations';
+import type { PurchaseVerifier } from '../server/src/pro/purchaseVerifier';
+
+const PROOF = /^\{\s*"plan":\s*"(pro|expired|free)"\s*\}$/;
+
+/** Stands in for the app stores: it believes the plan that the local billing names. */
+export const localPurchaseVerifier = (now = Date.now): PurchaseVerifier => ({
+  async verify(proof) {
+    const plan = PROOF.exec(proof)?.[1];
+    if (!plan) throw new Refusal('That purchase could not be verified.');
+    if (plan === 'free') return null;
+    return { expiresAt: now() + (plan === 'pro' ? 365 * DAY : -DAY) };
+  },
+});

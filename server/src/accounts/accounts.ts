@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { carryPurchase } from '../pro/purchases';
+import { carryActions } from '../quota/quota';
+import type { Services } from '../services';
+import { issueToken } from './tokens';
+
+/** Makes the account at its first sign-in. The install's count and purchase go along. */
+export function openSession({ db, now }: Services, email: string, installId: string | null) {
+  return db.transaction().execute(async (tx) => {
+    const { uid } = await tx
+      .insertInto('accounts')
+      .values({ uid: randomUUID(), email, createdAt: now() })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('uid')
+      .executeTakeFirstOrThrow();
+    if (installId) {
+      await carryActions(tx, installId, uid);
+      await carryPurchase(tx, installId, uid);
+    }
+    const token = await issueToken(tx, { kind: 'account', holderId: uid, installId }, now());
+    return { token, uid, email };
+  });
+}
+
+/** What stays is each install's own count and purchase, which name nobody. */
+export async function deleteAccount(services: Services, uid: string) {
+  const { db, lock, media, accountDeletionSteps } = services;
+  const folders: string[] = [];
+  await db.transaction().execute(async (tx) => {
+    await lock(tx, `account:${uid}`);
+    for (const step of accountDeletionSteps) folders.push(...(await step(tx, uid)));
+
+    const email = tx.selectFrom('accounts').select('email').where('uid', '=', uid);
+    await tx.deleteFrom('grants').where('email', 'in', email).execute();
+    await tx.deleteFrom('signInCodes').where('email', 'in', email).execute();
+    await tx.deleteFrom('purchases').where('holderId', '=', uid).execute();
+    await tx.deleteFrom('tokens').where('holderId', '=', uid).execute();
+    await tx
+      .deleteFrom('aiActions')
+      .where('accountUid', '=', uid)
+      .where('installId', 'is', null)
+      .execute();
+    await tx.deleteFrom('accounts').where('uid', '=', uid).execute();
+  });
+  for (const folder of folders) await media.remove(folder);
+}

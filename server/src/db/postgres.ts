@@ -1,0 +1,21 @@
+import { PostgresDialect, sql, type Dialect } from 'kysely';
+import pg from 'pg';
+import { SECOND } from '../durations';
+import type { Lock } from './schema';
+
+export function postgresDialect(connectionString: string): Dialect {
+  const types = new pg.TypeOverrides();
+  // Moments, sizes and counts all fit a number, which is what SQLite gives.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 20 * SECOND });
+
+  // A lost connection fails its query and is replaced. Unheard, its event would end the process.
+  const ignore = () => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  return new PostgresDialect({ pool });
+}
+
+export const advisoryLock: Lock = (tx, name) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx);

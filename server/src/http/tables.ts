@@ -1,0 +1,14 @@
+import type { Kysely } from 'kysely';
+
+export interface AttemptTables {
+  attempts: { key: string; count: number; resetAt: number };
+}
+
+export async function createAttemptTables({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('attempts')
+    .addColumn('key', 'text', (column) => column.primaryKey())
+    .addColumn('count', 'integer', (column) => column.notNull())
+    .addColumn('resetAt', 'bigint', (column) => column.notNull())
+    .execute();
+}

@@ -1,0 +1,9 @@
+import { accountRoutes } from './accounts/routes';
+import type { Api } from './http/api';
+import { proRoutes } from './pro/routes';
+import { quotaRoutes } from './quota/routes';
+import type { Services } from './services';
+
+export type Job = (api: Api, services: Services) => void | Promise<void>;
+
+export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes];

@@ -1,0 +1,43 @@
+import type { Entitlement } from '@tillnote/core/wire/account';
+import type { Caller } from '../accounts/tokens';
+import type { Db } from '../db/schema';
+
+/** The later of a purchase and a grant. An install has no address, and so no grant. */
+async function proUntil(db: Db, holderId: string): Promise<number | null> {
+  const rows = await db
+    .selectFrom('purchases')
+    .select('expiresAt')
+    .where('holderId', '=', holderId)
+    .unionAll(
+      db
+        .selectFrom('grants')
+        .innerJoin('accounts', 'accounts.email', 'grants.email')
+        .select('expiresAt')
+        .where('uid', '=', holderId),
+    )
+    .execute();
+  return rows.length ? Math.max(...rows.map((row) => row.expiresAt)) : null;
+}
+
+/** Whether the account has Pro at this moment. */
+export const hasPro = async (db: Db, uid: string, now: number) =>
+  ((await proUntil(db, uid)) ?? 0) > now;
+
+function subscriberOf(caller: Caller): string {
+  if (caller.kind === 'install') return caller.installId;
+  return caller.kind === 'staff' ? caller.ownerUid : caller.uid;
+}
+
+export async function entitlementOf(db: Db, caller: Caller, now: number): Promise<Entitlement> {
+  const expiresAt = await proUntil(db, subscriberOf(caller));
+  const source = caller.kind === 'staff' ? 'shop' : 'own';
+  return { isPro: (expiresAt ?? 0) > now, expiresAt, source };
+}
+
+export async function grantPro(db: Db, email: string, expiresAt: number): Promise<void> {
+  await db
+    .insertInto('grants')
+    .values({ email, expiresAt })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ expiresAt }))
+    .execute();
+}

@@ -1,0 +1,27 @@
+import type { Db, Lock } from './db/schema';
+import type { Attempts } from './http/attempts';
+import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/mediaStore';
+import type { PurchaseVerifier } from './pro/purchaseVerifier';
+import type { Settings } from './settings';
+
+/**
+ * A job's part in deleting an account. All parts share one transaction, so any may refuse by
+ * throwing. Returns the media folders to remove once it has committed.
+ */
+type AccountDeletionStep = (tx: Db, uid: string) => Promise<string[]>;
+
+/** What every job of the server is handed. */
+export interface Services {
+  settings: Settings;
+  db: Db;
+  lock: Lock;
+  media: MediaStore;
+  attempts: Attempts;
+  mailer: Mailer | undefined;
+  purchaseVerifier: PurchaseVerifier | undefined;
+  now: () => number;
+  accountDeletionSteps: AccountDeletionStep[];
+  /** Run every hour, by every instance. */
+  cleanUps: (() => Promise<unknown>)[];
+}

@@ -1,0 +1,80 @@
+import { execFile, execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync } from 'node:fs';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Debian keeps the server's programs off the PATH. */
+function searchPath(): string {
+  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).reverse() : [];
+  const folders = versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin'));
+  return [...folders, process.env.PATH].join(delimiter);
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+/** A PostgreSQL of its own, which goes away with this process however that ends. */
+export async function startPostgres() {
+  const folder = mkdtempSync(join(tmpdir(), 'tillnote-postgres-'));
+  const user = unprivilegedUser();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const port = await freePort();
+  const env = {
+    PATH: searchPath(),
+    PGDATA: join(folder, 'data'),
+    PGHOST: '127.0.0.1',
+    PGPORT: String(port),
+    PGUSER: 'tillnote',
+  };
+  const options = { ...user, cwd: folder, env };
+  const run = (program: string, ...args: string[]) => promisify(execFile)(program, args, options);
+
+  const onceInputCloses = 'read _; pg_ctl stop -m immediate; rm -rf "$0"';
+  const undertaker = spawn('sh', ['-c', onceInputCloses, folder], {
+    ...options,
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+  undertaker.unref();
+  (undertaker.stdin as Socket).unref();
+
+  const start = () => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -k ''`);
+  await run('initdb', '--no-sync', '--no-locale', '-E', 'UTF8', '-A', 'trust', '-U', env.PGUSER);
+  await start();
+
+  return {
+    start,
+    crash: () => run('pg_ctl', 'stop', '-m', 'immediate'),
+    /** The URL of a new, empty database. */
+    async createDatabase() {
+      const name = randomUUID();
+      await run('createdb', name);
+      return `postgres://${env.PGUSER}@127.0.0.1:${port}/${name}`;
+    },
+  };
+}
+
+let shared: ReturnType<typeof startPostgres> | undefined;
+
+export async function emptyPostgresDatabase(): Promise<string> {
+  shared ??= startPostgres();
+  return (await shared).createDatabase();
+}
