@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import type { Job } from '../server/src/jobs';
 import { runCommand, serve } from '../server/src/cli/serve';
 import { readSettings } from '../server/src/settings';
+import { AI_WORKER_FROM_SOURCE } from './aiWorker';
 import { localPurchaseVerifier } from './localPurchaseVerifier';
 import { startMailCatcher } from './mailCatcher';
 
@@ -18,6 +19,7 @@ await runCommand(async () => {
   await serve(
     readSettings({ LOG_LEVEL: 'error', ...process.env, ...catcher.env, HOST: '127.0.0.1' }),
     {
+      aiWorker: AI_WORKER_FROM_SOURCE,
       webDir: process.env.WEB_DIR ?? fileURLToPath(new URL('../.cache/web', import.meta.url)),
       purchaseVerifier: localPurchaseVerifier(),
       extraJobs: [mailRoute],

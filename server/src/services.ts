@@ -1,3 +1,4 @@
+import type { ReaderPool } from './ai/readerPool';
 import type { Db, Lock } from './db/schema';
 import type { Attempts } from './http/attempts';
 import type { Mailer } from './mail/mailer';
@@ -18,6 +19,7 @@ export interface Services {
   lock: Lock;
   media: MediaStore;
   attempts: Attempts;
+  readers: ReaderPool;
   mailer: Mailer | undefined;
   purchaseVerifier: PurchaseVerifier | undefined;
   now: () => number;

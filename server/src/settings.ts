@@ -1,7 +1,11 @@
-import { availableParallelism } from 'node:os';
+import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { Refusal } from '@tillnote/core/refusal';
 import { z } from 'zod';
+import { MODEL_FILES } from './ai/models';
+
+const MODEL_NAMES = Object.keys(MODEL_FILES);
+const holdsModels = (folder: string) => MODEL_NAMES.every((name) => existsSync(join(folder, name)));
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -15,28 +19,39 @@ const proxySchema = z.union(
 
 const environmentSchema = z
   .object({
-    PORT: wholeNumber(0, 65_535).default(4180),
-    HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: z.string().default('data'),
+    PORT: wholeNumber(0, 65_535).default(4180).describe('the port to listen on'),
+    HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+    DATA_DIR: z.string().default('data').describe('the folder for SQLite, photos and backups'),
     DATABASE_URL: z
-      .string()
-      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-      .optional(),
+      .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
+      .optional()
+      .describe('a PostgreSQL database, in place of SQLite'),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
-      .optional(),
-    MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+      .optional()
+      .describe('the mail server that sends sign-in codes'),
+    MAIL_FROM: z
+      .string()
+      .includes('@', 'must be an email address')
+      .optional()
+      .describe('the sender of those mails'),
     TRUSTED_PROXIES: z
       .string()
       .transform((list) => list.split(',').map((proxy) => proxy.trim()))
       .pipe(z.array(proxySchema))
-      .default([]),
-    RATE_LIMIT_FACTOR: wholeNumber(1, 1_000_000).default(1),
-    AI_WORKERS: wholeNumber(1, availableParallelism()).default(1),
-    MODELS_DIR: z.string().optional(),
+      .optional()
+      .describe('the proxies whose X-Forwarded-For is believed'),
+    RATE_LIMIT_FACTOR: wholeNumber(1, 1_000_000).default(1).describe('multiplies every rate limit'),
+    AI_WORKERS: wholeNumber(1, 64).default(1).describe('recordings and receipts read at once'),
+    MODELS_DIR: z
+      .string()
+      .refine(holdsModels, `must be a folder with ${MODEL_NAMES.join(', ')}`)
+      .optional()
+      .describe('a folder of other model weights'),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'error', 'silent'], 'must be debug, info, error or silent')
-      .default('info'),
+      .default('info')
+      .describe('debug, info, error or silent'),
   })
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],
@@ -69,3 +84,11 @@ export function readSettings(environment: Environment) {
     logLevel: env.LOG_LEVEL,
   };
 }
+
+export const describeSettings = () =>
+  Object.entries(environmentSchema.shape)
+    .map(([name, schema]) => {
+      const fallback = schema.parse(undefined);
+      return `  ${name.padEnd(19)}${schema.description}${fallback ? ` (${fallback})` : ''}`;
+    })
+    .join('\n');

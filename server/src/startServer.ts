@@ -1,3 +1,4 @@
+import { createReaderPool, type AiWorker } from './ai/readerPool';
 import { openDatabase } from './db/openDatabase';
 import { HOUR } from './durations';
 import { createAttempts } from './http/attempts';
@@ -13,6 +14,7 @@ import type { Settings } from './settings';
 
 /** What an entry point hands to the server, beside the settings. */
 export interface ServerParts {
+  aiWorker: AiWorker;
   webDir?: string;
   purchaseVerifier?: PurchaseVerifier;
   extraJobs?: Job[];
@@ -31,6 +33,7 @@ async function openServices(settings: Settings, parts: ServerParts): Promise<Ser
     lock,
     media,
     attempts,
+    readers: createReaderPool(parts.aiWorker, settings.aiWorkers, settings.modelsDir),
     mailer: settings.smtp && smtpMailer(settings.smtp),
     purchaseVerifier,
     now,
@@ -52,6 +55,7 @@ export async function startServer(settings: Settings, parts: ServerParts) {
   async function close() {
     clearInterval(cleaning);
     await api.close();
+    services.readers.close();
     await services.db.destroy();
   }
 

@@ -12,3 +12,6 @@ export class ApiError extends Error {
     super(message, options);
   }
 }
+
+export const serverBusy = () =>
+  new ApiError('busy', 'The server is busy. Please try again in a moment.');

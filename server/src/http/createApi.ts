@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import type { Api } from './api';
 import { ApiError } from './apiError';
 import { DEFAULT_BODY_BYTES, parseBodies } from './bodies';
+import { budgetLargeBodies } from './bodyBudget';
 import { guardRoutes } from './callers';
 import { replyWithError } from './errors';
 import { loggerOptions, logRequests, type LogStream } from './logging';
@@ -38,6 +39,7 @@ export async function createApi({ settings, db }: Services, logStream?: LogStrea
   if (settings.logLevel === 'debug') logRequests(api);
   parseBodies(api);
   guardRoutes(api, db);
+  budgetLargeBodies(api, settings.rateLimitFactor);
   await api.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     strictTransportSecurity: { includeSubDomains: false },

@@ -4,9 +4,10 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { HOUR } from '../durations';
 import { ApiError } from '../http/apiError';
+import { nullIfMissing } from './nullIfMissing';
 
 /** Uploads grow here until they are whole. No key can name it. */
-export const INCOMING_FOLDER = '.incoming';
+const INCOMING_FOLDER = '.incoming';
 const KEY = /^[\w-]+(\/[\w-]+)*$/;
 
 interface Received {
@@ -22,11 +23,6 @@ interface WriteOptions {
 }
 
 export type MediaStore = ReturnType<typeof createMediaStore>;
-
-function nullIfMissing(error: NodeJS.ErrnoException): null {
-  if (error.code === 'ENOENT') return null;
-  throw error;
-}
 
 async function receive(source: Readable, file: string, maxBytes: number): Promise<Received> {
   const hash = createHash('sha256');

@@ -13,7 +13,7 @@ import { holdersOf, payerOf } from './payer';
 import { quotaMonth, utcMonthAt } from './quotaMonth';
 
 /** Longer than any action may wait and run. */
-const HOLD_MS = 3 * MINUTE;
+const HOLD_MS = 15 * MINUTE;
 const KEPT_MS = 100 * DAY;
 
 interface Action {

@@ -1,13 +1,12 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync } from 'node:fs';
+import { chownSync, mkdtempSync } from 'node:fs';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
-
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+import { searchPath } from '../../../scripts/lib/programs.mjs';
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -15,13 +14,6 @@ export async function freePort(): Promise<number> {
   const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return port;
-}
-
-/** Debian keeps the server's programs off the PATH. */
-function searchPath(): string {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).reverse() : [];
-  const folders = versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin'));
-  return [...folders, process.env.PATH].join(delimiter);
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { AI_WORKER_FROM_SOURCE } from '../../../dev/aiWorker';
 import { localPurchaseVerifier } from '../../../dev/localPurchaseVerifier';
 import { startMailCatcher } from '../../../dev/mailCatcher';
 import { readSettings, type Environment } from '../settings';
@@ -31,6 +32,7 @@ export async function startTestServer({ engine = 'sqlite', env: given, ...parts 
   const logs: string[] = [];
   const startInstance = (port = '0') =>
     startServer(readSettings({ ...env, PORT: port }), {
+      aiWorker: AI_WORKER_FROM_SOURCE,
       purchaseVerifier: localPurchaseVerifier(parts.now),
       logStream: { write: (line) => logs.push(line) },
       ...parts,

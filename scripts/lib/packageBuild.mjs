@@ -1,0 +1,69 @@
+import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { buildApp, sourcesOf } from './appBuild.mjs';
+import { modelLicences, packageLicences } from './licences.mjs';
+import { announce, fromRoot, readJson, ROOT } from './run.mjs';
+
+export const SERVER_SOURCES = fromRoot('.cache/server-sources.json');
+
+const RUNTIME_PACKAGES = ['node_modules/onnxruntime-node', 'node_modules/onnxruntime-common'];
+const RUNTIME_PLATFORMS = ['linux/x64', 'linux/arm64', `${process.platform}/${process.arch}`];
+
+const inDist = (...parts) => fromRoot('dist', ...parts);
+
+/** Returns the files that went in. Only the root's own dependencies are left for npm to install. */
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  const { metafile } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: { tillnote: 'server/src/cli/main.ts', aiWorker: 'server/src/ai/worker.ts' },
+    outdir: inDist(),
+    external: Object.keys(readJson(fromRoot('package.json')).dependencies),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    // Bundled CommonJS packages still call require for Node's own modules.
+    banner: {
+      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
+    metafile: true,
+  });
+  return Object.keys(metafile.inputs);
+}
+
+/** The weights' own packages install only with overrides, which npm ignores in a dependency. */
+async function copyModels() {
+  const { tsImport } = await import('tsx/esm/api');
+  const { MODEL_FILES, modelPath } = await tsImport(
+    '../../server/src/ai/models.ts',
+    import.meta.url,
+  );
+  for (const name of Object.keys(MODEL_FILES)) cpSync(modelPath(name), inDist('models', name));
+  writeFileSync(inDist('models/LICENCES.txt'), modelLicences(MODEL_FILES));
+}
+
+/** As a dependency, ONNX Runtime would download GPU libraries, and fail to install without them. */
+function copyRuntime() {
+  const isWanted = (path) => {
+    const platform = /\/bin\/napi-v\d+\/(\w+\/\w+)/.exec(path)?.[1];
+    return !platform || RUNTIME_PLATFORMS.includes(platform);
+  };
+  for (const folder of RUNTIME_PACKAGES) {
+    cpSync(fromRoot(folder), inDist(folder), { recursive: true, filter: isWanted });
+  }
+}
+
+/** Fills dist/ with all that the package holds. */
+export async function buildPackage() {
+  const web = await buildApp('web', 'release');
+  announce('Building the package');
+  rmSync(inDist(), { recursive: true, force: true });
+  mkdirSync(inDist());
+  cpSync(web, inDist('web'), { recursive: true, filter: (path) => !path.endsWith('.map') });
+  const serverSources = await bundleServer();
+  await copyModels();
+  copyRuntime();
+  const included = [...serverSources, ...sourcesOf(web), ...RUNTIME_PACKAGES];
+  writeFileSync(inDist('LICENCES.txt'), packageLicences(included));
+  writeFileSync(SERVER_SOURCES, JSON.stringify(serverSources));
+}

@@ -1,0 +1,40 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { filesUnder } from './files.mjs';
+
+const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|wasm|ttf|svg)$/;
+/** The two levels above this take ten times as long. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** Keeps every file of the app in the browser, so that it opens with no network. */
+async function addServiceWorker(folder) {
+  // Imported late: these scripts start before any package is installed.
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['**/*.map', 'metadata.json'],
+    maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
+    ignoreURLParametersMatching: [/./],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function compress(file) {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, BROTLI));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content));
+}
+
+export async function finishWebApp(folder) {
+  await addServiceWorker(folder);
+  const files = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map(compress));
+}

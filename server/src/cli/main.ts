@@ -1,0 +1,55 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { Refusal } from '@tillnote/core/refusal';
+import { program } from 'commander';
+import manifest from '../../../package.json';
+import { describeSettings, readSettings } from '../settings';
+import { backUp } from './backUp';
+import { grant } from './grant';
+import { runCommand, serve } from './serve';
+
+/** The build puts the web app, the models and the AI worker beside this program. */
+const packaged = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+
+/** Run from the wrong folder, a command must not quietly work on a new, empty database. */
+function existingServer() {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl && !existsSync(settings.sqliteFile)) {
+    const hint = "Set DATA_DIR or DATABASE_URL to the server's, or start it once first.";
+    throw new Refusal(`There is no database at ${settings.sqliteFile}. ${hint}`);
+  }
+  return settings;
+}
+
+program
+  .name('tillnote')
+  .description(manifest.description)
+  .version(manifest.version)
+  .addHelpText('afterAll', `\nSettings, from the environment:\n${describeSettings()}`);
+
+program
+  .command('serve')
+  .description('run the API and the web app')
+  .action(() => {
+    const settings = readSettings(process.env);
+    return serve(
+      { ...settings, modelsDir: settings.modelsDir ?? packaged('models') },
+      { webDir: packaged('web'), aiWorker: { file: packaged('aiWorker.js') } },
+    );
+  });
+
+program
+  .command('grant')
+  .description('give Pro to an email address')
+  .argument('<email>', 'the address that the owner signs in with')
+  .argument('<until>', 'the last day, as YYYY-MM-DD; a day in the past ends a grant')
+  .action(async (email, until) => console.log(await grant(existingServer(), email, until)));
+
+program
+  .command('backup')
+  .description("copy the server's data, even while it runs")
+  .argument('<folder>', 'a new folder to write')
+  .action(async (folder) => console.log(await backUp(existingServer(), folder)));
+
+await runCommand(() => program.parseAsync());
