@@ -1,0 +1,208 @@
+import { ALL_TIME, shiftDays, weekOf } from '@tillnote/core/days';
+import { Unanswerable } from '../unanswerable';
+import { readNamedPeriod } from './named';
+import {
+  earlierOf,
+  endingOn,
+  inYear,
+  oneDay,
+  overlap,
+  shift,
+  shiftPeriod,
+  startingOn,
+  unitAround,
+  unitOf,
+  yearNumber,
+  type Period,
+} from './period';
+import {
+  COUNT,
+  NTH,
+  numberOf,
+  readerOf,
+  UNIT,
+  unitNamed,
+  YEAR,
+  type Clock,
+  type Read,
+} from './rule';
+
+type Reading = Read<Period> | null;
+type Narrow = (period: Period) => Period | null;
+
+const HALF_MONTH_DAYS = 15;
+
+const readYear = readerOf<Clock, number>([
+  [`(?:of |in )?${YEAR}`, ([year]) => Number(year)],
+  ['(?:of )?(?:(last)|this) year', ([last], { today }) => yearNumber(today) - (last ? 1 : 0)],
+]);
+
+/** A named period with its year: "March 2026", "Q2 last year", "last March". */
+function readDated(text: string, clock: Clock): Reading {
+  const [lead = '', which] = /^(last|this) /.exec(text) ?? [];
+  const direct = readNamedPeriod(text, clock);
+  const named = direct ?? readNamedPeriod(text.slice(lead.length), clock);
+  if (!named?.value.yearless) return direct;
+
+  const { value, rest } = named;
+  const year = readYear(rest, clock);
+  if (year) return { value: inYear(value, year.value), rest: year.rest };
+  if (direct) return direct;
+  const stillRunning = which === 'last' && value.to >= clock.today;
+  return { value: shiftPeriod(value, stillRunning ? -1 : 0, 'year'), rest };
+}
+
+function halfOf(period: Period, half: number): Period | null {
+  const unit = unitOf(period);
+  if (half > 2 || (unit !== 'year' && unit !== 'month')) return null;
+  const first =
+    unit === 'year'
+      ? startingOn(period.from, 6, 'month')
+      : startingOn(period.from, HALF_MONTH_DAYS, 'day');
+  return half === 1 ? first : { from: shiftDays(first.to, 1), to: period.to };
+}
+
+const readNarrowing = readerOf<null, Narrow>([
+  [
+    `(?:${NTH}|last) half(?: of)?`,
+    ([nth = '2']) =>
+      (period) =>
+        halfOf(period, numberOf(nth)),
+  ],
+  [
+    `first ${COUNT} ${UNIT} (?:of|in)`,
+    ([count, unit]) =>
+      ({ from }) =>
+        startingOn(from, numberOf(count), unitNamed(unit)),
+  ],
+  [
+    `(?:last|final) (?:${COUNT} )?${UNIT} (?:of|in)`,
+    ([count, unit]) =>
+      ({ to }) =>
+        endingOn(to, numberOf(count), unitNamed(unit)),
+  ],
+  [
+    `${NTH} ${UNIT} (?:of|in)`,
+    ([nth, name]) =>
+      (period) => {
+        const unit = unitNamed(name);
+        return overlap(period, startingOn(shift(period.from, numberOf(nth) - 1, unit), 1, unit));
+      },
+  ],
+  [
+    'week (?:commencing|beginning|starting)(?: on)?|w c',
+    () =>
+      ({ from }) =>
+        startingOn(from, 1, 'week'),
+  ],
+  [
+    'week ending(?: on)?',
+    () =>
+      ({ to }) =>
+        endingOn(to, 1, 'week'),
+  ],
+  [
+    'week of',
+    () =>
+      ({ from, to }) =>
+        from === to ? weekOf(from) : null,
+  ],
+]);
+
+const readCurrent = readerOf<Clock, Period>([
+  ['the (week|month|quarter|year)', ([unit], { today }) => unitAround(today, unitNamed(unit))],
+]);
+
+/** A period, or a part of one: "the first half of last year". */
+function readPart(text: string, clock: Clock): Reading {
+  const narrowing = readNarrowing(text, null);
+  const whole =
+    narrowing && (readDated(narrowing.rest, clock) ?? readCurrent(narrowing.rest, clock));
+  const part = whole && narrowing.value(whole.value);
+  return part ? { value: part, rest: whole.rest } : readDated(text, clock);
+}
+
+/** One end of a span, which may be "the start of March" or "the end of the year". */
+function readEnd(text: string, clock: Clock): Reading {
+  const [lead, isEnd] = /^(?:the )?(?:start|beginning|(end)) of /.exec(text) ?? [];
+  if (!lead) return readPart(text, clock);
+  const after = text.slice(lead.length);
+  const whole = readDated(after, clock) ?? readCurrent(after, clock);
+  if (!whole || !isEnd) return whole;
+  return { ...whole, value: { ...whole.value, from: whole.value.to } };
+}
+
+/** An end with no year takes the one that makes the shortest span. */
+function spanOf(first: Period, last: Period): Period {
+  let [start, end] = [first, last];
+  if (first.yearless) {
+    start = inYear(first, yearNumber(last.to));
+    if (start.from > last.to) start = shiftPeriod(start, -1, 'year');
+  } else if (last.yearless) {
+    end = inYear(last, yearNumber(first.from));
+    if (end.to < first.from) end = shiftPeriod(end, 1, 'year');
+  }
+  if (start.from > end.to) throw new Unanswerable('That period ends before it starts.');
+  const yearless = first.yearless && last.yearless;
+  return { from: start.from, to: end.to, ends: [start, end], yearless };
+}
+
+function readSpan(text: string, clock: Clock): Reading {
+  const [lead = '', between] = /^(?:(between)|from|since) /.exec(text) ?? [];
+  const first = readEnd(text.slice(lead.length), clock);
+  const link =
+    first && /^(?:up to|up until|through to|to|until|till|through|(and)) /.exec(first.rest);
+  if (!link || (link[1] && !between)) return null;
+  const last = readEnd(first.rest.slice(link[0].length).replace(/^now /, 'today '), clock);
+  return last && { value: spanOf(first.value, last.value), rest: last.rest };
+}
+
+const readOpening = readerOf<Clock, Narrow>([
+  [
+    'since|starting(?: from| in)?|from(?= .*(?:onwards?|to date) )',
+    (_, { today }) =>
+      ({ from }) => ({ from, to: today }),
+  ],
+  [
+    'after',
+    (_, { today }) =>
+      ({ to }) => ({ from: shiftDays(to, 1), to: today }),
+  ],
+  [
+    'before|prior to',
+    () =>
+      ({ from }) => ({ ...ALL_TIME, to: shiftDays(from, -1) }),
+  ],
+  [
+    'until|up to|up until',
+    () =>
+      ({ to }) => ({ ...ALL_TIME, to }),
+  ],
+]);
+
+function readOpenEnded(text: string, clock: Clock): Reading {
+  const opening = readOpening(text, clock);
+  const end = opening && readEnd(opening.rest, clock);
+  const value = end && opening.value(end.value);
+  return value && { value, rest: end.rest.replace(/^onwards? /, '') };
+}
+
+const SO_FAR = /^(?:so far|to date|thus far|(?:up to|until|till) now) /;
+
+/** Reads a period from the start of a text, however it is put together. */
+export function readPeriod(text: string, clock: Clock): Reading {
+  const [soFar = ''] = SO_FAR.exec(text) ?? [];
+  const start = soFar ? text.slice(soFar.length).replace(/^(?:in|for) /, '') : text;
+  const read =
+    readSpan(start, clock) ??
+    readOpenEnded(start, clock) ??
+    readPart(start, clock) ??
+    (/^(?:for|of|over) the \w+ (?!of|before|\d|start|end|commenc|beginn)/.test(start)
+      ? readCurrent(start.replace(/^\w+ /, ''), clock)
+      : null);
+  if (!read) return soFar ? { value: ALL_TIME, rest: text.slice(soFar.length) } : null;
+
+  const rest = read.rest.replace(SO_FAR, '');
+  if (!soFar && rest === read.rest) return read;
+  return { value: { ...read.value, to: earlierOf(read.value.to, clock.today) }, rest };
+}

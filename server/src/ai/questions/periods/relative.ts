@@ -1,0 +1,41 @@
+import { shiftDays } from '@tillnote/core/days';
+import { endingOn, shiftPeriod, unitAround, unitOf, type Period } from './period';
+import { COUNT, numberOf, readerOf, UNIT, unitNamed, type Clock } from './rule';
+
+/** Turns the question's other period, if it has one, into this one. */
+export type Relative = (other?: Period) => Period;
+
+/** A period told by another: "the month before", "the same week last year". */
+export const readRelativePeriod = readerOf<Clock, Relative>([
+  [
+    `(?:same|this) (?:time|period|point|${UNIT}) (?:last ${UNIT}|(?:a|the) ${UNIT} (?:ago|before|earlier))`,
+    ([size, last, ago], { today }) =>
+      (other) => {
+        const step = unitNamed(last ?? ago);
+        const soFar = { from: unitAround(today, step).from, to: today };
+        const base = other ?? (size ? unitAround(today, unitNamed(size)) : soFar);
+        const keepsWeekdays = step === 'year' && unitOf(base) === 'week';
+        return keepsWeekdays ? shiftPeriod(base, -52, 'week') : shiftPeriod(base, -1, step);
+      },
+  ],
+  [
+    `(?:previous|prior|preceding) ${UNIT}|(?:a )?${UNIT} (?:before(?: that| it)?|earlier|prior)(?! last| yesterday)`,
+    ([previous, before], { today }) =>
+      (other) => {
+        const unit = unitNamed(previous ?? before);
+        return other ? shiftPeriod(other, -1, unit) : unitAround(today, unit, -1);
+      },
+  ],
+  [
+    `(?:previous|prior|preceding) ${COUNT} ${UNIT}|${COUNT} ${UNIT} before(?: that)?`,
+    (groups, { today }) =>
+      (other) => {
+        const [count, unit] = groups.filter(Boolean);
+        return endingOn(
+          other ? shiftDays(other.from, -1) : today,
+          numberOf(count),
+          unitNamed(unit),
+        );
+      },
+  ],
+]);

@@ -1,0 +1,94 @@
+import { ALL_TIME, dayCount } from '@tillnote/core/days';
+import { naturalUnit, unitOf, wholeMonthsIn, type Period } from '../periods/period';
+import type { Grouping, Intent, Order, Query } from '../query';
+import { tooTangled } from '../unanswerable';
+import { TIME_UNITS } from '../vocabulary/calendar';
+import type { Cue } from '../vocabulary/cues';
+import { mentions, type Term } from './terms';
+
+const GROUPINGS = ['weekday', ...TIME_UNITS, 'category', 'entry'] as const;
+const OPPOSITES = { most: 'least', least: 'most', best: 'best', worst: 'worst' } as const;
+const SHORTEST_TREND_DAYS = 63;
+
+type Named = Pick<Query, 'subjects' | 'periods' | 'weekdays'>;
+
+/** "Up in December" sets it against November; "up over the year" follows it month by month. */
+function isLongRun(period: Period | undefined): boolean {
+  if (!period) return true;
+  if (period.ends || unitOf(period) === 'quarter') return false;
+  return dayCount(period) >= SHORTEST_TREND_DAYS;
+}
+
+/** "What did I spend it on?" wants categories, where "what did I spend?" wants a sum. */
+const asksWhatOn = (terms: Term[]) =>
+  terms[0]?.words[0] === 'what' &&
+  terms.some((term, at) => term.words.at(-1) === 'on' && isTrailing(terms[at + 1])) &&
+  !terms.some(({ categories }) => categories);
+
+const isTrailing = (next: Term | undefined) =>
+  !next ||
+  next.words[0] === 'in' ||
+  (!!next.period && (!!wholeMonthsIn(next.period) || unitOf(next.period) === 'week'));
+
+/** What the question asks for, if it says. */
+export function intentOf(
+  terms: Term[],
+  { subjects, periods, weekdays }: Named,
+): Intent | undefined {
+  const has = (...cues: Cue[]) => mentions(terms, ...cues);
+  const hasSides = [subjects, periods, weekdays].some(({ length }) => length > 1);
+  const ranks = has('most', 'least', 'best', 'worst');
+  const moves = has('rise', 'fall', 'change');
+  const compares = has('versus', 'comparative', 'minus', 'yearOnYear');
+  const averages = has('average', 'habit');
+
+  const onlyIf = (fits: boolean, intent: Intent) => {
+    if (!fits) throw tooTangled();
+    return intent;
+  };
+  if (has('count'))
+    return onlyIf(!(ranks || moves || compares || averages || has('share')), 'count');
+  if (ranks && hasSides) {
+    return onlyIf(has('or', 'versus') && !moves, 'compare');
+  }
+  if (ranks) return moves ? 'mover' : onlyIf(!compares && !(has('share') && has('profit')), 'rank');
+  if (has('share')) {
+    if (moves || has('comparative'))
+      return onlyIf(subjects.length < 2 && !isMargin(terms), 'compare');
+    return has('breakdown') ? 'breakdown' : onlyIf(!has('trend'), 'share');
+  }
+  if (has('trend') && !hasSides) return 'trend';
+  if (moves && has('category')) return 'mover';
+  if (moves && !compares && !hasSides && isLongRun(periods[0])) return 'trend';
+  if (moves || compares) return onlyIf(!(averages || has('per')) || weekdays.length > 1, 'compare');
+  if (has('breakdown')) return onlyIf(!averages || has('weekday'), 'breakdown');
+  if (averages || has('per')) return has('weekday') ? 'breakdown' : 'average';
+  return has('where') || asksWhatOn(terms) ? 'rank' : undefined;
+}
+
+const isMargin = (terms: Term[]) =>
+  terms.some(({ cues }) => cues?.includes('share') && cues.includes('profit'));
+
+export function groupingOf(terms: Term[], period: Period = ALL_TIME): Grouping | undefined {
+  const [grouping, another] = GROUPINGS.filter((each) => mentions(terms, each));
+  if (another && !(grouping === 'weekday' && another === 'day')) throw tooTangled();
+  if (!grouping && mentions(terms, 'when')) return naturalUnit(period);
+  if (grouping !== 'day' || !mentions(terms, 'most', 'least', 'best', 'worst')) return grouping;
+
+  // "Which day is busiest?" is about every week; "which day was busiest?" is about one date.
+  const isDated = terms.some((term) => term.period ?? term.top) || mentions(terms, 'per');
+  const isHabit = mentions(terms, 'habit', 'average') || (mentions(terms, 'present') && !isDated);
+  return isHabit ? 'weekday' : 'day';
+}
+
+export function ordersOf(terms: Term[]): Order[] {
+  const orders = (['best', 'most', 'worst', 'least'] as const).filter((each) =>
+    mentions(terms, each),
+  );
+  // "Top 3 best days" and "top 3 worst days" name one order, not two.
+  const named = mentions(terms, 'and')
+    ? orders
+    : orders.filter((each) => each !== 'most' || orders.length === 1);
+  // The biggest loss is the least profit.
+  return mentions(terms, 'loss') ? named.map((order) => OPPOSITES[order]) : named;
+}

@@ -1,0 +1,72 @@
+import { dateOrderOf } from '@tillnote/core/dateOrder';
+import { toAsciiDigits } from '@tillnote/core/money/digits';
+import { fold } from '@tillnote/core/text';
+import type { AiContext } from '@tillnote/core/wire/ai';
+import { wordsOf } from '../../categories/phrases';
+import {
+  CARDINALS,
+  MONTHS,
+  ORDINALS,
+  PERIOD_WORDS,
+  SEASONS,
+  WEEKDAYS,
+} from '../vocabulary/calendar';
+import { CUES } from '../vocabulary/cues';
+import { OUT_OF_SCOPE } from '../vocabulary/outOfScope';
+import { SHORTHAND } from '../vocabulary/shorthand';
+import { ALIASES } from './categoryNames';
+import { mendSpelling } from './spelling';
+
+const KNOWN_WORDS = [
+  ...new Set(
+    [
+      ...MONTHS,
+      ...WEEKDAYS,
+      PERIOD_WORDS,
+      ...Object.values(CUES),
+      ...Object.keys({ ...SEASONS, ...CARDINALS, ...ORDINALS }),
+      ...Object.values(OUT_OF_SCOPE),
+      ...ALIASES.map(([phrase]) => phrase),
+    ].flatMap(wordsOf),
+  ),
+];
+
+const MONTH_START = MONTHS.map((month) => month.slice(0, 3)).join('|');
+const RANGE_DASH = new RegExp(
+  `(?<=\\d(?:st|nd|rd|th)?|\\b(?:${MONTH_START})[a-z]{0,6}) ?[-–] ?(?=\\d|q\\d|${MONTH_START})`,
+  'g',
+);
+
+/** Writes out the dates and signs that would be lost with the punctuation. */
+function spellOut(question: string, locale: string): string {
+  const date = (day = '', month = '', year = '') =>
+    ` ${day} ${MONTHS[Number(month) - 1] ?? month} ${year.length === 2 ? `20${year}` : year} `;
+  const localDate = (_: string, first: string, second: string, year?: string) =>
+    Number(second) > 12 || (Number(first) <= 12 && dateOrderOf(locale) !== 'dmy')
+      ? date(second, first, year)
+      : date(first, second, year);
+
+  return toAsciiDigits(fold(question))
+    .replace(/\b(\d{4})-(0\d|1[0-2])(?:-(\d\d))?\b/g, (_, year, month, day) =>
+      date(day, month, year),
+    )
+    .replace(/\b(\d\d?)[/.-](\d\d?)[/.-](\d{4}|\d\d)\b/g, localDate)
+    .replace(/\b(\d\d?)\/(\d{4})\b/g, (_, month, year) => date('', month, year))
+    .replace(/\b(\d\d?)\/(\d\d?)()\b/g, localDate)
+    .replace(/ ['’](\d\d)\b/g, ' 20$1')
+    .replace(RANGE_DASH, ' to ')
+    .replace(/\b(last|this|in the|during the) fall\b/g, '$1 autumn')
+    .replace(/\b(more|less|better|worse|higher|lower) then\b/g, '$1 than')
+    .replace(/%/g, ' percent ')
+    .replace(/\+|,(?! ?\d)/g, ' plus ');
+}
+
+/** The question as plain words, with abbreviations written out and slips of the thumb mended. */
+export function plainWords(question: string, { locale, categories }: AiContext): string[] {
+  const ownWords = categories.flatMap(({ name }) => wordsOf(name));
+  const known = [...ownWords, ...KNOWN_WORDS];
+  return wordsOf(spellOut(question, locale)).flatMap((word) => {
+    if (ownWords.includes(word)) return word;
+    return SHORTHAND.get(word)?.split(' ') ?? mendSpelling(word, known);
+  });
+}

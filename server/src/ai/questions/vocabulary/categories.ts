@@ -1,0 +1,37 @@
+import type { BuiltInName } from '@tillnote/core/categories';
+
+/** Other ways to name the whole of a built-in category. */
+export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
+  Sales: 'sell, sold, am i selling, are we selling, product sales',
+  Tips: 'staff tips, customer tips, customers tip, tips from customers, gratuity, tipped, tip jar',
+  Stock: 'inventory, stock purchases',
+  Wages: `staff, staffing, staff wages, staff salary, staff pay, employee, employee wages, labour,
+    labor, team, workers, salary, payroll`,
+  Rent: 'rental',
+  Office: 'office supplies',
+  Transport: 'transportation, travel, travelling, travel costs',
+  Marketing: 'advertising',
+  'Bank fees': 'bank charge, bank charged, bank, banking, banking fee, bank take, fees',
+  'Professional fees': 'professional services, fees',
+  'Tax and licences': 'tax and licenses',
+  Refunds: 'refunded, customer refunds, refund customers, refund to customers',
+  Other: 'miscellaneous, misc, sundries, uncategorised, uncategorized',
+};
+
+/** Beside the shared vocabulary's names: what makes up much of a category, if not all of it. */
+export const LARGE_PARTS: Partial<Record<BuiltInName, string>> = {
+  Stock: 'goods, cost of goods, cost of goods sold, cogs, suppliers, restocking, wholesaler',
+  Transport: 'delivery, van, vehicle',
+  Repairs: 'fixing things, equipment repairs',
+  'Professional fees': 'accountant fees, accountancy fees, accounting fees, legal fees',
+  'Tax and licences': 'tax, taxman',
+};
+
+/** Bills, where "the electric" is how people say Utilities. Milk, though, is no name for Stock. */
+export const NAMED_BY_THEIR_THINGS: BuiltInName[] = [
+  'Rent',
+  'Utilities',
+  'Transport',
+  'Marketing',
+  'Professional fees',
+];

@@ -1,0 +1,21 @@
+/** Abbreviations, and slips in words too short to mend by rule. */
+// prettier-ignore
+export const SHORTHAND = new Map(Object.entries({
+  jan: 'january', feb: 'february', mar: 'march', apr: 'april', jun: 'june', jul: 'july',
+  aug: 'august', sep: 'september', sept: 'september', oct: 'october', nov: 'november',
+  dec: 'december', mon: 'monday', tue: 'tuesday', tues: 'tuesday', wed: 'wednesday',
+  weds: 'wednesday', thu: 'thursday', thur: 'thursday', thurs: 'thursday', fri: 'friday',
+  sat: 'saturday', sun: 'sunday', xmas: 'christmas', nye: 'new years eve',
+  wk: 'week', wks: 'weeks', wek: 'week', weak: 'week', mo: 'month', mos: 'months', mth: 'month',
+  mths: 'months', mont: 'month', moth: 'month', qtr: 'quarter', yr: 'year', yrs: 'years',
+  yer: 'year', yday: 'yesterday', yest: 'yesterday', tdy: 'today', prev: 'previous', lst: 'last',
+  las: 'last', ths: 'this', ytd: 'this year to date', mtd: 'this month to date',
+  wtd: 'this week to date', qtd: 'this quarter to date', thru: 'through', til: 'until',
+  avg: 'average', ave: 'average', tot: 'total', amt: 'amount', pct: 'percent', diff: 'difference',
+  rev: 'revenue', exp: 'expenses', exps: 'expenses', elec: 'electricity', biz: 'business',
+  stok: 'stock', rnt: 'rent', payed: 'paid', mad: 'made', mak: 'make', sails: 'sales',
+  prophet: 'profit', loose: 'lose', hw: 'how', hwo: 'how', howmuch: 'how much', howd: 'how did',
+  mch: 'much', wat: 'what', wht: 'what', wot: 'what', wats: 'whats', whatd: 'what did',
+  whatve: 'what have', whatre: 'what are', wich: 'which', teh: 'the', waz: 'was', u: 'you',
+  r: 'are', n: 'and', pls: 'please', plz: 'please', thx: 'thanks', abt: 'about', gimme: 'give me',
+}));
