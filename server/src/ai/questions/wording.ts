@@ -72,8 +72,13 @@ export class Wording {
 
   /** "on Saturdays in December 2026". */
   during({ period, weekdays }: Omit<Scope, 'subject'>): string {
-    const preposition = period.from === period.to ? 'on' : 'in';
-    return sentences(weekdays && `on ${weekdaysName(weekdays)}`, preposition, this.period(period));
+    const name = this.period(period);
+    const preposition = period.from === period.to ? 'on' : name.includes('–') ? 'from' : 'in';
+    return sentences(
+      weekdays && `on ${weekdaysName(weekdays)}`,
+      preposition,
+      name.replace('–', 'to'),
+    );
   }
 
   /** "spent £5 on Rent". */

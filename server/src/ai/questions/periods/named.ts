@@ -131,7 +131,7 @@ export const readNamedPeriod = readerOf<Clock, Period>([
     ([unit, bare], { today }) => unitAround(today, unitNamed(unit ?? bare)),
   ],
   [
-    `last (?:full |calendar )?${UNIT}`,
+    `last (?:full |complete |calendar |financial )?${UNIT}`,
     ([unit], { today }) => unitAround(today, unitNamed(unit), -1),
   ],
   ['last weekend', (_, { today }) => endingOn(shiftDays(weekOf(today).from, -1), 2, 'day')],

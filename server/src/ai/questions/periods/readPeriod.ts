@@ -1,4 +1,4 @@
-import { ALL_TIME, shiftDays, weekOf } from '@tillnote/core/days';
+import { ALL_TIME, shiftDays, weekOf, type Day } from '@tillnote/core/days';
 import { Unanswerable } from '../unanswerable';
 import { readNamedPeriod } from './named';
 import {
@@ -149,6 +149,8 @@ function spanOf(first: Period, last: Period): Period {
 
 function readSpan(text: string, clock: Clock): Reading {
   const [lead = '', between] = /^(?:(between)|from|since) /.exec(text) ?? [];
+  // "Between the 1st and the 15th of May" shares its month, and is read in one piece.
+  if (between && readNamedPeriod(text, clock)) return null;
   const first = readEnd(text.slice(lead.length), clock);
   const link =
     first && /^(?:up to|up until|through to|to|until|till|through|(and)) /.exec(first.rest);
@@ -157,11 +159,18 @@ function readSpan(text: string, clock: Clock): Reading {
   return last && { value: spanOf(first.value, last.value), rest: last.rest };
 }
 
+/** Its ends let "up since March" set this month against March. */
+function since(start: Period, today: Day): Period {
+  const unit = unitOf(start);
+  return { from: start.from, to: today, ends: unit && [start, unitAround(today, unit)] };
+}
+
 const readOpening = readerOf<Clock, Narrow>([
   [
     'since|starting(?: from| in)?|from(?= .*(?:onwards?|to date) )',
     (_, { today }) =>
-      ({ from }) => ({ from, to: today }),
+      (start) =>
+        since(start, today),
   ],
   [
     'after',

@@ -1,5 +1,5 @@
 import { shiftDays } from '@tillnote/core/days';
-import { endingOn, shiftPeriod, unitAround, unitOf, type Period } from './period';
+import { endingOn, periodBefore, shiftPeriod, unitAround, unitOf, type Period } from './period';
 import { COUNT, numberOf, readerOf, UNIT, unitNamed, type Clock } from './rule';
 
 /** Turns the question's other period, if it has one, into this one. */
@@ -7,6 +7,12 @@ export type Relative = (other?: Period) => Period;
 
 /** A period told by another: "the month before", "the same week last year". */
 export const readRelativePeriod = readerOf<Clock, Relative>([
+  [
+    'last(?= $)|(?:last|previous) one|one before',
+    (_, { today }) =>
+      (other) =>
+        periodBefore(other ?? unitAround(today, 'month')),
+  ],
   [
     `(?:same|this) (?:time|period|point|${UNIT}) (?:last ${UNIT}|(?:a|the) ${UNIT} (?:ago|before|earlier))`,
     ([size, last, ago], { today }) =>

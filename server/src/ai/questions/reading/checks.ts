@@ -1,20 +1,40 @@
+import { listOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
-import type { Category } from '../query';
+import type { Category, Query } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
+import { COMMANDS } from '../vocabulary/outOfScope';
 import { namesSubject } from './subjects';
-import { hasCue, isUnknown, mentions, type Term } from './terms';
+import { hasCue, isUnknown, mentions, says, type Term } from './terms';
 
 const MOST_WORDS_QUOTED = 3;
+const SMALL_WORDS =
+  listOf(`a, an, the, my, our, it, all, both, any, new, everything, anything, stuff,
+  things, in, for, over, during, most, least, overall, total, business, running, getting`);
 
 export const notAboutTheBooks = () =>
   new Unanswerable('I can answer questions about your income, expenses and profit.');
 
+/** In "spent on books" or "spent on tops", a word that usually says little names the goods. */
+function isThingBought(term: Term, before: Term[]): boolean {
+  const followsSpentOn =
+    before.at(-1)?.words.at(-1) === 'on' && mentions(before.slice(-2), 'paying');
+  if (!followsSpentOn || !term.cues || namesSubject(term)) return false;
+  return (
+    !hasCue(term, 'asking', 'and', 'per', 'breakdown', 'followUp') && !says([term], ...SMALL_WORDS)
+  );
+}
+
 /** A word that was not understood may be the one that matters, so it is never passed over. */
 export function checkUnderstood(terms: Term[], categories: Category[]): void {
+  if (COMMANDS.includes(terms[0]?.words.join(' ') ?? '')) {
+    throw new Unanswerable('I can only read your books, not change them or act on them.');
+  }
   const reason = terms.find(({ outOfScope }) => outOfScope)?.outOfScope;
   if (reason) throw new Unanswerable(reason);
 
-  const unknown = terms.filter(isUnknown).flatMap(({ words }) => words);
+  const unknown = terms
+    .filter((term, at) => isUnknown(term) || isThingBought(term, terms.slice(0, at)))
+    .flatMap(({ words }) => words);
   if (unknown.length === 0) return;
   if (unknown.length > MOST_WORDS_QUOTED) throw notAboutTheBooks();
   const quoted = `“${unknown.join(' ')}”`;
@@ -29,17 +49,42 @@ export function checkUnderstood(terms: Term[], categories: Category[]): void {
   );
 }
 
-/** "My best month, and what did I spend on rent?" must not be read as the best month for rent. */
-export function checkOneQuestion(terms: Term[]): void {
+/** "My best month, and what did I spend on rent?" is not the best month for rent. */
+function asksTwice(terms: Term[]): boolean {
   const second = terms.findIndex(
     (term, at) =>
       hasCue(term, 'asking') &&
       hasCue(terms[at - 1], 'and') &&
       mentions(terms.slice(0, at), 'asking'),
   );
-  if (second < 0) return;
   const addsSomething = (term: Term) =>
     term.period ??
     (namesSubject(term) || hasCue(term, 'most', 'least', 'best', 'worst', 'average'));
-  if (terms.slice(second).some(addsSomething)) throw tooTangled();
+  return second >= 0 && terms.slice(second).some(addsSomething);
+}
+
+/** "Rent in March and wages in April" is not both in both. */
+function pairsSubjectsWithPeriods(terms: Term[], { subjects }: Query): boolean {
+  const shape = terms.map((term) => (term.period ? 'P' : namesSubject(term) ? 'S' : '')).join('');
+  const named = subjects.flatMap(({ measure, only }): unknown[] =>
+    only.length > 0 ? only : [measure],
+  );
+  return named.length > 1 && /S+P+S+P|P+S+P+S/.test(shape);
+}
+
+/** "How many staff" counts people, not the entries under Wages. */
+const countsThings = (terms: Term[]) =>
+  !mentions(terms, 'entry') && terms.some(({ isPart }) => isPart !== undefined);
+
+/** Every word may be known, and the query still leave a part of the question out. */
+export function checkNothingDropped(terms: Term[], query: Query): void {
+  const { intent, top, place } = query;
+  if (
+    pairsSubjectsWithPeriods(terms, query) ||
+    (intent !== 'total' && asksTwice(terms)) ||
+    (intent !== 'rank' && (top || place || mentions(terms, 'when'))) ||
+    (intent === 'count' && countsThings(terms))
+  ) {
+    throw tooTangled();
+  }
 }

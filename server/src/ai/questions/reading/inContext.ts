@@ -2,7 +2,7 @@ import { ALL_TIME } from '@tillnote/core/days';
 import { weekdayOf } from '../periods/period';
 import { TIME_UNITS, WEEKDAYS } from '../vocabulary/calendar';
 import { namesSubject } from './subjects';
-import { hasCue, mentions, type Term } from './terms';
+import { hasCue, mentions, says, type Term } from './terms';
 
 type Rereading = (term: Term, at: number, terms: Term[]) => Term | Term[] | false | undefined;
 
@@ -18,9 +18,7 @@ const REREADINGS: Rereading[] = [
     const isHabit =
       mentions(terms, 'average', 'habit', 'per') ||
       (isComparing
-        ? mentions(terms, 'present') &&
-          !hasOtherPeriod &&
-          !terms.some((each) => textOf(each) === 'did')
+        ? mentions(terms, 'present') && !hasOtherPeriod && !says(terms, 'did')
         : hasOtherPeriod);
     if (!term.period || !isBareWeekday(term) || !isHabit) return false;
     const weekdays = [...new Set([term.period.from, term.period.to].map(weekdayOf))];
@@ -51,6 +49,14 @@ const REREADINGS: Rereading[] = [
     mentions(terms.slice(0, at), 'versus') &&
     terms.slice(0, at).some(namesSubject) &&
     terms.slice(at).some(namesSubject) && { ...term, cues: ['versus'] },
+
+  // "Am I up this month?", with nothing to be up on, asks for the profit.
+  (term, _, terms) =>
+    ['up', 'down'].includes(textOf(term)) &&
+    says(terms, 'i', 'we') &&
+    !terms.some(namesSubject) &&
+    !mentions(terms, 'versus', 'yearOnYear', 'earning', 'making', 'paying') &&
+    !says(terms, 'from', 'since') && { ...term, cues: ['profit'] },
 
   // "What I made after expenses" is profit, and "profit after expenses" says it twice.
   (term, at, terms) => {

@@ -4,7 +4,7 @@ import type { Grouping, Intent, Order, Query } from '../query';
 import { tooTangled } from '../unanswerable';
 import { TIME_UNITS } from '../vocabulary/calendar';
 import type { Cue } from '../vocabulary/cues';
-import { mentions, type Term } from './terms';
+import { mentions, says, type Term } from './terms';
 
 const GROUPINGS = ['weekday', ...TIME_UNITS, 'category', 'entry'] as const;
 const OPPOSITES = { most: 'least', least: 'most', best: 'best', worst: 'worst' } as const;
@@ -77,7 +77,9 @@ export function groupingOf(terms: Term[], period: Period = ALL_TIME): Grouping |
 
   // "Which day is busiest?" is about every week; "which day was busiest?" is about one date.
   const isDated = terms.some((term) => term.period ?? term.top) || mentions(terms, 'per');
-  const isHabit = mentions(terms, 'habit', 'average') || (mentions(terms, 'present') && !isDated);
+  const isPresent = mentions(terms, 'present') || terms[0]?.words[0] === 'whats';
+  const isHabit =
+    mentions(terms, 'habit', 'average') || (isPresent && !isDated && !says(terms, 'been'));
   return isHabit ? 'weekday' : 'day';
 }
 

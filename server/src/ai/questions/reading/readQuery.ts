@@ -1,11 +1,10 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { addedTogether, type Query } from '../query';
-import { tooTangled } from '../unanswerable';
-import { checkOneQuestion, checkUnderstood, notAboutTheBooks } from './checks';
+import { checkNothingDropped, checkUnderstood, notAboutTheBooks } from './checks';
 import { inContext } from './inContext';
 import { groupingOf, intentOf, ordersOf } from './intent';
 import { subjectsOf } from './subjects';
-import { hasCue, mentions, termsOf, type Term } from './terms';
+import { hasCue, mentions, says, termsOf, type Term } from './terms';
 import { comparedPeriods, periodsOf } from './times';
 import { plainWords } from './words';
 
@@ -29,8 +28,11 @@ function whatIsSaid(terms: Term[], { today }: AiContext, earlier?: Query): Said 
   };
 }
 
-function isFollowUp(terms: Term[], said: Said): boolean {
+function isFollowUp(terms: Term[], said: Said, earlier: Query): boolean {
   if (hasCue(terms[0], 'and') || mentions(terms, 'followUp')) return true;
+  // "And how much did I spend?" without its "and": the past tense points at a period.
+  const isBareTotal = !said.intent && said.periods.length === 0 && earlier.intent === 'total';
+  if (isBareTotal && says(terms, 'did', 'was', 'were')) return true;
   const standsAlone = said.subjects.length > 0 || mentions(terms, 'asking', 'overview');
   return (
     !standsAlone &&
@@ -76,13 +78,10 @@ export function readQuery(question: string, context: AiContext, earlier?: Query)
   checkUnderstood(read, context.categories);
   const terms = inContext(read);
   const own = whatIsSaid(terms, context, earlier);
-  const said = earlier && isFollowUp(terms, own) ? carryOver(own, earlier) : own;
+  const said = earlier && isFollowUp(terms, own, earlier) ? carryOver(own, earlier) : own;
   const query: Query = { ...said, intent: said.intent ?? plainIntent(terms, said) };
 
-  if (query.intent !== 'total') checkOneQuestion(terms);
-  if (query.intent !== 'rank' && (query.top || query.place || mentions(terms, 'when'))) {
-    throw tooTangled();
-  }
+  checkNothingDropped(terms, query);
   if (query.intent !== 'compare' && query.intent !== 'share') {
     query.subjects = addedTogether(query.subjects);
   }

@@ -4,6 +4,8 @@ import { rankCategories } from '../../categories/pickCategory';
 
 const SHORTEST_MENDED = 4;
 const LONG_WORD = 6;
+const VERY_LONG_WORD = 8;
+const RUN_TOGETHER = /^(last|this|how|what|total)(.{3,})$/;
 
 const withOneDropped = (word: string) =>
   Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1));
@@ -17,25 +19,33 @@ const withTwoSwapped = (word: string) =>
 const consonantsOf = (word: string) => word.replace(/[aeiou]/g, '');
 
 /** A short word gets little leeway, since one letter turns "take" into "tape". */
-function isSlipOf(typed: string, known: string): boolean {
-  if (typed[0] !== known[0] || Math.abs(typed.length - known.length) > 1) return false;
+function isSmallSlip(typed: string, known: string): boolean {
   if (withTwoSwapped(typed).includes(known) || typed.replace(/(.)\1/, '$1') === known) return true;
-  const shortened = withOneDropped(known);
-  if (shortened.includes(typed)) {
-    return known.length >= LONG_WORD || consonantsOf(typed) === consonantsOf(known);
-  }
-  return (
-    typed.length >= LONG_WORD &&
-    withOneDropped(typed).some((each) => each === known || shortened.includes(each))
-  );
+  const mayDrop = known.length >= LONG_WORD || consonantsOf(typed) === consonantsOf(known);
+  return mayDrop && withOneDropped(known).includes(typed);
 }
 
-/** The known word that a misspelt one was meant to be. The name of a real thing is left alone. */
-export function mendSpelling(word: string, known: readonly string[]): string {
-  if (word.length < SHORTEST_MENDED || !/^[a-z]+$/.test(word)) return word;
+function hasStrayLetter(typed: string, known: string): boolean {
+  if (typed.length < LONG_WORD) return false;
+  const shortened = withOneDropped(known);
+  const isNear = (each: string, at: number) =>
+    typed.length >= VERY_LONG_WORD ? shortened.includes(each) : shortened[at] === each;
+  return withOneDropped(typed).some((each, at) => each === known || isNear(each, at));
+}
+
+/** The known words that a misspelt one was meant to be. The name of a real thing is left alone. */
+export function mendSpelling(word: string, known: readonly string[]): string[] {
+  if (word.length < SHORTEST_MENDED || !/^[a-z]+$/.test(word)) return [word];
   const stem = stemOf(word);
-  const near = known.filter((each) => each[0] === word[0]);
-  if (near.some((each) => stemOf(each) === stem)) return word;
-  if (rankCategories(word, STARTER_CATEGORIES).length > 0) return word;
-  return near.find((each) => isSlipOf(word, each) || isSlipOf(stem, stemOf(each))) ?? word;
+  const alike = known.filter((each) => each[0] === word[0]);
+  if (alike.some((each) => stemOf(each) === stem)) return [word];
+  if (rankCategories(word, STARTER_CATEGORIES).length > 0) return [word];
+
+  const near = alike.filter(({ length }) => Math.abs(length - word.length) <= 2);
+  for (const isSlip of [isSmallSlip, hasStrayLetter]) {
+    const meant = near.find((each) => isSlip(word, each) || isSlip(stem, stemOf(each)));
+    if (meant) return [meant];
+  }
+  const [, first, second = ''] = RUN_TOGETHER.exec(word) ?? [];
+  return first && known.includes(second) ? [first, second] : [word];
 }

@@ -91,7 +91,24 @@ function splitExceptions(terms: Term[]): { kept: Term[]; except: Category[] } {
 function shareClauses(terms: Term[]): Term[][] {
   const named = terms.filter(namesSubject).map((term) => [term]);
   const spent = terms.filter((term) => hasCue(term, 'paying'));
-  return terms.some(({ categories }) => categories) ? named : [...named, spent];
+  const earned = terms.filter(
+    (term) => hasCue(term, 'earning', 'making') && term.words[1] !== 'from',
+  );
+  return [...named, earned, terms.some(({ categories }) => categories) ? [] : spent];
+}
+
+/** In "which cost more, rent or stock?", the cost is no third thing. */
+function withoutLeadIn(subjects: Subject[], terms: Term[]): Subject[] {
+  const namesWhole = terms.some(
+    (term, at) =>
+      ['total', 'all', 'overall'].includes(term.words.join()) && hasCue(terms[at + 1], ...MEASURES),
+  );
+  if (namesWhole || mentions(terms, 'share')) return subjects;
+  const isNarrowed = (measure: Measure) =>
+    subjects.some((each) => each.measure === measure && each.only.length > 0);
+  return subjects.filter(
+    ({ measure, only }) => only.length > 0 || !isNarrowed(measure) || mentions(terms, 'minus'),
+  );
 }
 
 /** The things that a question is about, in the order that it names them. */
@@ -103,7 +120,10 @@ export function subjectsOf(terms: Term[]): Subject[] {
     .map((side) => (mentions(kept, 'share') ? shareClauses(side) : splitAt(side, isBoundary)))
     .map(subjectsIn)
     .filter((side) => side.length > 0);
-  const subjects = distinct(sides.length > 1 ? sides.flatMap(addedTogether) : sides.flat());
+  const subjects = withoutLeadIn(
+    distinct(sides.length > 1 ? sides.flatMap(addedTogether) : sides.flat()),
+    kept,
+  );
   if (!except[0]) return subjects;
 
   const [subject = wholeOf(except[0].type), another] = subjects;

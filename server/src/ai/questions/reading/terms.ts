@@ -94,3 +94,6 @@ export const hasCue = (term: Term | undefined, ...cues: Cue[]) =>
 
 export const mentions = (terms: Term[], ...cues: Cue[]) =>
   terms.some((term) => hasCue(term, ...cues));
+
+export const says = (terms: Term[], ...words: string[]) =>
+  terms.some((term) => term.words.some((word) => words.includes(word)));

@@ -20,8 +20,9 @@ export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
 
 /** Beside the shared vocabulary's names: what makes up much of a category, if not all of it. */
 export const LARGE_PARTS: Partial<Record<BuiltInName, string>> = {
-  Stock: 'goods, cost of goods, cost of goods sold, cogs, suppliers, restocking, wholesaler',
-  Transport: 'delivery, van, vehicle',
+  Stock: 'on goods, cost of goods, cost of goods sold, cogs, suppliers, restocking, wholesaler',
+  Utilities: 'lighting, lights',
+  Transport: 'getting around, delivery, van, vehicle',
   Repairs: 'fixing things, equipment repairs',
   'Professional fees': 'accountant fees, accountancy fees, accounting fees, legal fees',
   'Tax and licences': 'tax, taxman',

@@ -1,3 +1,9 @@
+/** First words that make a sentence an order. Ask AI only reads the books. */
+// prettier-ignore
+export const COMMANDS = [
+  'add', 'log', 'record', 'put', 'pay', 'buy', 'sell', 'delete', 'remove', 'edit', 'export', 'send',
+];
+
 /** What owners often ask that totals cannot tell, with the reason that they are given. */
 export const OUT_OF_SCOPE: Record<string, string> = {
   'I can tell you what has happened, but not what will.': `will, next, tomorrow, forecast, predict,
@@ -7,7 +13,7 @@ export const OUT_OF_SCOPE: Record<string, string> = {
   'I can give you figures from your books, but not reasons or advice.': `why, should, afford, advice,
     advise, recommend, suggest, how can, how could, how do i, how do we, how to, can i, can we,
     could i, could we, what if, too, enough, worth it, to increase, to improve, to grow, save,
-    any tips for, any tips on, some tips`,
+    any tips for, any tips on, some tips, whats a good, what is a good, meaning, define, explain`,
 
   'Your books show what was paid and received, not what is owed. For tax, ask your accountant.': `owe,
     owed, owing, due, debt, unpaid, outstanding, overdue, have to pay, need to pay, deductible,

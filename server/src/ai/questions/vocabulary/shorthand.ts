@@ -14,7 +14,7 @@ export const SHORTHAND = new Map(Object.entries({
   avg: 'average', ave: 'average', tot: 'total', amt: 'amount', pct: 'percent', diff: 'difference',
   rev: 'revenue', exp: 'expenses', exps: 'expenses', elec: 'electricity', biz: 'business',
   stok: 'stock', rnt: 'rent', payed: 'paid', mad: 'made', mak: 'make', sails: 'sales',
-  prophet: 'profit', loose: 'lose', hw: 'how', hwo: 'how', howmuch: 'how much', howd: 'how did',
+  prophet: 'profit', loose: 'lose', hw: 'how', hwo: 'how', howd: 'how did',
   mch: 'much', wat: 'what', wht: 'what', wot: 'what', wats: 'whats', whatd: 'what did',
   whatve: 'what have', whatre: 'what are', wich: 'which', teh: 'the', waz: 'was', u: 'you',
   r: 'are', n: 'and', pls: 'please', plz: 'please', thx: 'thanks', abt: 'about', gimme: 'give me',
