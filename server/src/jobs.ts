@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts/routes';
+import { aiRoutes } from './ai/routes';
 import type { Api } from './http/api';
 import { proRoutes } from './pro/routes';
 import { quotaRoutes } from './quota/routes';
@@ -6,4 +7,4 @@ import type { Services } from './services';
 
 export type Job = (api: Api, services: Services) => void | Promise<void>;
 
-export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes];
+export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes, aiRoutes];

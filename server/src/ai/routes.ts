@@ -1,0 +1,115 @@
+import { MAX_AUDIO_BYTES, MAX_PHOTO_BYTES } from '@tillnote/core/limits';
+import { can } from '@tillnote/core/roles';
+import { base64Length } from '@tillnote/core/wire/ai';
+import {
+  askReplySchema,
+  askRequestSchema,
+  summaryReplySchema,
+  summaryRequestSchema,
+} from '@tillnote/core/wire/ask';
+import { receiptReplySchema, receiptRequestSchema } from '@tillnote/core/wire/receipt';
+import { voiceReplySchema, voiceRequestSchema } from '@tillnote/core/wire/voice';
+import type { FastifyRequest } from 'fastify';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/apiError';
+import { DEFAULT_BODY_BYTES } from '../http/bodies';
+import { ANY_TOKEN, callerOf } from '../http/callers';
+import { spendAction, spendOnce } from '../quota/quota';
+import type { Services } from '../services';
+import { answerQuestion } from './questions/answerQuestion';
+import type { ReaderTask, Readings } from './readerTask';
+import { summariseWeek } from './summary/summariseWeek';
+
+const config = { callers: ANY_TOKEN, perMinute: 60 };
+
+const takesFile = (maxBytes: number) => ({
+  config,
+  bodyLimit: base64Length(maxBytes) + DEFAULT_BODY_BYTES,
+});
+const TAKES_AGGREGATES = { config: { ...config, maxJsonValues: 250_000 }, bodyLimit: 2 * 2 ** 20 };
+
+function askerOf(request: FastifyRequest) {
+  const caller = callerOf(request, ANY_TOKEN);
+  if (caller.kind === 'staff' && !can(caller.role, 'ask')) {
+    throw new ApiError('forbidden', 'Questions and summaries need Full access.');
+  }
+  return caller;
+}
+
+export function aiRoutes(api: Api, services: Services) {
+  /** A reading costs nothing if the caller has cancelled by the time it is ready. */
+  function read<Kind extends keyof Readings>(request: FastifyRequest, task: ReaderTask<Kind>) {
+    const action = { caller: callerOf(request, ANY_TOKEN), today: task.context.today };
+    const isWanted = () => !request.socket.destroyed;
+    return spendAction(services, action, () => services.readers.read(task, isWanted), isWanted);
+  }
+
+  api.post(
+    '/v1/ai/voice',
+    {
+      ...takesFile(MAX_AUDIO_BYTES),
+      schema: {
+        summary: 'Turn a spoken sentence into draft entries',
+        body: voiceRequestSchema,
+        response: { 200: voiceReplySchema },
+      },
+    },
+    async (request) => {
+      const { audio, ...context } = request.body;
+      return read(request, { kind: 'voice', file: Buffer.from(audio, 'base64'), context });
+    },
+  );
+
+  api.post(
+    '/v1/ai/receipt',
+    {
+      ...takesFile(MAX_PHOTO_BYTES),
+      schema: {
+        summary: 'Turn a photo of a receipt into a draft entry',
+        body: receiptRequestSchema,
+        response: { 200: receiptReplySchema },
+      },
+    },
+    async (request) => {
+      const { image, ...context } = request.body;
+      return read(request, { kind: 'receipt', file: Buffer.from(image, 'base64'), context });
+    },
+  );
+
+  api.post(
+    '/v1/ai/ask',
+    {
+      ...TAKES_AGGREGATES,
+      schema: {
+        summary: "Answer a question from a ledger's totals",
+        body: askRequestSchema,
+        response: { 200: askReplySchema },
+      },
+    },
+    async (request) =>
+      spendAction(
+        services,
+        { caller: askerOf(request), today: request.body.today },
+        () => answerQuestion(request.body),
+        ({ declined }) => !declined,
+      ),
+  );
+
+  api.post(
+    '/v1/ai/summary',
+    {
+      ...TAKES_AGGREGATES,
+      schema: {
+        summary: "Sum up a week; a ledger's week costs once",
+        body: summaryRequestSchema,
+        response: { 200: summaryReplySchema },
+      },
+    },
+    async (request) => {
+      const { today, ledgerId, weekStart } = request.body;
+      const action = { caller: askerOf(request), today };
+      const summary = summariseWeek(request.body);
+      return { ...summary, usage: await spendOnce(services, action, `${ledgerId}:${weekStart}`) };
+    },
+  );
+}

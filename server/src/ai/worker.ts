@@ -1,0 +1,29 @@
+import { getPriority, setPriority } from 'node:os';
+import { Refusal } from '@tillnote/core/refusal';
+import type { ReaderOutcome, ReaderTask } from './readerTask';
+import { loadReceiptReader } from './receipts/receiptReader';
+import { loadVoiceReader } from './voice/voiceReader';
+
+// The program of an AI worker. Each model is loaded when it is first needed.
+
+const modelsDir = process.env.MODELS_DIR;
+let voiceReader: ReturnType<typeof loadVoiceReader> | undefined;
+let receiptReader: ReturnType<typeof loadReceiptReader> | undefined;
+
+async function read({ kind, file, context }: ReaderTask): Promise<ReaderOutcome> {
+  try {
+    const reader =
+      kind === 'voice'
+        ? await (voiceReader ??= loadVoiceReader(modelsDir))
+        : await (receiptReader ??= loadReceiptReader(modelsDir));
+    return { reading: await reader(file, context) };
+  } catch (fault) {
+    return fault instanceof Refusal ? { refusal: fault.message } : { fault };
+  }
+}
+
+// When the cores are all taken, sync goes first.
+setPriority(Math.max(getPriority(), 5));
+
+process.on('message', async (task: ReaderTask) => process.send?.(await read(task)));
+process.on('disconnect', () => process.exit());

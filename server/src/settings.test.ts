@@ -1,0 +1,30 @@
+import { readSettings } from './settings';
+
+test('with nothing set, the server listens on loopback, uses SQLite and trusts no proxy', () => {
+  expect(readSettings({ PORT: '' })).toMatchObject({
+    host: '127.0.0.1',
+    port: 4180,
+    databaseUrl: undefined,
+    trustedProxies: undefined,
+    rateLimitFactor: 1,
+  });
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['DATABASE_URL', 'mysql://shop:hunter2@db.example.com/shop'],
+  ['SMTP_URL', 'mail.example.com'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['AI_WORKERS', '-2'],
+  ['MODELS_DIR', '/no/such/place'],
+  ['LOG_LEVEL', 'loud'],
+])('%s=%s is refused by its name, without repeating its value', (name, value) => {
+  const read = () => readSettings({ [name]: value });
+  expect(read).toThrow(`${name} must`);
+  expect(read).not.toThrow(value);
+});
+
+test('a mail server needs a sender', () => {
+  expect(() => readSettings({ SMTP_URL: 'smtps://mail.example.com' })).toThrow('MAIL_FROM');
+});
