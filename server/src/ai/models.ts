@@ -25,7 +25,6 @@ export const MODEL_FILES = {
   'speech-detector.onnx': { ...SILERO, file: 'dist/silero_vad_v6.onnx' },
   'text-detector.onnx': { ...PADDLE, file: 'assets/ch_PP-OCRv4_det_infer.onnx' },
   'text-recogniser.onnx': { ...PADDLE, file: 'assets/ch_PP-OCRv4_rec_infer.onnx' },
-  'text-angle.onnx': { ...PADDLE, file: 'assets/ch_ppocr_mobile_v2.0_cls_infer.onnx' },
   'text-dictionary.txt': { ...PADDLE, file: 'assets/ppocr_keys_v1.txt' },
 } as const;
 

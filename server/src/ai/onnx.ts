@@ -30,8 +30,14 @@ export function openSession(path: string, options: Runtime.InferenceSession.Sess
     enableCpuMemArena: false,
     enableMemPattern: false,
     logSeverityLevel: 3,
-    // Spinning threads would take the cores from sync between runs.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    extra: {
+      session: {
+        // Spinning threads would take the cores from sync between runs.
+        intra_op: { allow_spinning: '0' },
+        // Unpacks quantised constants once, instead of in every run.
+        disable_quant_qdq: '1',
+      },
+    },
     ...options,
   });
 }

@@ -21,7 +21,7 @@ export function stemOf(word: string): string {
 
 export function wordsOf(text: string): string[] {
   const plain = fold(text).replace(/['’]/g, '').replaceAll('&', ' and ');
-  return plain.match(/\p{L}[\p{L}\p{M}]*|\p{N}+/gu) ?? [];
+  return plain.match(/\p{L}[\p{L}\p{M}]*|\p{N}+|\p{Sc}/gu) ?? [];
 }
 
 /** Finds known phrases among words. Where phrases overlap, the first and longest wins. */
@@ -39,9 +39,9 @@ export class Phrases<Value> {
   }
 
   /** From lists of phrases, each under the value that it stands for. */
-  static from<Key extends string>(lists: Record<Key, string>): Phrases<Key> {
-    const keys = Object.keys(lists) as Key[];
-    return new Phrases(keys.flatMap((key) => listOf(lists[key]).map((each) => [each, key])));
+  static from<Key extends string | number>(lists: Record<Key, string>): Phrases<`${Key}`> {
+    const entries = Object.entries(lists) as [`${Key}`, string][];
+    return new Phrases(entries.flatMap(([key, list]) => listOf(list).map((each) => [each, key])));
   }
 
   at(words: readonly string[], start: number): PhraseMatch<Value> | null {

@@ -1,7 +1,7 @@
 import { OTHER } from '@tillnote/core/categories';
 import { ENTRY_TYPES, type EntryType } from '@tillnote/core/records';
 import type { AiContext } from '@tillnote/core/wire/ai';
-import { listOf, type PhraseMatch, Phrases, wordsOf } from './phrases';
+import { listOf, Phrases, wordsOf } from './phrases';
 import { EXPENSE_TOPICS } from './vocabulary/expense';
 import { INCOME_TOPICS } from './vocabulary/income';
 import type { Topic } from './vocabulary/topic';
@@ -36,18 +36,20 @@ const VOCABULARY = new Phrases(
   ),
 );
 
-function mentionsIn(words: string[]) {
-  const matches = VOCABULARY.findAll(words);
-  const describes = ({ end }: PhraseMatch<unknown>, next?: (typeof matches)[number]) =>
-    words[end] === 'of' ||
-    (next?.start === end && next.values.some(({ strength }) => strength !== 'hints'));
+/** Where the name of a thing that shops buy or sell ends, if one starts here. */
+export function endOfThing(words: string[], start: number): number | undefined {
+  const match = VOCABULARY.at(words, start);
+  return match?.values.some(({ strength }) => strength !== 'hints') ? match.end : undefined;
+}
 
-  return matches.flatMap((match, index) =>
-    match.values.map(({ strength, ...topic }) => {
-      const isAside = strength !== 'names' && describes(match, matches[index + 1]);
-      return { ...topic, weight: WEIGHTS[strength] * (isAside ? DESCRIBING_SHARE : 1) };
-    }),
-  );
+function mentionsIn(words: string[]) {
+  return VOCABULARY.findAll(words).flatMap(({ end, values }) => {
+    const describes = words[end] === 'of' || endOfThing(words, end) !== undefined;
+    return values.map(({ strength, ...topic }) => {
+      const share = describes && strength !== 'names' ? DESCRIBING_SHARE : 1;
+      return { ...topic, weight: WEIGHTS[strength] * share };
+    });
+  });
 }
 
 /** The ledger's categories, of either type, that a text points to, the likeliest first. */

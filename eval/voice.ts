@@ -1,0 +1,36 @@
+import { readFile } from 'node:fs/promises';
+import { Refusal } from '@tillnote/core/refusal';
+import { z } from 'zod';
+import { loadVoiceReader } from '../server/src/ai/voice/voiceReader';
+import { amountsVerdict, compareDrafts, expectedDraftsSchema } from './drafts';
+import type { RunCase } from './kind';
+
+const caseSchema = z.object({
+  file: z.string(),
+  /** Clips are scored apart by this, such as "clean" or "noise15". */
+  condition: z.string().default('clips'),
+  expect: expectedDraftsSchema.optional(),
+});
+
+function asRefused(error: unknown) {
+  if (!(error instanceof Refusal)) throw error;
+  return { drafts: [], transcript: '', refusal: error.message };
+}
+
+export async function load(): Promise<RunCase> {
+  const read = await loadVoiceReader();
+  return async ({ fields, context, resolve }) => {
+    const { file, condition, expect } = caseSchema.parse(fields);
+    const line = await read(await readFile(resolve(file)), context).catch(asRefused);
+    // The first amount counts. With no speech, no draft may have one.
+    const scored = expect?.length ? line.drafts.slice(0, 1) : line.drafts;
+    return {
+      label: file,
+      line,
+      verdicts: expect
+        ? { [`amount (${condition})`]: amountsVerdict(scored, expect.slice(0, 1)) }
+        : {},
+      detail: `heard "${line.transcript}", ${compareDrafts(line.drafts, expect)}`,
+    };
+  };
+}

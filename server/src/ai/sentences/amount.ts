@@ -1,0 +1,89 @@
+import type { AiContext } from '@tillnote/core/wire/ai';
+import { Phrases, stemOf, wordsOf } from '../categories/phrases';
+import { type Exact, exact, ONE, toMinor } from './exact';
+import { has, is, type Part, runOnFrom, textOf, UNITS } from './part';
+import { LEAST_BY_CATEGORY, LEAST_BY_WORD, WHOLE_PRICE_CURRENCIES } from './vocabulary/money';
+
+/** What a clause's figures can come to, the likeliest first. */
+interface Readings {
+  values: Exact[];
+  /** None is likely enough to fill in. */
+  isOpen?: boolean;
+}
+
+const LARGE_SUMS = Phrases.from(LEAST_BY_WORD);
+
+/** The least that this clause's amount is likely to be, in whole units. */
+function leastLikely(clause: Part[], builtInName: string, context: AiContext): bigint {
+  const { minorDigits, currency } = context;
+  if (minorDigits === 0 || WHOLE_PRICE_CURRENCIES.includes(currency.toLowerCase())) return 100n;
+  const byWord = LARGE_SUMS.findAll(wordsOf(textOf(clause))).flatMap(({ values }) => values);
+  return BigInt(Math.max(Number(LEAST_BY_CATEGORY[builtInName] ?? 0), ...byWord.map(Number)));
+}
+
+/** "Two fifty" is 2.50 for a tea and 250 for the rent. */
+function valuesOf({ figure, word }: Part, least: bigint): Exact[] {
+  if (!figure?.asHundreds) return figure ? [figure.value] : [];
+  const { value, asHundreds, currency } = figure;
+  // Nobody says "three eighty pounds" for 3.80, and a price tag ends in ninety nine.
+  const isPriceTag = least < 20n && /(ninety nine|99)$/.test(word);
+  const isLarge = value < least * ONE || (currency && value < exact(10));
+  if (isLarge && !isPriceTag) return [asHundreds, value];
+  return value < exact(20) ? [value, asHundreds] : [value];
+}
+
+/** How many of a thing a price is for one of. Null where the units do not agree. */
+function quantityOf(clause: Part[], priceAt: number): Exact | null {
+  const after = runOnFrom(clause, priceAt);
+  const unit = is(after, 'per') ? clause[priceAt + 2] : undefined;
+  const isRate = after?.word === 'per' || is(unit, ...UNITS, 'thing');
+  if (!isRate && !has(clause, 'each') && !is(clause[priceAt - 1], 'times')) return ONE;
+
+  const counts = clause.flatMap(({ figure }, index) =>
+    figure && is(clause[index], 'count') ? [{ value: figure.value, of: clause[index + 1] }] : [],
+  );
+  const inSameUnit = unit && counts.find(({ of }) => stemOf(of?.word ?? '') === stemOf(unit.word));
+  if (inSameUnit) return inSameUnit.value;
+  const [count] = counts;
+  if (!count || is(unit, 'period')) return ONE;
+  if (is(unit, 'measure') && is(count.of, 'measure')) {
+    // "Kg" and "kilo" are one unit, as are "hrs" and "hour". Grams and kilos are not.
+    return count.of?.word[0] === unit?.word[0] ? count.value : null;
+  }
+  return count.of?.word === 'dozen' ? count.value * 12n : count.value;
+}
+
+function readingsOf(clause: Part[], least: bigint): Readings {
+  const prices = clause.filter((part) => is(part, 'price'));
+  const [first, second] = prices;
+  if (!first) return { values: [] };
+  if (!second) {
+    const quantity = quantityOf(clause, clause.indexOf(first));
+    if (quantity === null) return { values: [], isOpen: true };
+    // The price of one says nothing about the size of the whole.
+    const each = valuesOf(first, quantity === ONE || least >= 100n ? least : 0n);
+    return { values: each.map((value) => (value * quantity) / ONE) };
+  }
+
+  const values = prices.flatMap((price) => valuesOf(price, least).slice(0, 1));
+  const [a = 0n, b = 0n] = values;
+  if (has(clause, 'total')) return { values: values.slice(-1) };
+  if (prices.length === 2 && has(clause, 'less')) return { values: [a - b] };
+  if (prices.length === 2 && has(clause, 'times')) return { values: [(a * b) / ONE] };
+  return { values, isOpen: true };
+}
+
+export function amountOf(clause: Part[], builtInName: string, context: AiContext) {
+  const { values, isOpen } = readingsOf(clause, leastLikely(clause, builtInName, context));
+  const amounts = values.map((value) => toMinor(value, context.minorDigits));
+  const amountMinor = isOpen && new Set(amounts).size > 1 ? null : (amounts[0] ?? null);
+  const others = amounts.flatMap((each) => (each === null || each === amountMinor ? [] : [each]));
+  const foreign = clause.find(
+    (part) => is(part, 'price') && (part.figure?.currency ?? context.currency) !== context.currency,
+  );
+  return {
+    amountMinor,
+    amountChoices: [...new Set(others)].slice(0, 3),
+    foreignCurrency: foreign?.figure?.currency ?? null,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Day } from '@tillnote/core/days';
+import { Phrases } from '../categories/phrases';
+import type { Exact } from './exact';
+import { isPause } from './sentence';
+import { WORDS } from './vocabulary/words';
+
+export const WORD_PHRASES = Phrases.from(WORDS);
+
+/** What a number is in its sentence. An aside is money that did not change hands. */
+export type Role = 'price' | 'count' | 'label' | 'aside';
+
+/** A `thing` is any word that is not grammar. A `known` one is in the categories' vocabulary. */
+export type Tag = keyof typeof WORDS | Role | 'date' | 'thing' | 'known';
+
+export interface Figure {
+  value: Exact;
+  /** "Two fifty" is 2.50, and may also be this: 250. */
+  asHundreds?: Exact;
+  /** Set where the words show that it is money. */
+  currency?: string;
+}
+
+export interface SaidDate {
+  /** Missing where the words name a day that does not exist. */
+  day: Day | undefined;
+  isVague?: boolean;
+}
+
+/** A word, phrase, figure or date of a sentence. */
+export interface Part {
+  text: string;
+  /** The spaces and punctuation before it. */
+  gap: string;
+  /** As the vocabulary spells it. */
+  word: string;
+  tags: Tag[];
+  figure?: Figure;
+  date?: SaidDate;
+}
+
+export const VERBS: Tag[] = ['sell', 'buy', 'pay', 'cost', 'charge', 'earn', 'get'];
+export const PAYMENTS: Tag[] = ['cash', 'card', 'transfer'];
+export const UNITS: Tag[] = ['measure', 'period', 'container'];
+export const GLUE: Tag[] = ['filler', 'article', 'speaker', 'us', 'link', 'preposition', 'joiner'];
+
+export const is = (part: Part | undefined, ...tags: Tag[]) =>
+  tags.some((tag) => part?.tags.includes(tag));
+
+export const has = (parts: Part[], ...tags: Tag[]) => parts.some((part) => is(part, ...tags));
+
+/** The part after this one, unless a pause comes between them. */
+export const runOnFrom = (parts: Part[], index: number) =>
+  isPause(parts[index + 1]?.gap) ? undefined : parts[index + 1];
+
+/** The parts up to the first that has one of these tags. */
+export function until(parts: Part[], ...tags: Tag[]): Part[] {
+  const end = parts.findIndex((part) => is(part, ...tags));
+  return end < 0 ? parts : parts.slice(0, end);
+}
+
+export const textOf = (parts: Part[]) => parts.map(({ text }) => text).join(' ');

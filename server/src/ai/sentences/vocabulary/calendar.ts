@@ -1,0 +1,61 @@
+/** By how many days each is from today. */
+export const NEAR_DAYS = {
+  '-2': 'day before yesterday, the day before yesterday, night before last, the night before last',
+  '-1': 'yesterday, yday, last night, last evening',
+  0: 'today, to day, tonight, this morning, this afternoon, this arvo, this evening, just now',
+  1: 'tomorrow, to morrow, tmrw',
+  2: 'day after tomorrow, the day after tomorrow',
+};
+
+/** Monday is 1. */
+export const WEEKDAYS = {
+  1: 'monday, mon',
+  2: 'tuesday, tue',
+  3: 'wednesday, wed',
+  4: 'thursday, thu, thur',
+  5: 'friday, fri',
+  6: 'saturday, sat',
+  7: 'sunday, sun',
+};
+
+/** They are days only after "on", "last" or "next": sun cream has no date. */
+export const ALSO_PLAIN_WORDS = ['sat', 'sun'];
+
+export const MONTHS = {
+  1: 'january, jan',
+  2: 'february, feb',
+  3: 'march, mar',
+  4: 'april, apr',
+  5: 'may',
+  6: 'june, jun',
+  7: 'july, jul',
+  8: 'august, aug',
+  9: 'september, sep, sept',
+  10: 'october, oct',
+  11: 'november, nov',
+  12: 'december, dec',
+};
+
+export const HOLIDAYS = {
+  '01-01': 'new years day',
+  '02-14': 'on valentines day',
+  '10-31': 'on halloween',
+  '12-24': 'christmas eve, xmas eve',
+  '12-25': 'christmas day, xmas day',
+  '12-26': 'boxing day',
+  '12-31': 'new years eve',
+};
+
+export const SPANS = { day: 'day, night', week: 'week', fortnight: 'fortnight', month: 'month' };
+
+export const POINTERS = {
+  last: 'last, this past, past',
+  next: 'next, this coming, coming',
+  this: 'this',
+};
+
+export const LOOKING = {
+  ahead: `due, will, ill, going to, gonna, upcoming, scheduled, expecting, to be paid, need to pay,
+    have to pay, payable`,
+  back: 'was due, were due, been due, due to, due since',
+};
