@@ -1,0 +1,29 @@
+/** Text as the model read it, with how sure it is of each character, from 0 to 1. */
+export interface Print {
+  text: string;
+  certainties: number[];
+}
+
+/** Two spaces stand for the gap between columns, which no number reaches across. */
+export const COLUMN_GAP = '  ';
+
+export function joinPrints(prints: Print[]): Print {
+  return {
+    text: prints.map(({ text }) => text).join(COLUMN_GAP),
+    certainties: prints.flatMap(({ certainties }) => [...certainties, 1, 1]),
+  };
+}
+
+/** The average certainty of the characters, spaces aside. */
+export function legibilityOf({ text, certainties }: Print): number {
+  const inked = certainties.filter((_, index) => text[index]?.trim());
+  return inked.reduce((sum, each) => sum + each, 0) / Math.max(inked.length, 1);
+}
+
+/** A number is as certain as its least certain digit. */
+export function certaintyOfDigits(print: Print, start: number, length: number): number {
+  const digits = print.certainties
+    .slice(start, start + length)
+    .filter((_, index) => /\d/.test(print.text.charAt(start + index)));
+  return Math.min(1, ...digits);
+}

@@ -1,0 +1,25 @@
+import { CURRENCY_CODES, CURRENCY_SIGNS } from '../vocabulary/currencies';
+import { type Line, valueOf } from './lines';
+
+const NAMED = new RegExp(
+  `(?<![A-Z])(?:${[...Object.keys(CURRENCY_SIGNS), ...CURRENCY_CODES].join('|')})(?![A-Z])`,
+  'g',
+);
+
+const usesDollarSign = (currency: string) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .format(1)
+    .includes('$');
+
+/** The currency that the receipt's sums are in, if it is not the ledger's. */
+export function findForeignCurrency(lines: Line[], ledgerCurrency: string): string | null {
+  const sums = lines
+    .filter((line) => (line.role === 'plain' ? line.wording.length <= 3 : valueOf(line)))
+    .map(({ print }) => print.text.toUpperCase());
+  const named = sums
+    .flatMap((text) => text.match(NAMED) ?? [])
+    .map((name) => CURRENCY_SIGNS[name] ?? name);
+  if (named.includes(ledgerCurrency)) return null;
+  const isInDollars = sums.filter((text) => /\$ *\d/.test(text)).length > 1;
+  return named[0] ?? (isInDollars && !usesDollarSign(ledgerCurrency) ? 'USD' : null);
+}

@@ -1,0 +1,55 @@
+import type { Print } from '../print';
+import { type Figure, figuresIn } from './figures';
+import { isSum, type Role, roleOf } from './roles';
+import { wordingOf } from './wording';
+
+/** A row of the receipt, understood. */
+export interface Line {
+  print: Print;
+  wording: string;
+  role: Role;
+  figures: Figure[];
+  /** The figure that the words speak of: the rightmost that is printed as a price. */
+  figure: Figure | null;
+}
+
+export const valueOf = (line: Line) => line.figure?.value ?? null;
+
+/** Everything that the line's figure could be. */
+export function readingsOf({ figure }: Line): number[] {
+  if (!figure) return [];
+  return figure.value === null ? figure.guesses : [figure.value];
+}
+
+export const pricesOf = (line: Line) => line.figures.flatMap(({ value }) => value ?? []);
+
+/** Not counting a currency's sign or a tax code. */
+export const hasWords = ({ wording }: Line) =>
+  /\p{L}{4}|\p{L}{3} \p{L}{2}|\p{Script=Han}{2}/u.test(wording);
+
+function lineOf(print: Print, decimals: number): Line {
+  const wording = wordingOf(print.text);
+  const figures = figuresIn(print, decimals);
+  const figure =
+    figures.findLast(({ value }) => value !== null) ??
+    figures.findLast(({ guesses }) => guesses.length > 0);
+  return { print, wording, role: roleOf(wording), figures, figure: figure ?? null };
+}
+
+/** A sum in large print often has its figure on a row of its own, below its label or above. */
+function withStrayFigures(lines: Line[]): Line[] {
+  const taken = new Set<Line>();
+  const isStray = (line?: Line) =>
+    line?.role === 'plain' && valueOf(line) !== null && !hasWords(line) && !taken.has(line);
+  return lines
+    .map((line, index) => {
+      const stray = [lines[index + 1], lines[index - 1]].find(isStray);
+      if (!isSum(line) || line.figure || !stray || pricesOf(stray).length > 1) return line;
+      taken.add(stray);
+      return { ...line, figures: stray.figures, figure: stray.figure };
+    })
+    .filter((line) => !taken.has(line));
+}
+
+export const linesOf = (rows: Print[], decimals: number) =>
+  withStrayFigures(rows.map((row) => lineOf(row, decimals)));

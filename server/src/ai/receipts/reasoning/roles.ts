@@ -1,0 +1,43 @@
+import * as labels from '../vocabulary/labels';
+import { anyOf } from './wording';
+
+const TOTAL = anyOf(labels.TOTAL);
+
+/** The first that fits decides, so "total tax" is tax and "cash change" is change. */
+const ROLES = [
+  ['aside', anyOf(labels.ASIDE)],
+  ['subtotal', anyOf(labels.SUBTOTAL)],
+  ['due', anyOf(labels.DUE)],
+  ['total', TOTAL, anyOf(labels.INCLUDING)],
+  ['rounding', anyOf(labels.ROUNDING)],
+  ['tip', anyOf(labels.TIP)],
+  ['discount', anyOf(labels.DISCOUNT)],
+  ['tax', anyOf(labels.TAX)],
+  ['fee', anyOf(labels.FEE)],
+  ['change', anyOf(labels.CHANGE)],
+  ['transfer', anyOf(labels.TRANSFER)],
+  ['card', anyOf(labels.CARD)],
+  ['cash', anyOf(labels.CASH)],
+  ['paid', anyOf(labels.PAID)],
+  ['total', TOTAL],
+  ['amount', anyOf(labels.AMOUNT)],
+] as const;
+
+/** What a row's words say that its figure is. A plain row is most often an item. */
+export type Role = (typeof ROLES)[number][0] | 'plain';
+
+export function roleOf(wording: string): Role {
+  const found = ROLES.find(([, ...patterns]) => patterns.every((each) => each.test(wording)));
+  return found?.[0] ?? 'plain';
+}
+
+const among =
+  (...roles: Role[]) =>
+  ({ role }: { role: Role }) =>
+    roles.includes(role);
+
+export const isTotal = among('total', 'due');
+export const isSum = among('subtotal', 'total', 'due');
+export const isPayment = among('cash', 'card', 'transfer', 'paid');
+export const isAddition = among('tax', 'fee', 'tip');
+export const isAdjustment = among('tax', 'fee', 'tip', 'discount', 'rounding');

@@ -1,0 +1,76 @@
+import { partsOf } from './arithmetic';
+import { type Line, readingsOf, valueOf } from './lines';
+import { isAdjustment, isTotal } from './roles';
+import { evidenceForTotal } from './totalEvidence';
+import { tally } from './votes';
+
+/** In the weights of totalEvidence: a clear label is enough, and a second witness makes it sure. */
+const ENOUGH = 1.9;
+const CONFIRMED = 3.8;
+/** How many times the runner-up's weight the winner needs. */
+const LEAD = { enough: 1.4, confirmed: 2 };
+
+export interface Total {
+  /** Null when nothing is believable, or two figures are too close to call. */
+  value: number | null;
+  isSure: boolean;
+  /** Other readings, the likeliest first. */
+  others: number[];
+}
+
+/** Figures that a later total is built on, such as the bill before its tip or rounding. */
+function stepsOnTheWay(lines: Line[]): number[] {
+  return lines.flatMap((line, index) => {
+    if (!isTotal(line) && line.role !== 'card') return [];
+    return readingsOf(line).flatMap((value) => {
+      const [base, ...rest] = partsOf(value, lines.slice(0, index)) ?? [];
+      return base && rest.some(isAdjustment)
+        ? readingsOf(base).filter((step) => step !== value)
+        : [];
+    });
+  });
+}
+
+/** The line for a tip below the bill, where one is printed or written in by hand. */
+function tipBelow(value: number, lines: Line[]): Line[] {
+  const billIndex = lines.findIndex((line) => line.role !== 'plain' && valueOf(line) === value);
+  const below = billIndex < 0 ? [] : lines.slice(billIndex + 1);
+  const index = below.findIndex((line, at) => {
+    const next = below[at + 1];
+    return line.role === 'tip' && next && isTotal(next) && valueOf(next) !== value;
+  });
+  return index < 0 ? [] : below.slice(index, index + 2);
+}
+
+/** The total as it would be without its tip, or with one that it does not hold. */
+function tipChoices(value: number, lines: Line[]): number[] {
+  const index = lines.findLastIndex((line) => line.role === 'tip' && valueOf(line));
+  const tip = lines[index]?.figure?.value;
+  if (!tip) return [];
+  const isInside = lines.slice(index + 1).some((line) => readingsOf(line).includes(value));
+  return [isInside ? value - tip : value + tip];
+}
+
+/** Weighs the evidence of every look at the receipt. */
+export function findTotal(looks: Line[][]): Total {
+  const steps = new Set(looks.flatMap(stepsOnTheWay));
+  const ranked = tally(looks.flatMap(evidenceForTotal));
+  const [best, second] = ranked.filter(({ value }) => !steps.has(value));
+  if (!best) return { value: null, isSure: false, others: [] };
+
+  const weight = best.weight / looks.length;
+  const lead = best.weight / (second?.weight ?? 0);
+  const tipLines = looks.flatMap((lines) => tipBelow(best.value, lines));
+  const hasUnreadTip = tipLines.some((line) => line.figure);
+  const isFound = weight >= ENOUGH && lead >= LEAD.enough && !hasUnreadTip;
+  const isSure = weight >= CONFIRMED && lead >= LEAD.confirmed && tipLines.length === 0;
+
+  const rivals = isSure ? [] : ranked.map(({ value }) => value);
+  const others = [
+    ...rivals.slice(0, 1),
+    ...looks.flatMap((lines) => tipChoices(best.value, lines)),
+    ...rivals,
+  ];
+  const value = isFound ? best.value : null;
+  return { value, isSure, others: [...new Set(others)].filter((other) => other !== value) };
+}
