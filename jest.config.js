@@ -7,6 +7,7 @@ export default {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/scripts/release/'],
       modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
       transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`],

@@ -33,7 +33,7 @@ async function step(name, work) {
 const script = (name) => succeeds('npm', ['run', '--silent', name]);
 const jest = (...args) => succeeds('jest', [...args, '--json', '--outputFile', REPORT]);
 
-installPrograms([...BROWSER_TEST_PROGRAMS, 'initdb']);
+installPrograms([...BROWSER_TEST_PROGRAMS, 'initdb', 'strace']);
 installPackages();
 mkdirSync(fromRoot('.cache'), { recursive: true });
 

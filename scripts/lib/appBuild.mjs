@@ -28,10 +28,10 @@ function fingerprint(settings) {
  * Bundles the app for one platform from the "dev" or the "release" entry, unless nothing has
  * changed since the last time. Returns the folder, which also holds the source maps.
  */
-export async function buildApp(platform, entry, settings = {}) {
+export async function buildApp(platform, entry) {
   const folder = fromRoot('.cache', entry === 'dev' ? platform : `${entry}-${platform}`);
   const inherited = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const env = { ...settings, ...Object.fromEntries(inherited), TILLNOTE_ENTRY: entry };
+  const env = { ...Object.fromEntries(inherited), TILLNOTE_ENTRY: entry };
   const stampFile = `${folder}.stamp`;
   const stamp = fingerprint(env);
   if (existsSync(folder) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) {
