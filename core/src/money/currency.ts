@@ -5,6 +5,7 @@ export interface Currency {
   code: string;
   name: string;
   minorDigits: number;
+  countries: string[];
 }
 
 export const denominationSchema = z.object({
@@ -18,12 +19,20 @@ export type Denomination = z.infer<typeof denominationSchema>;
 const PLACEHOLDER_CODES = ['XTS', 'XXX'];
 // ISO gives the rupiah two digits, but no till has printed them for decades.
 const DIGITS_IN_PRACTICE: Record<string, number> = { IDR: 0 };
-const NEWER_THAN_THE_LIST = [{ code: 'XCG', name: 'Caribbean Guilder', minorDigits: 2 }];
+const NEWER_THAN_THE_LIST = [
+  {
+    code: 'XCG',
+    name: 'Caribbean Guilder',
+    minorDigits: 2,
+    countries: ['Curaçao', 'Sint Maarten'],
+  },
+];
 
 export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !PLACEHOLDER_CODES.includes(code))
-  .map(({ code, currency, digits }) => ({
+  .map(({ code, currency, digits, countries }) => ({
     code,
+    countries,
     name: currency,
     minorDigits: DIGITS_IN_PRACTICE[code] ?? digits,
   }))

@@ -1,0 +1,65 @@
+import { MAX_AMOUNT_MINOR } from '@tillnote/core/limits';
+import { denominationOf } from '@tillnote/core/money/currency';
+import { toDecimalText } from '@tillnote/core/money/format';
+import { Refusal } from '@tillnote/core/refusal';
+import { and, eq } from 'drizzle-orm';
+import type { Writer } from './database';
+import { editLedger, ledgerToChange } from './ledgers';
+import { editRecords, RECORD_TABLES, selectRecords, type Stored } from './records';
+import type { Ledger } from './schema';
+
+const KINDS_WITH_MONEY = ['entry', 'repeatRule', 'dayClose'] as const;
+type MoneyKind = (typeof KINDS_WITH_MONEY)[number];
+const PAGE = 2000;
+
+/** The record with every `…Minor` figure in the new digits, and the first that does not fit. */
+function rescale<T>(record: T, digitsGained: number): { rescaled: T; misfit?: number } {
+  const factor = 10 ** Math.abs(digitsGained);
+  let misfit: number | undefined;
+  const json = JSON.stringify(record, (field, value: unknown) => {
+    if (!field.endsWith('Minor') || typeof value !== 'number') return value;
+    const scaled = digitsGained > 0 ? value * factor : value / factor;
+    if (!Number.isInteger(scaled) || Math.abs(scaled) > MAX_AMOUNT_MINOR) misfit ??= value;
+    return scaled;
+  });
+  return { rescaled: JSON.parse(json) as T, misfit };
+}
+
+async function rescaleAll(tx: Writer, ledger: Ledger, kind: MoneyKind, currency: string) {
+  const table = RECORD_TABLES[kind];
+  const digitsGained = denominationOf(currency).minorDigits - ledger.minorDigits;
+  let page: Stored<MoneyKind>[] = [];
+  do {
+    page = await selectRecords(tx, ledger.id, kind, { afterId: page.at(-1)?.id, limit: PAGE });
+    const fitting = [];
+    for (const record of page) {
+      const { rescaled, misfit } = rescale(record, digitsGained);
+      if (misfit === undefined) {
+        fitting.push(rescaled);
+      } else if (record.deleted) {
+        // It could only come back with a wrong figure.
+        await tx.delete(table).where(and(eq(table.ledgerId, ledger.id), eq(table.id, record.id)));
+      } else {
+        const figure = toDecimalText(misfit, ledger.minorDigits);
+        const reason = digitsGained > 0 ? 'is too large for' : 'has more decimals than';
+        throw new Refusal(`This ledger holds ${figure}, which ${reason} ${currency}.`);
+      }
+    }
+    await editRecords(tx, ledger, kind, fitting);
+  } while (page.length === PAGE);
+}
+
+/** Relabels the ledger and never converts: 12.50 stays 12.50. */
+export async function changeCurrency(tx: Writer, ledgerId: string, currency: string) {
+  const ledger = await ledgerToChange(tx, ledgerId, 'manageLedger');
+  const next = denominationOf(currency);
+  if (next.minorDigits !== ledger.minorDigits) {
+    if (ledger.shared) {
+      throw new Refusal(
+        `${currency} and ${ledger.currency} have different decimals, so entries that staff have not sent yet would be misread. Stop sharing first.`,
+      );
+    }
+    for (const kind of KINDS_WITH_MONEY) await rescaleAll(tx, ledger, kind, currency);
+  }
+  await editLedger(tx, ledgerId, next);
+}

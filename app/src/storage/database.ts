@@ -1,0 +1,61 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { Clock, SqlDriver, SqlValue } from '../device/ports';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
+
+/** An open transaction, and the time at which it began. */
+export type Writer = Reader &
+  Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'> & { now: number };
+
+type WriteListener = (tableNames: ReadonlySet<string>) => void;
+
+/** Work takes turns on one connection. Calling `read` or `write` inside either never returns. */
+export interface Database {
+  read<T>(work: (db: Reader) => Promise<T>): Promise<T>;
+  /** All of the work is stored durably, or none of it. */
+  write<T>(work: (tx: Writer) => Promise<T>): Promise<T>;
+  /** Hears which tables each commit wrote to. Returns the way to stop listening. */
+  onWrite(listener: WriteListener): () => void;
+  close(): Promise<void>;
+}
+
+const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32000;`;
+const WRITTEN_TABLE = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
+
+export async function openDatabase(driver: SqlDriver, clock: Clock): Promise<Database> {
+  await driver.exec(SETTINGS);
+  await migrate(driver);
+
+  const turn = new Mutex();
+  const listeners = new Set<WriteListener>();
+  let written = new Set<string>();
+
+  const db = drizzle(async (sql, params: SqlValue[], method) => {
+    const table = WRITTEN_TABLE.exec(sql)?.[1];
+    if (table) written.add(table);
+    const rows = await driver.query(sql, params);
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+
+  return {
+    read: (work) => turn.runExclusive(() => work(db)),
+    async write(work) {
+      const tableNames = new Set<string>();
+      const result = await turn.runExclusive(() => {
+        written = tableNames;
+        return inTransaction(driver, () => work(Object.assign(db, { now: clock.now() })));
+      });
+      if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
+      return result;
+    },
+    onWrite(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => turn.runExclusive(() => driver.close()),
+  };
+}

@@ -1,0 +1,48 @@
+import { entrySchema, type RecordOf } from '@tillnote/core/records';
+import { Refusal } from '@tillnote/core/refusal';
+import type { Reader, Writer } from './database';
+import { ledgerToChange } from './ledgers';
+import { editRecords, findRecords } from './records';
+import type { Entry, Ledger } from './schema';
+
+export type EntryKey = Pick<Entry, 'ledgerId' | 'id'>;
+
+/** What is left out stays as it is, or starts empty in a new entry. */
+export type EntryInput = Pick<Entry, 'id' | 'type' | 'amountMinor' | 'categoryId' | 'date'> &
+  Partial<RecordOf<'entry'>>;
+
+export const findEntry = async (db: Reader, { ledgerId, id }: EntryKey): Promise<Entry | null> =>
+  (await findRecords(db, ledgerId, 'entry', [id])).get(id) ?? null;
+
+export function newEntry(ledger: Ledger, now: number, input: EntryInput): RecordOf<'entry'> {
+  return {
+    note: '',
+    source: 'manual',
+    items: [],
+    receiptPhotoId: null,
+    paymentMethod: null,
+    taxMinor: null,
+    importId: null,
+    authorUid: ledger.ownUid,
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+    ...input,
+  };
+}
+
+/** Adds or changes an entry. The caller chooses the id, so saving twice still makes one. */
+export async function saveEntry(tx: Writer, ledgerId: string, input: EntryInput): Promise<void> {
+  const ledger = await ledgerToChange(tx, ledgerId, 'record');
+  const existing = await findEntry(tx, { ledgerId, id: input.id });
+  const entry = newEntry(ledger, tx.now, { ...existing, ...input, deleted: false });
+  await editRecords(tx, ledger, 'entry', [entrySchema.parse(entry)]);
+}
+
+/** Deletes an entry, or brings it back. */
+export async function setEntryDeleted(tx: Writer, key: EntryKey, deleted: boolean): Promise<void> {
+  const ledger = await ledgerToChange(tx, key.ledgerId, 'record');
+  const entry = await findEntry(tx, key);
+  if (!entry) throw new Refusal('That entry is no longer on this device.');
+  await editRecords(tx, ledger, 'entry', [{ ...entry, deleted }]);
+}

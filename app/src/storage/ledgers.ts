@@ -1,0 +1,79 @@
+import { STARTER_CATEGORIES } from '@tillnote/core/categories';
+import { denominationOf } from '@tillnote/core/money/currency';
+import { ledgerSettingsSchema, nextStamp, type RecordOf } from '@tillnote/core/records';
+import { Refusal } from '@tillnote/core/refusal';
+import { can, type Ability } from '@tillnote/core/roles';
+import { eq } from 'drizzle-orm';
+import { v4 as newId } from 'uuid';
+import { z } from 'zod';
+import type { Reader, Writer } from './database';
+import { putRecords, stateAfterEdit } from './records';
+import { ledgers, type Ledger } from './schema';
+import { storedValue } from './storedValue';
+
+export const selectedLedgerId = storedValue('selectedLedgerId', z.string().nullable(), null);
+
+/** How a ledger stands while only this device knows of it. */
+export const UNSHARED = {
+  shared: false,
+  remoteId: null,
+  ownerUid: null,
+  ownUid: null,
+  role: 'owner',
+  readOnly: false,
+  syncState: 'local',
+  syncError: null,
+} satisfies Partial<Ledger>;
+
+export const isOwn = (ledger: Ledger) => ledger.role === 'owner';
+
+export const listLedgers = (db: Reader): Promise<Ledger[]> =>
+  db.select().from(ledgers).orderBy(ledgers.createdAt, ledgers.id);
+
+export const findLedger = (db: Reader, id: string): Promise<Ledger | undefined> =>
+  db.select().from(ledgers).where(eq(ledgers.id, id)).get();
+
+/** The ledger as it stands now, provided that this user may make such a change in it. */
+export async function ledgerToChange(db: Reader, id: string, ability: Ability): Promise<Ledger> {
+  const ledger = await findLedger(db, id);
+  if (!ledger) throw new Refusal('That ledger is no longer on this device.');
+  if (!can(ledger.role, ability)) throw new Refusal('Ask the owner of this ledger to do that.');
+  if (ledger.readOnly) throw new Refusal('This ledger is read-only until its owner renews Pro.');
+  return ledger;
+}
+
+export async function insertLedger(tx: Writer, name: string, currency: string): Promise<Ledger> {
+  const settings = ledgerSettingsSchema.parse({
+    ...denominationOf(currency),
+    id: newId(),
+    name,
+    taxRate: null,
+    updatedAt: tx.now,
+  });
+  const ledger = { ...settings, ...UNSHARED, createdAt: tx.now };
+  await tx.insert(ledgers).values(ledger);
+
+  const unchanged = { successorId: null, taxRate: null, deleted: false, updatedAt: tx.now };
+  const builtIn = STARTER_CATEGORIES.map((each) => ({ ...each, ...unchanged, id: newId() }));
+  await putRecords(tx, ledger.id, 'category', builtIn, 'local');
+  return ledger;
+}
+
+export async function editLedger(
+  tx: Writer,
+  id: string,
+  changes: Partial<Omit<RecordOf<'ledger'>, 'id' | 'updatedAt'>>,
+): Promise<void> {
+  const ledger = await ledgerToChange(tx, id, 'manageLedger');
+  const updatedAt = nextStamp(tx.now, ledger);
+  const settings = ledgerSettingsSchema.parse({ ...ledger, ...changes, updatedAt });
+  await tx
+    .update(ledgers)
+    .set({ ...settings, id: undefined, syncState: stateAfterEdit(ledger), syncError: null })
+    .where(eq(ledgers.id, id));
+}
+
+/** Takes the ledger and all its rows off this device. Its photos' files are cleared apart. */
+export async function dropLedger(tx: Writer, id: string): Promise<void> {
+  await tx.delete(ledgers).where(eq(ledgers.id, id));
+}

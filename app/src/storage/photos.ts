@@ -1,0 +1,19 @@
+import { eq, notExists } from 'drizzle-orm';
+import { upsertRows } from './bulk';
+import type { Reader, Writer } from './database';
+import { entries, photos, type Photo } from './schema';
+
+export const findPhoto = (db: Reader, id: string): Promise<Photo | undefined> =>
+  db.select().from(photos).where(eq(photos.id, id)).get();
+
+export const putPhotos = (tx: Writer, rows: readonly Photo[]) =>
+  upsertRows(tx, photos, [photos.id], rows);
+
+/** A deleted entry still uses its photo, since it can be brought back. */
+export function deleteUnusedPhotos(tx: Writer): Promise<Photo[]> {
+  const users = tx
+    .select({ id: entries.id })
+    .from(entries)
+    .where(eq(entries.receiptPhotoId, photos.id));
+  return tx.delete(photos).where(notExists(users)).returning();
+}

@@ -1,0 +1,102 @@
+import { nextStamp, type RecordOf } from '@tillnote/core/records';
+import { fold } from '@tillnote/core/text';
+import { and, eq, getTableColumns, getTableName, gt, type SQL } from 'drizzle-orm';
+import { isAnyOf, upsertRows } from './bulk';
+import type { Reader, Writer } from './database';
+import { categories, dayCloses, entries, ledgers, repeatRules } from './schema';
+import type { Ledger, SyncState } from './schema';
+
+// Every kind of record inside a ledger is read and written the same way.
+
+export const RECORD_TABLES = {
+  category: categories,
+  entry: entries,
+  repeatRule: repeatRules,
+  dayClose: dayCloses,
+};
+
+export type StoredKind = keyof typeof RECORD_TABLES;
+export type Stored<Kind extends StoredKind> = RecordOf<Kind> & {
+  ledgerId: string;
+  syncState: SyncState;
+  syncError: string | null;
+};
+
+const BOOK_TABLES = [ledgers, ...Object.values(RECORD_TABLES)].map(getTableName);
+
+/** Whether a write touched the books themselves, and not only the app's own state. */
+export const touchesBooks = (tableNames: ReadonlySet<string>) =>
+  BOOK_TABLES.some((name) => tableNames.has(name));
+
+export const stateAfterEdit = (ledger: Ledger): SyncState => (ledger.shared ? 'pending' : 'local');
+
+const { searchText, ...entryFields } = getTableColumns(entries);
+export const ENTRY_FIELDS = entryFields;
+
+function searchTextOf(value: RecordOf<StoredKind>): string {
+  if (!('items' in value)) return '';
+  return fold([value.note, ...value.items.map(({ name }) => name)].join(' '));
+}
+
+/** A ledger's records of one kind, deleted ones too, in the order of their ids. */
+export function selectRecords<Kind extends StoredKind>(
+  db: Reader,
+  ledgerId: string,
+  kind: Kind,
+  { where, afterId, limit = -1 }: { where?: SQL; afterId?: string; limit?: number } = {},
+): Promise<Stored<Kind>[]> {
+  const table = RECORD_TABLES[kind as StoredKind];
+  const rows: Promise<unknown> = db
+    .select(kind === 'entry' ? ENTRY_FIELDS : getTableColumns(table))
+    .from(table)
+    .where(and(eq(table.ledgerId, ledgerId), afterId ? gt(table.id, afterId) : undefined, where))
+    .orderBy(table.id)
+    .limit(limit);
+  return rows as Promise<Stored<Kind>[]>;
+}
+
+export async function findRecords<Kind extends StoredKind>(
+  db: Reader,
+  ledgerId: string,
+  kind: Kind,
+  ids: readonly string[],
+): Promise<Map<string, Stored<Kind>>> {
+  const where = isAnyOf(RECORD_TABLES[kind].id, ids);
+  const rows = await selectRecords(db, ledgerId, kind, { where });
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Stores records exactly as given, stamps included. */
+export function putRecords<Kind extends StoredKind>(
+  tx: Writer,
+  ledgerId: string,
+  kind: Kind,
+  values: readonly RecordOf<Kind>[],
+  syncState: SyncState,
+): Promise<void> {
+  const table = RECORD_TABLES[kind as StoredKind];
+  const rows = values.map((value: RecordOf<StoredKind>) => ({
+    ...value,
+    ledgerId,
+    syncState,
+    syncError: null,
+    searchText: searchTextOf(value),
+  }));
+  return upsertRows(tx, table, [table.ledgerId, table.id], rows);
+}
+
+/** Stores the user's own changes: stamped, and waiting to be sent if the ledger is shared. */
+export async function editRecords<Kind extends StoredKind>(
+  tx: Writer,
+  ledger: Ledger,
+  kind: Kind,
+  values: readonly (Omit<RecordOf<Kind>, 'updatedAt'> & { id: string })[],
+): Promise<void> {
+  const ids = values.map(({ id }) => id);
+  const previous = await findRecords(tx, ledger.id, kind, ids);
+  const stamped = values.map(
+    (value) =>
+      ({ ...value, updatedAt: nextStamp(tx.now, previous.get(value.id)) }) as RecordOf<Kind>,
+  );
+  await putRecords(tx, ledger.id, kind, stamped, stateAfterEdit(ledger));
+}

@@ -1,0 +1,138 @@
+import {
+  ENTRY_SOURCES,
+  ENTRY_TYPES,
+  PAYMENT_METHODS,
+  type ReceiptItem,
+} from '@tillnote/core/records';
+import type { Role } from '@tillnote/core/roles';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// The tables as queries see them. Keys, indexes and triggers are in the migrations.
+
+export type SyncState = 'local' | 'pending' | 'synced' | 'error';
+
+export const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
+const minorUnits = (name: string) => integer(name).notNull();
+const entryType = () => text('type', { enum: ENTRY_TYPES }).notNull();
+
+const syncColumns = () => ({
+  id: text('id').notNull(),
+  updatedAt: integer('updated_at').notNull(),
+  syncState: text('sync_state').$type<SyncState>().notNull(),
+  syncError: text('sync_error'),
+});
+
+const recordColumns = () => ({
+  ...syncColumns(),
+  ledgerId: text('ledger_id').notNull(),
+  deleted: flag('deleted'),
+});
+
+const bookingColumns = () => ({
+  type: entryType(),
+  amountMinor: minorUnits('amount_minor'),
+  categoryId: text('category_id').notNull(),
+  note: text('note').notNull(),
+  paymentMethod: text('payment_method', { enum: PAYMENT_METHODS }),
+});
+
+export const ledgers = sqliteTable('ledgers', {
+  ...syncColumns(),
+  name: text('name').notNull(),
+  currency: text('currency').notNull(),
+  minorDigits: integer('minor_digits').notNull(),
+  taxRate: integer('tax_rate'),
+  createdAt: integer('created_at').notNull(),
+  shared: flag('shared'),
+  remoteId: text('remote_id'),
+  ownerUid: text('owner_uid'),
+  /** Who this device's user is in the shared ledger. */
+  ownUid: text('own_uid'),
+  role: text('role').$type<Role>().notNull(),
+  /** True for staff while the owner's Pro has lapsed. */
+  readOnly: flag('read_only'),
+});
+
+export const categories = sqliteTable('categories', {
+  ...recordColumns(),
+  name: text('name').notNull(),
+  type: entryType(),
+  builtInName: text('built_in_name'),
+  successorId: text('successor_id'),
+  taxRate: integer('tax_rate'),
+});
+
+export const entries = sqliteTable('entries', {
+  ...recordColumns(),
+  ...bookingColumns(),
+  date: text('date').notNull(),
+  source: text('source', { enum: ENTRY_SOURCES }).notNull(),
+  items: text('items', { mode: 'json' }).$type<ReceiptItem[]>().notNull(),
+  receiptPhotoId: text('receipt_photo_id'),
+  taxMinor: integer('tax_minor'),
+  importId: text('import_id'),
+  authorUid: text('author_uid'),
+  createdAt: integer('created_at').notNull(),
+  /** The note and item names, folded for searching. */
+  searchText: text('search_text').notNull(),
+});
+
+export const dayTotals = sqliteTable('day_totals', {
+  ledgerId: text('ledger_id').notNull(),
+  date: text('date').notNull(),
+  type: entryType(),
+  categoryId: text('category_id').notNull(),
+  /** Empty where the entries have none. */
+  paymentMethod: text('payment_method').notNull(),
+  amountMinor: minorUnits('amount_minor'),
+  taxMinor: minorUnits('tax_minor'),
+  count: integer('count').notNull(),
+});
+
+export const photos = sqliteTable('photos', {
+  id: text('id').notNull(),
+  localPath: text('local_path').notNull(),
+  remoteKey: text('remote_key'),
+  sizeBytes: integer('size_bytes').notNull(),
+});
+
+export const repeatRules = sqliteTable('repeat_rules', {
+  ...recordColumns(),
+  ...bookingColumns(),
+  every: text('every', { enum: ['week', 'month'] }).notNull(),
+  startDate: text('start_date').notNull(),
+  endDate: text('end_date'),
+});
+
+export const dayCloses = sqliteTable('day_closes', {
+  ...recordColumns(),
+  date: text('date').notNull(),
+  floatMinor: minorUnits('float_minor'),
+  cashInMinor: minorUnits('cash_in_minor'),
+  cashOutMinor: minorUnits('cash_out_minor'),
+  bankedMinor: minorUnits('banked_minor'),
+  takenHomeMinor: minorUnits('taken_home_minor'),
+  countedMinor: minorUnits('counted_minor'),
+});
+
+export const weeklySummaries = sqliteTable('weekly_summaries', {
+  ledgerId: text('ledger_id').notNull(),
+  weekStart: text('week_start').notNull(),
+  text: text('text').notNull(),
+  /** Identifies the figures that the text was made from. */
+  fingerprint: text('fingerprint').notNull(),
+  createdAt: integer('created_at').notNull(),
+});
+
+export const storedValues = sqliteTable('stored_values', {
+  key: text('key').notNull(),
+  value: text('value').notNull(),
+});
+
+export type Ledger = typeof ledgers.$inferSelect;
+export type Category = typeof categories.$inferSelect;
+export type Entry = Omit<typeof entries.$inferSelect, 'searchText'>;
+export type Photo = typeof photos.$inferSelect;
+export type RepeatRule = typeof repeatRules.$inferSelect;
+export type DayClose = typeof dayCloses.$inferSelect;
+export type WeeklySummary = typeof weeklySummaries.$inferSelect;

@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Reader, Writer } from './database';
+import { storedValues } from './schema';
+
+export interface StoredValue<T> {
+  key: string;
+  read(db: Reader): Promise<T>;
+  write(tx: Writer, value: T): Promise<void>;
+}
+
+/** One small value of the app's own state, kept with the books so that they change together. */
+export function storedValue<T>(key: string, schema: z.ZodType<T>, initial: T): StoredValue<T> {
+  const readJson = async (db: Reader) =>
+    (await db.select().from(storedValues).where(eq(storedValues.key, key)))[0]?.value;
+
+  return {
+    key,
+    async read(db) {
+      const json = await readJson(db);
+      return json === undefined ? initial : schema.parse(JSON.parse(json));
+    },
+    async write(tx, next) {
+      const value = JSON.stringify(next);
+      // Every write makes the open screens read again.
+      if (value === (await readJson(tx))) return;
+      await tx
+        .insert(storedValues)
+        .values({ key, value })
+        .onConflictDoUpdate({ target: storedValues.key, set: { value } });
+    },
+  };
+}
