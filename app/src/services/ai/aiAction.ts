@@ -1,0 +1,48 @@
+import { MAX_CATEGORIES } from '@tillnote/core/limits';
+import { Refusal } from '@tillnote/core/refusal';
+import type { AiUsage } from '@tillnote/core/wire/account';
+import type { AiContext } from '@tillnote/core/wire/ai';
+import { z } from 'zod';
+import { failedWith } from '../../backend/client';
+import { readCategoryBook } from '../../storage/categoryBook';
+import type { Ledger } from '../../storage/schema';
+import { storedValue } from '../../storage/storedValue';
+import { asMember } from '../account/tokens';
+import { refreshPlan } from '../plan/plan';
+import { storedUsage } from '../plan/standing';
+import { todayOn, type Runtime } from '../runtime';
+
+export const aiConsent = storedValue('aiConsent', z.boolean(), false);
+
+async function contextFor(runtime: Runtime, ledger: Ledger): Promise<AiContext> {
+  const book = await runtime.database.read((db) => readCategoryBook(db, ledger.id));
+  return {
+    today: todayOn(runtime),
+    locale: runtime.locale,
+    currency: ledger.currency,
+    minorDigits: ledger.minorDigits,
+    categories: book.live
+      .slice(-MAX_CATEGORIES)
+      .map(({ name, type, builtInName }) => ({ name, type, builtInName })),
+  };
+}
+
+/** Every AI call passes here, so that none is sent without consent and the count stays current. */
+export async function aiAction<Reply extends { usage: AiUsage }>(
+  runtime: Runtime,
+  ledger: Ledger,
+  call: (token: string, context: AiContext) => Promise<Reply>,
+): Promise<Reply> {
+  if (!(await runtime.database.read(aiConsent.read))) {
+    throw new Refusal('AI features are turned off in Settings.');
+  }
+  const context = await contextFor(runtime, ledger);
+  try {
+    const reply = await asMember(runtime, ledger, (token) => call(token, context));
+    await runtime.database.write((tx) => storedUsage(ledger).write(tx, reply.usage));
+    return reply;
+  } catch (error) {
+    if (failedWith(error, 'quota_used')) await refreshPlan(runtime, ledger).catch(() => undefined);
+    throw error;
+  }
+}
