@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import { radius, rim, space, TOUCH_SIZE, wash, type Tone } from '../../theme/look';
+import { stylesFor, useLook } from '../../theme/useLook';
+import { Row } from '../layout/Stack';
+import { Button, IconButton, type Offer } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  offer?: Offer;
+  onDismiss?(): unknown;
+}
+
+/** A line in the page that stays until its cause is gone. */
+export function Notice({ message, tone = 'muted', icon, offer, onDismiss }: Props) {
+  const styles = useStyles();
+  const look = useLook();
+  const isTrouble = tone === 'bad' || tone === 'warn';
+  return (
+    <Row
+      role={tone === 'bad' ? 'alert' : 'status'}
+      gap="sm"
+      style={[styles.notice, { backgroundColor: wash(look, tone), borderColor: rim(look, tone) }]}
+    >
+      <Icon icon={icon ?? (isTrouble ? CircleAlert : Info)} tone={tone} size={18} />
+      <Row grow wrap gap="none">
+        <Text variant="detail" style={styles.message}>
+          {message}
+        </Text>
+        {offer && <Button kind="link" {...offer} />}
+      </Row>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          tone="muted"
+          onPress={onDismiss}
+          style={styles.close}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = stylesFor(() => ({
+  notice: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10, paddingRight: space.xs },
+  close: { marginRight: -space.md, marginLeft: -space.sm },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { space } from '../../theme/look';
+
+export interface PageBodyProps {
+  children: ReactNode;
+  /** Stays at the bottom, in reach of a thumb. */
+  footer?: ReactNode;
+  /** False for a page that brings its own list. */
+  scrolls?: boolean;
+}
+
+export const PAGE_PADDING = { padding: space.lg };
+
+export function PageBody({ children, footer, scrolls = true }: PageBodyProps) {
+  return (
+    <>
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          bottomOffset={space.xl}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          style={{ flex: 1 }}
+          contentContainerStyle={[PAGE_PADDING, { flexGrow: 1, gap: space.lg }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={{ flex: 1 }}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={{ paddingHorizontal: space.lg, paddingVertical: 10, gap: space.sm }}>
+          {footer}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onBackKey } from '../../device/backKey';
+import { radius, space } from '../../theme/look';
+import { stylesFor } from '../../theme/useLook';
+import { IconButton } from '../common/Button';
+import { Text } from '../common/Text';
+import { COLUMN } from '../layout/Backdrop';
+import { Row, Stack } from '../layout/Stack';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+function Scrim(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...UNANNOUNCED}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+    />
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.ground]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** Open for as long as it is rendered. Text is typed on a page or in a dialog, never in a sheet. */
+export function Sheet({ title, subtitle, onClose, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const isRendered = useRef(false);
+
+  useEffect(() => {
+    isRendered.current = true;
+    Keyboard.dismiss();
+    sheet.current?.present();
+    return () => void (isRendered.current = false);
+  }, []);
+  useEffect(() => onBackKey(onClose), [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      {...UNANNOUNCED}
+      // It also reports the end of sliding away, by when another sheet may have opened.
+      onDismiss={() => isRendered.current && onClose()}
+      stackBehavior="push"
+      topInset={top + space.xl}
+      animationConfigs={{ duration: 220 }}
+      backdropComponent={Scrim}
+      backgroundComponent={Ground}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView>
+        <View role="dialog" aria-modal aria-label={title} style={COLUMN}>
+          <Row style={styles.head}>
+            <Stack grow gap="none">
+              <Text role="heading" aria-level={2} variant="figure">
+                {title}
+              </Text>
+              {!!subtitle && (
+                <Text variant="detail" tone="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </Stack>
+            <IconButton icon={X} label="Close" boxed onPress={onClose} />
+          </Row>
+          <Divider />
+          <Stack style={{ padding: space.lg, paddingBottom: bottom + space.lg }}>{children}</Stack>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = stylesFor((look) => ({
+  ground: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: look.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: look.accentFill,
+  },
+  head: { paddingHorizontal: space.lg, paddingBottom: space.md },
+}));

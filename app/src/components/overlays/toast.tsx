@@ -1,0 +1,98 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { radius, space } from '../../theme/look';
+import { stylesFor } from '../../theme/useLook';
+import { Button, type Offer } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Progress } from '../common/Progress';
+import { Text } from '../common/Text';
+import { Row, Stack } from '../layout/Stack';
+
+interface Message {
+  text: string;
+  failed?: boolean;
+  offer?: Offer;
+  /** From 0 to 1. A toast with progress stays until another takes its place. */
+  share?: number;
+}
+
+const GLANCE_MS = 2500;
+const READ_AND_ACT_MS = 8000;
+
+const useMessage = create<Message | null>(() => null);
+
+export const toast = (text: string, options?: Omit<Message, 'text'>) =>
+  useMessage.setState({ text, ...options }, true);
+
+export const clearToast = () => useMessage.setState(null, true);
+
+export function ToastHost() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const message = useMessage();
+
+  useEffect(() => {
+    if (!message || message.share !== undefined) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(
+      clearToast,
+      message.offer || message.failed ? READ_AND_ACT_MS : GLANCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  if (!message) return null;
+  const { text, failed, offer, share } = message;
+
+  function accept() {
+    clearToast();
+    offer?.onPress();
+  }
+
+  // It hangs below the top bar and lets taps through, so it never blocks Save or the next entry.
+  return (
+    <View style={[styles.layer, { top: top + 68 }]}>
+      <Row role={failed ? 'alert' : 'status'} style={styles.toast}>
+        <Row grow style={styles.wording}>
+          {share === undefined ? (
+            <>
+              <Icon icon={failed ? CircleAlert : CircleCheck} tone={failed ? 'bad' : 'good'} />
+              <Text size={14}>{text}</Text>
+            </>
+          ) : (
+            <Stack grow>
+              <Progress label={text} share={share} />
+            </Stack>
+          )}
+        </Row>
+        {offer && <Button kind="link" {...offer} onPress={accept} />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((look) => ({
+  layer: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 420,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: look.border,
+    backgroundColor: look.isDark ? look.raised : look.card,
+    boxShadow: '0 8px 24px #02061755',
+    pointerEvents: 'box-none',
+  },
+  wording: { paddingVertical: space.md, pointerEvents: 'none' },
+}));

@@ -1,0 +1,40 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useWindowDimensions, type TextStyle } from 'react-native';
+import { extraFontScale } from '../device/host';
+
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} satisfies Record<string, keyof typeof FONT_FILES>;
+
+export const lettering = (size: number, weight: keyof typeof FONTS, maxScale = Infinity) => {
+  const fontSize = size * Math.min(extraFontScale, maxScale);
+  return { fontFamily: FONTS[weight], fontSize, lineHeight: Math.round(fontSize * 1.35) };
+};
+
+export const TEXT_STYLES = {
+  title: [27, 'bold'],
+  figure: [18, 'bold'],
+  heading: [17, 'semibold'],
+  strong: [15, 'semibold'],
+  body: [15, 'regular'],
+  label: [13, 'semibold'],
+  detail: [13, 'regular'],
+  tag: [12, 'semibold'],
+  caption: [12, 'regular'],
+} as const;
+
+export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
+
+/** How much larger than usual the user has set their text. */
+export const useFontScale = () => useWindowDimensions().fontScale * extraFontScale;
+
+const COMFORTABLE_WIDTH = 375;
+
+/** True on a narrow phone or with large text, where things side by side need to be stacked. */
+export const useIsCramped = () => useWindowDimensions().width / useFontScale() < COMFORTABLE_WIDTH;
