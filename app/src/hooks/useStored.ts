@@ -1,0 +1,33 @@
+import { useQuery, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { useRuntime } from '../context/runtime';
+import type { Database, Reader } from '../storage/database';
+import type { StoredValue } from '../storage/storedValue';
+
+/** A query whose key starts with this is read again after every write. */
+export const STORED = 'stored';
+
+export function refreshOnWrites(database: Database, client: QueryClient): () => void {
+  const stored = { queryKey: [STORED] };
+  // A first read that is under way would otherwise be kept, though it began before the write.
+  return database.onWrite(() => {
+    void client.cancelQueries(stored).then(() => client.invalidateQueries(stored));
+  });
+}
+
+/** Reads from the device's database and stays current. `key` names all that `read` depends on. */
+export function useStored<Data>(
+  key: readonly unknown[],
+  read: (db: Reader) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'subscribed' | 'placeholderData' | 'gcTime'>,
+) {
+  const { database } = useRuntime();
+  return useQuery({
+    queryKey: [STORED, ...key],
+    queryFn: () => database.read(read),
+    staleTime: Infinity,
+    ...options,
+  });
+}
+
+export const useStoredValue = <Value>({ key, read }: StoredValue<Value>) =>
+  useStored(['value', key], read).data;

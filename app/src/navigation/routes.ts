@@ -1,0 +1,55 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Day, DayRange } from '@tillnote/core/days';
+import type { EntryType, PaymentMethod } from '@tillnote/core/records';
+
+export type TabRoutes = {
+  Home: undefined;
+  Reports: { weekStart: Day } | undefined;
+  Ask: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `entryId` edits a saved entry; `captureId` names what Voice or Receipt has just drafted. */
+  Editor: { ledgerId: string; entryId?: string; captureId?: string };
+  Voice: undefined;
+  Receipt: undefined;
+  Records:
+    | {
+        range?: DayRange;
+        type?: EntryType;
+        categoryId?: string;
+        paymentMethod?: PaymentMethod | null;
+      }
+    | undefined;
+  Deleted: undefined;
+  /** One entry's versions, or without `entryId` the ledger's latest changes. */
+  History: { ledgerId: string; entryId?: string };
+  CloseDay: { date?: Day } | undefined;
+  Closes: undefined;
+  Repeats: undefined;
+  RepeatEditor: { ruleId?: string } | undefined;
+  Tax: undefined;
+  Import: undefined;
+  Export: { ledgerId?: string } | undefined;
+  Ledgers: undefined;
+  Categories: undefined;
+  Currency: undefined;
+  Sharing: undefined;
+  Join: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Account: undefined;
+  SignIn: { reason: 'sharing' | 'backup' | 'restore' | 'purchases' | 'again' };
+  Paywall: { reason?: 'quota' | 'ledgers' | 'sharing' | 'backup' } | undefined;
+  Extra: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useNavigator = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,28 @@
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { useNavigator } from '../../navigation/routes';
+import { aiConsent } from '../../services/ai/aiAction';
+import { readStanding } from '../../services/plan/standing';
+import type { Database } from '../../storage/database';
+import { askForConsent } from './ConsentHost';
+
+export async function ensureConsent(database: Database): Promise<boolean> {
+  if (await database.read(aiConsent.read)) return true;
+  const agreed = await askForConsent();
+  if (agreed) await database.write((tx) => aiConsent.write(tx, true));
+  return agreed;
+}
+
+/** Gives the check before an AI action: the Paywall if the quota is used up, else consent, once. */
+export function useAiGate() {
+  const { database, clock } = useRuntime();
+  const navigation = useNavigator();
+  const ledger = useLedger();
+
+  return async (): Promise<boolean> => {
+    const { actionsLeft } = await database.read((db) => readStanding(db, clock.now(), ledger));
+    if (actionsLeft > 0) return ensureConsent(database);
+    navigation.navigate('Paywall', { reason: 'quota' });
+    return false;
+  };
+}

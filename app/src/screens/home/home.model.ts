@@ -1,0 +1,38 @@
+import { monthOf, shiftMonths, type Day } from '@tillnote/core/days';
+import { RECENT_ENTRIES } from '@tillnote/core/limits';
+import type { Reader } from '../../storage/database';
+import { listEntries } from '../../storage/entryList';
+import type { Entry } from '../../storage/schema';
+import { addUp, sumsBy, totalsOf } from '../../storage/totals';
+
+export interface RecentDay {
+  day: Day;
+  entries: Entry[];
+  /** Of the whole day, even where the list is cut off inside it. */
+  netMinor: number;
+  notShown: number;
+}
+
+export async function readRecentDays(db: Reader, ledgerId: string): Promise<RecentDay[]> {
+  const recent = await listEntries(db, { ledgerId }, { limit: RECENT_ENTRIES });
+  const days = [...new Set(recent.map(({ date }) => date))];
+  const [to, from] = [days[0], days.at(-1)];
+  if (!from || !to) return [];
+
+  const sums = await sumsBy(db, { ledgerId, range: { from, to } }, 'date');
+  return days.map((day) => {
+    const entries = recent.filter(({ date }) => date === day);
+    const { profitMinor, count } = addUp(sums.filter(({ date }) => date === day));
+    return { day, entries, netMinor: profitMinor, notShown: count - entries.length };
+  });
+}
+
+/** This month, and its days so far beside the same days of last month. */
+export async function readMonth(db: Reader, ledgerId: string, today: Day) {
+  const monthUpTo = (to: Day) => totalsOf(db, { ledgerId, range: { ...monthOf(to), to } });
+  return {
+    totals: await monthUpTo(monthOf(today).to),
+    soFar: await monthUpTo(today),
+    before: await monthUpTo(shiftMonths(today, -1)),
+  };
+}

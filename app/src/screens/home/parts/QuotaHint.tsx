@@ -1,0 +1,39 @@
+import { countOf } from '@tillnote/core/text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { z } from 'zod';
+import { Notice } from '../../../components/common/Notice';
+import { useLedger } from '../../../context/ledgers';
+import { useRuntime } from '../../../context/runtime';
+import { useStanding } from '../../../hooks/useStanding';
+import { useStoredValue } from '../../../hooks/useStored';
+import { useTask } from '../../../hooks/useTask';
+import { useNavigator } from '../../../navigation/routes';
+import { isOwn } from '../../../storage/ledgers';
+import { storedValue } from '../../../storage/storedValue';
+
+const dismissedInMonth = storedValue('quotaHintDismissedInMonth', z.string(), '');
+
+export function QuotaHint() {
+  const { database } = useRuntime();
+  const navigation = useNavigator();
+  const ledger = useLedger();
+  const standing = useStanding();
+  const dismissed = useStoredValue(dismissedInMonth);
+  const dismiss = useTask((month: string) =>
+    database.write((tx) => dismissedInMonth.write(tx, month)),
+  );
+  if (!isOwn(ledger) || !standing?.isRunningLow) return null;
+  const { monthKey } = standing.usage;
+  if (dismissed === undefined || dismissed === monthKey) return null;
+
+  const seePro = { label: 'See Pro', onPress: () => navigation.navigate('Paywall') };
+  return (
+    <Notice
+      icon={Sparkles}
+      tone="warn"
+      message={`${countOf(standing.actionsLeft, 'AI action')} left this month. Typing an entry is always free.`}
+      offer={standing.isPro ? undefined : seePro}
+      onDismiss={() => dismiss.run(monthKey)}
+    />
+  );
+}

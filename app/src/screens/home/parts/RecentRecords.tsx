@@ -1,0 +1,70 @@
+import type { Day } from '@tillnote/core/days';
+import { can } from '@tillnote/core/roles';
+import { Button } from '../../../components/common/Button';
+import { RowsCard } from '../../../components/common/Card';
+import { Loaded } from '../../../components/common/Loaded';
+import { Section } from '../../../components/layout/Section';
+import { Stack } from '../../../components/layout/Stack';
+import { useLedger } from '../../../context/ledgers';
+import { useCategoryBook } from '../../../hooks/useCategoryBook';
+import { useMoney } from '../../../hooks/useMoney';
+import { useStored } from '../../../hooks/useStored';
+import { useNavigator } from '../../../navigation/routes';
+import type { CategoryBook } from '../../../storage/categoryBook';
+import { DayHeading } from '../../shared/DayHeading';
+import { EntryRow } from '../../shared/EntryRow';
+import { useOpenEntry } from '../../shared/useOpenEntry';
+import { useAuthorName } from '../../sharing/useAuthorName';
+import { readRecentDays, type RecentDay } from '../home.model';
+import { NoRecords } from './NoRecords';
+
+export function RecentRecords({ today }: { today: Day }) {
+  const navigation = useNavigator();
+  const ledger = useLedger();
+  const money = useMoney(ledger);
+  const openEntry = useOpenEntry();
+  const authorOf = useAuthorName(ledger);
+  const categories = useCategoryBook(ledger.id);
+  const recent = useStored(['recent', ledger.id], (db) => readRecentDays(db, ledger.id));
+  const seesTotals = can(ledger.role, 'seeTotals');
+
+  const drawDay = ({ day, entries, netMinor, notShown }: RecentDay, book: CategoryBook) => (
+    <Stack key={day} testID="day" gap="sm">
+      <DayHeading {...{ day, today, money }} netMinor={seesTotals ? netMinor : undefined} />
+      <RowsCard>
+        {entries.map((entry) => (
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            category={book.of(entry)}
+            money={money}
+            author={authorOf(entry)}
+            onPress={openEntry}
+          />
+        ))}
+        {notShown > 0 && (
+          <Button
+            kind="link"
+            label={`${notShown} more that day`}
+            onPress={() => navigation.navigate('Records', { range: { from: day, to: day } })}
+          />
+        )}
+      </RowsCard>
+    </Stack>
+  );
+
+  const seeAll = { label: 'See all', onPress: () => navigation.navigate('Records') };
+  return (
+    <Section title="Recent records" offer={!!recent.data?.length && seeAll}>
+      <Loaded query={recent}>
+        {(days) =>
+          days.length === 0 ? (
+            <NoRecords />
+          ) : (
+            <Loaded query={categories}>{(book) => days.map((day) => drawDay(day, book))}</Loaded>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { BooksProvider } from '../../context/BooksProvider';
+import { useEdition } from '../../context/runtime';
+import type { Runtime } from '../../services/runtime';
+import { FONT_FILES } from '../../theme/lettering';
+import { usePreferences } from '../../theme/preferences';
+import { openBooks } from './openBooks';
+
+/** Opens the books behind the splash. If they will not open, nothing is wiped or replaced. */
+export function Launch({ children }: { children: ReactNode }) {
+  const { billing = null } = useEdition();
+  const { showBoundary } = useErrorBoundary();
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+
+  useEffect(() => {
+    // The system's font will do if ours does not load.
+    const fonts = loadFonts(FONT_FILES).catch(() => undefined);
+    void Promise.all([openBooks(billing), usePreferences.persist.rehydrate(), fonts])
+      .then(([opened]) => setRuntime(opened), showBoundary)
+      .finally(hideSplash);
+  }, [billing, showBoundary]);
+
+  return runtime && <BooksProvider runtime={runtime}>{children}</BooksProvider>;
+}

@@ -1,0 +1,21 @@
+import { createApi } from '../../backend/client';
+import { checkedApiUrl } from '../../config/apiUrl';
+import { deviceFiles } from '../../device/files';
+import { servedFrom } from '../../device/host';
+import { deviceRegion } from '../../device/region';
+import { deviceSecrets } from '../../device/secrets';
+import { openDeviceSqlite } from '../../device/sqlite';
+import type { BillingService } from '../../services/plan/billing';
+import { openRuntime, type Runtime } from '../../services/runtime';
+
+export async function openBooks(billing: BillingService | null): Promise<Runtime> {
+  const api = createApi(checkedApiUrl(process.env.EXPO_PUBLIC_API_URL || servedFrom, !__DEV__));
+  return openRuntime(await openDeviceSqlite(), {
+    ...deviceRegion(),
+    api,
+    billing,
+    files: deviceFiles,
+    secrets: deviceSecrets,
+    clock: Date,
+  });
+}

@@ -1,0 +1,9 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Notice } from '../../components/common/Notice';
+import { useOnline } from '../../hooks/useOnline';
+
+/** Shows only while the device is offline. `toDo` ends the sentence "Needs internet to …". */
+export function OfflineNotice({ toDo }: { toDo: string }) {
+  if (useOnline()) return null;
+  return <Notice icon={WifiOff} tone="warn" message={`Needs internet to ${toDo}.`} />;
+}

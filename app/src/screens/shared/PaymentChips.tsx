@@ -1,0 +1,24 @@
+import { PAYMENT_METHODS, type PaymentMethod } from '@tillnote/core/records';
+import { Chip, Chips } from '../../components/common/Chip';
+import { PAYMENT_LABELS } from './entryLabels';
+
+interface Props {
+  method: PaymentMethod | null;
+  onChange(method: PaymentMethod | null): unknown;
+}
+
+/** A payment method is optional, so a second tap on the chosen one clears it. */
+export function PaymentChips({ method, onChange }: Props) {
+  return (
+    <Chips label="Paid by">
+      {PAYMENT_METHODS.map((each) => (
+        <Chip
+          key={each}
+          {...PAYMENT_LABELS[each]}
+          chosen={each === method}
+          onPress={() => onChange(each === method ? null : each)}
+        />
+      ))}
+    </Chips>
+  );
+}

@@ -1,0 +1,102 @@
+import { formatMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
+import { Text } from '../../components/common/Text';
+import { Row } from '../../components/layout/Stack';
+import type { Totals } from '../../storage/totals';
+import { useFontScale } from '../../theme/lettering';
+import { COLUMN_WIDTH, space } from '../../theme/look';
+import { stylesFor } from '../../theme/useLook';
+import { fittingSize, trendOf, type Trend } from './totalCards.view';
+
+const CARDS = [
+  { label: 'Income', field: 'incomeMinor', tone: 'good', welcome: 'up' },
+  { label: 'Expense', field: 'expenseMinor', tone: 'bad', welcome: 'down' },
+  { label: 'Profit', field: 'profitMinor', tone: 'accent', welcome: 'up' },
+] as const;
+
+const ARROWS = { up: TrendingUp, down: TrendingDown, level: MoveRight };
+const CARD_EDGES = 2 * (space.xs + 1);
+
+function TrendMark({ trend, welcome }: { trend: Trend; welcome: Trend['direction'] }) {
+  const { direction, text } = trend;
+  const tone = direction === 'level' ? 'muted' : direction === welcome ? 'good' : 'bad';
+  return (
+    <Row gap="xs" accessible role="img" aria-label={`${direction} ${text} on the period before`}>
+      <Icon icon={ARROWS[direction]} tone={tone} size={13} />
+      <Text variant="tag" tone={tone}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  totals: Totals;
+  /** The same days of the period before. */
+  before?: Totals;
+  /** The part of `totals` to hold against `before`, if that is not all of it. */
+  soFar?: Totals;
+  money: MoneyStyle;
+}
+
+/** Side by side while every digit fits, otherwise one above another. */
+export function TotalCards({ totals, before, soFar = totals, money }: Props) {
+  const styles = useStyles();
+  const pageWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg;
+  const roomInCard = (pageWidth - 2 * space.sm) / CARDS.length - CARD_EDGES;
+  const figures = CARDS.map(({ field }) => formatMoney(totals[field], money));
+  const size = fittingSize(figures, roomInCard / useFontScale());
+
+  return (
+    <View style={[styles.cards, !!size && styles.abreast]}>
+      {CARDS.map(({ label, field, tone, welcome }, index) => {
+        const trend = before && trendOf(soFar[field], before[field]);
+        return (
+          <Card key={label} role="group" aria-label={label} style={size ? styles.tile : styles.bar}>
+            <Text
+              variant="figure"
+              size={size ?? undefined}
+              tone={tone}
+              tabular
+              maxFontSizeMultiplier={1.5}
+            >
+              {figures[index]}
+            </Text>
+            <View style={size ? styles.below : styles.beside}>
+              <Text variant={size ? 'caption' : 'detail'} tone="muted">
+                {label}
+              </Text>
+              {trend && <TrendMark trend={trend} welcome={welcome} />}
+            </View>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = stylesFor(() => ({
+  cards: { gap: space.sm },
+  abreast: { flexDirection: 'row' },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+  bar: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+  },
+  below: { alignItems: 'center', gap: 2 },
+  beside: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+}));
