@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Button } from '../../components/common/Button';
+import { Sheet } from '../../components/overlays/Sheet';
+import { toast } from '../../components/overlays/toast';
+import { useRuntime } from '../../context/runtime';
+import { useTask } from '../../hooks/useTask';
+import { removeCategory } from '../../storage/categories';
+import type { CategoryBook } from '../../storage/categoryBook';
+import type { Category } from '../../storage/schema';
+import { CategoryChips } from '../shared/CategoryChips';
+
+interface Props {
+  category: Category;
+  book: CategoryBook;
+  onClose(): void;
+}
+
+export function RemoveCategorySheet({ category, book, onClose }: Props) {
+  const { database } = useRuntime();
+  const [successor, setSuccessor] = useState(book.other(category.type));
+  const remove = useTask(async () => {
+    await database.write((tx) => removeCategory(tx, category, successor.id));
+    onClose();
+    toast(`${category.name} removed. Its entries are under ${successor.name}.`);
+  });
+
+  return (
+    <Sheet
+      title={`Remove ${category.name}?`}
+      subtitle="No entry is lost. Pick where its entries go."
+      onClose={onClose}
+    >
+      <CategoryChips
+        categories={book.ofType(category.type).filter(({ id }) => id !== category.id)}
+        chosenId={successor.id}
+        onChoose={setSuccessor}
+      />
+      <Button
+        kind="danger"
+        label={`Remove and move to ${successor.name}`}
+        busy={remove.busy}
+        onPress={remove.run}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import Crown from 'lucide-react-native/icons/crown';
+import { MessageCard } from '../../components/common/MessageCard';
+import { Notice } from '../../components/common/Notice';
+import { Waiting } from '../../components/common/Progress';
+import { Text } from '../../components/common/Text';
+import { Page } from '../../components/layout/Page';
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { useStanding } from '../../hooks/useStanding';
+import type { ScreenProps } from '../../navigation/routes';
+import { isOwn } from '../../storage/ledgers';
+import { OfflineNotice } from '../shared/OfflineNotice';
+import { paywallWording } from './paywall.view';
+import { PlanComparison } from './PlanComparison';
+import { PurchaseButtons } from './PurchaseButtons';
+import { usePlanJob } from './usePlanJob';
+
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
+  const { billing, locale } = useRuntime();
+  const ledger = useLedger();
+  const reason = route.params?.reason;
+  // More ledgers and backups are the user's own affair, whichever ledger is open.
+  const isShopsPlan = !isOwn(ledger) && reason !== 'ledgers' && reason !== 'backup';
+  const standing = useStanding(isShopsPlan ? ledger : undefined);
+  const mayBuy = !!standing && !standing.isPro && !isShopsPlan;
+  usePlanJob();
+
+  return (
+    <Page title="Tillnote Pro" isForm footer={mayBuy && <PurchaseButtons />}>
+      {standing ? (
+        <MessageCard icon={Crown} {...paywallWording(reason, standing, locale)} />
+      ) : (
+        <Waiting />
+      )}
+      {isShopsPlan && (
+        <Notice
+          tone="info"
+          message={`${ledger.name} runs on its owner's plan. Ask the owner about it.`}
+        />
+      )}
+      {mayBuy && !billing && (
+        <Notice
+          tone="info"
+          message="Pro cannot be bought in this version. If it was given to your email address, tap Restore purchases."
+        />
+      )}
+      {mayBuy && <OfflineNotice toDo="turn on Pro" />}
+      <PlanComparison />
+      <Text variant="detail" tone="muted">
+        An AI action is one voice entry, receipt, question or weekly summary. If Pro ends, every
+        ledger still opens and exports.
+      </Text>
+    </Page>
+  );
+}
