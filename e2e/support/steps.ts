@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+export const entryRows = (page) => page.getByRole('button').and(page.getByTestId('entry'));
+export const totalCard = (page, name) => page.getByRole('group', { name, exact: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const goBack = (page) => button(page, 'Back').click();
+
+export async function openSetting(page, title) {
+  await openTab(page, 'Settings');
+  await button(page, new RegExp(`^${title}`)).click();
+}
+
+/** From Home. `type` and `category` are as on screen, and `date` is YYYY-MM-DD. */
+export async function typeEntry(page, { type = 'Expense', amount, category, note, date }) {
+  await button(page, 'Manual').click();
+  await choice(page, type).click();
+  await field(page, 'Amount').fill(amount);
+  if (category) await choice(page, category).click();
+  if (date) await field(page, 'Date').fill(date);
+  if (note) await field(page, 'Note').fill(note);
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Recent records')).toBeVisible();
+}
+
+/** Free, Pro or Expired. Ends on Home. */
+export async function setPlan(page, plan) {
+  await openSetting(page, 'Developer');
+  await choice(page, plan).click();
+  await expect(choice(page, plan)).toBeChecked();
+  await goBack(page);
+  await openTab(page, 'Home');
+}
+
+export async function loadSampleCafe(page) {
+  await openSetting(page, 'Developer');
+  await button(page, 'Load the sample café').click();
+  await expect(entryRows(page).first()).toBeVisible();
+}
+
+export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`;
+
+/** On the Sign in screen, with the code from the mail that went over SMTP. */
+export async function completeSignIn(page, email) {
+  await field(page, 'Email').fill(email);
+  await button(page, 'Send code').click();
+  await expect(heading(page, 'Check your email')).toBeVisible();
+  const newestMail = async () =>
+    (await (await page.request.get('/dev/mail')).json()).find(({ to }) => to === email);
+  await expect.poll(newestMail).toBeDefined();
+  await field(page, 'Sign-in code').fill((await newestMail()).text.match(/\d{6}/)[0]);
+  await expect(heading(page, 'Check your email')).toBeHidden();
+}
+
+/** Takes effect from the next load. */
+export function followSystemTheme(page) {
+  return page.addInitScript(() =>
+    localStorage.setItem('preferences', '{"state":{"appearance":"system"},"version":0}'),
+  );
+}
