@@ -1,27 +1,42 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { relative } from 'node:path';
 import { filesUnder } from './files.mjs';
-import { announce, fromRoot, readJson, run } from './run.mjs';
+import { announce, fromRoot, readJson, ROOT, run } from './run.mjs';
 import { finishWebApp } from './webApp.mjs';
 
+const OTHER_INPUTS = ['core/src', 'dev/app', 'scripts/lib', 'package-lock.json'];
 const NOT_SOURCE = /^(\..*|node_modules|android|ios|dist)$/;
 const TEST_FILE = /\.test\.tsx?$|\/testing\//;
 
-function fingerprint(settings) {
+function fingerprint() {
   const app = readdirSync(fromRoot('app')).filter((name) => !NOT_SOURCE.test(name));
-  const roots = [
-    ...app.map((name) => `app/${name}`),
-    'core/src',
-    'dev/app',
-    'scripts/lib',
-    'package-lock.json',
-  ];
-  const hash = createHash('sha256').update(JSON.stringify(settings));
-  for (const file of roots.flatMap((root) => filesUnder(fromRoot(root)))) {
-    if (!TEST_FILE.test(file)) hash.update(file).update(readFileSync(file));
+  const inputs = [...app.map((name) => `app/${name}`), ...OTHER_INPUTS];
+  const hash = createHash('sha256');
+  for (const file of inputs.flatMap((input) => filesUnder(fromRoot(input)))) {
+    const name = relative(ROOT, file);
+    if (!TEST_FILE.test(name)) hash.update(name).update(readFileSync(file));
   }
   return hash.digest('hex');
+}
+
+function exportApp(platform, entry, folder) {
+  // Metro caches the server's address with the code, so these builds keep a cache of their own.
+  const metroCache = fromRoot('.cache/metro');
+  mkdirSync(metroCache, { recursive: true });
+  run('expo', ['export', '-p', platform, '--output-dir', folder, '--source-maps', 'external'], {
+    cwd: fromRoot('app'),
+    env: {
+      TILLNOTE_ENTRY: entry,
+      // The web app calls the server that it came from. The phone bundles are only inspected.
+      EXPO_PUBLIC_API_URL: platform === 'web' ? undefined : 'https://books.example.com',
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      NODE_ENV: 'production',
+      TMPDIR: metroCache,
+    },
+  });
 }
 
 /**
@@ -30,31 +45,15 @@ function fingerprint(settings) {
  */
 export async function buildApp(platform, entry) {
   const folder = fromRoot('.cache', entry === 'dev' ? platform : `${entry}-${platform}`);
-  const inherited = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const env = { ...Object.fromEntries(inherited), TILLNOTE_ENTRY: entry };
   const stampFile = `${folder}.stamp`;
-  const stamp = fingerprint(env);
+  const stamp = fingerprint();
   if (existsSync(folder) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) {
     return folder;
   }
 
   announce(`Building the ${entry} app for ${platform}`);
   rmSync(stampFile, { force: true });
-  mkdirSync(dirname(folder), { recursive: true });
-  run(
-    'expo',
-    ['export', '--platform', platform, '--output-dir', folder, '--source-maps', 'external'],
-    {
-      cwd: fromRoot('app'),
-      env: {
-        ...env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
-        NODE_ENV: 'production',
-      },
-    },
-  );
+  exportApp(platform, entry, folder);
   if (platform === 'web') await finishWebApp(folder);
   writeFileSync(stampFile, stamp);
   return folder;
