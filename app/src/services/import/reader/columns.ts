@@ -1,0 +1,143 @@
+import { Refusal } from '@tillnote/core/refusal';
+import { isNumber } from './amountCell';
+import { isDate, lacksYear, readSerialDate } from './dateCell';
+import { bestOf, cellAt, mostCommon, type Row } from './statement';
+import { looksLikeEntry, MAX_IMPORT_ROWS, tooManyRows, TOP_ROWS } from './table';
+import { HEADINGS } from './vocabulary/headings';
+import { plain } from './vocabulary/wordList';
+
+export interface Column {
+  index: number;
+  /** As the file writes it. */
+  title: string;
+  heading: string;
+  /** Some of its cells that are not empty, from all over the file. */
+  sample: string[];
+  holds: 'dates' | 'numbers' | 'text' | 'nothing';
+}
+
+export interface Sheet {
+  /** The rows above the table. */
+  titles: Row[];
+  rows: Row[];
+  columns: Column[];
+  date: Column;
+  /** Whether a row has more cells than it should, as when a comma was not quoted. */
+  overflows(row: Row): boolean;
+}
+
+type Heading = keyof typeof HEADINGS;
+
+const SAMPLE_SIZE = 300;
+/** A statement's title can hold this many dated balances above the headings. */
+const MOST_ENTRY_LIKE_TITLES = 4;
+const KEY_HEADINGS = [
+  'date',
+  'amount',
+  'total',
+  'income',
+  'expense',
+  'balance',
+  'note',
+  'payee',
+  'type',
+  'category',
+] as const;
+
+export const isHeaded = ({ heading }: Pick<Column, 'heading'>, ...names: Heading[]) =>
+  names.some((name) => HEADINGS[name].isIn(heading));
+
+export const shareOf = <Item>(items: Item[], test: (item: Item) => unknown) =>
+  items.filter(test).length / (items.length || 1);
+
+function headerOf(rows: Row[]): Row | undefined {
+  const top = rows.slice(0, TOP_ROWS);
+  const entries = top.filter(({ cells }) => looksLikeEntry(cells));
+  const above = (entry?: Row) =>
+    top.filter(
+      ({ number, cells }) =>
+        number < (entry?.number ?? Infinity) &&
+        !cells.some((cell) => isDate(cell) || isNumber(cell)),
+    );
+  const known = ({ cells }: Row) =>
+    new Set(
+      cells.flatMap((cell) => KEY_HEADINGS.find((name) => HEADINGS[name].isIn(plain(cell))) ?? []),
+    ).size;
+  const filled = ({ cells }: Row) => cells.filter((cell) => cell.trim()).length;
+  return (
+    bestOf(
+      above(entries[MOST_ENTRY_LIKE_TITLES]).filter((row) => known(row) > 1),
+      known,
+    ) ??
+    bestOf(
+      above(entries[0])
+        .filter((row) => filled(row) > 1)
+        .reverse(),
+      filled,
+    )
+  );
+}
+
+function describe(index: number, title: string, rows: Row[]): Column {
+  const filled = rows.map((row) => cellAt(row, { index })).filter((cell) => cell && cell !== title);
+  const step = Math.ceil(filled.length / SAMPLE_SIZE);
+  const sample = filled.filter((_, at) => at % step === 0);
+  const column = { index, title, heading: plain(title), sample };
+  const values = sample.filter((cell) => plain(cell));
+  if (values.length === 0) return { ...column, holds: 'nothing' };
+
+  // A bare number is only a date under a heading that says so.
+  const saysDate =
+    isHeaded(column, 'date') && !isHeaded(column, 'amount', 'total', 'income', 'expense');
+  const isDateHere = (cell: string) =>
+    isDate(cell) || (saysDate && (lacksYear(cell) || readSerialDate(cell)));
+  if (shareOf(values, isDateHere) >= (saysDate ? 0.2 : 0.5)) return { ...column, holds: 'dates' };
+  const saysMoney = isHeaded(column, 'amount', 'income', 'expense');
+  return {
+    ...column,
+    holds: shareOf(values, isNumber) >= (saysMoney ? 0.2 : 0.6) ? 'numbers' : 'text',
+  };
+}
+
+function dateColumnOf(columns: Column[]): Column {
+  const dated = columns.filter(({ holds }) => holds === 'dates');
+  const date = bestOf(
+    dated,
+    (column) =>
+      Number(isHeaded(column, 'date')) +
+      Number(isHeaded(column, 'mainDate')) / 2 -
+      Number(isHeaded(column, 'laterDate', 'notMoney')),
+  );
+  if (!date)
+    throw new Refusal('No column of dates was found. Each row needs a date and an amount.');
+  if (
+    date.heading &&
+    dated.some((other) => other.index > date.index + 1 && other.heading === date.heading)
+  ) {
+    throw new Refusal('That file has two tables side by side. Save each as its own file.');
+  }
+  return date;
+}
+
+/** Finds the table among a file's rows, and what each of its columns holds. */
+export function sheetOf(all: Row[]): Sheet {
+  const header = headerOf(all);
+  const rows = all.filter(({ number }) => number > (header?.number ?? 0));
+  if (rows.length === 0) throw new Refusal('That file has no rows under its headings.');
+  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+
+  const headings = header?.cells ?? [];
+  const width = Math.max(headings.length, mostCommon(rows.map(({ cells }) => cells.length)) ?? 0);
+  const columns = Array.from({ length: width }, (_, index) =>
+    describe(index, headings[index]?.trim() ?? '', rows),
+  );
+  return {
+    titles: all.slice(0, -rows.length),
+    rows,
+    columns,
+    date: dateColumnOf(columns),
+    overflows: ({ cells }) =>
+      cells.length > width ||
+      (!!header && cells.slice(headings.length).some((cell) => cell.trim())),
+  };
+}

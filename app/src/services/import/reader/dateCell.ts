@@ -1,0 +1,78 @@
+import { DATE_ORDERS, dayFrom, type DateOrder } from '@tillnote/core/dateOrder';
+import { shiftDays, type Day } from '@tillnote/core/days';
+import { toAsciiDigits } from '@tillnote/core/money/digits';
+import { fold } from '@tillnote/core/text';
+
+// English, German, French, Spanish, Italian, Portuguese and Dutch. Any start of three letters counts.
+const MONTH_NAMES = [
+  'january januari janner janvier enero gennaio janeiro',
+  'february februari fevrier febrero febbraio fevereiro',
+  'march marz maerz mrz mars marzo marco maart mrt',
+  'april avril abril aprile',
+  'mayo maio maggio mei',
+  'june junio juin giugno junho',
+  'july julio juillet luglio julho',
+  'augustus aout agosto',
+  'september septembre septiembre settembre setembro',
+  'october oktober octobre octubre ottobre outubro',
+  'november novembre noviembre novembro',
+  'december dezember decembre diciembre dicembre dezembro',
+];
+
+const MAX_DATE_LENGTH = 60;
+const TIME =
+  /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?$/;
+const WEEKDAY =
+  /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b|^[a-z-]+\.?,|^[a-z]{2}\.? /;
+const ORNAMENTS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|del?)\b/g;
+const SPREADSHEET_EPOCH = '1899-12-30';
+const LEAP_YEAR = 2000;
+
+function monthNamed(word: string): number {
+  const fits = MONTH_NAMES.filter((names) => word.length >= 3 && ` ${names}`.includes(` ${word}`));
+  return fits.length === 1 ? MONTH_NAMES.indexOf(fits[0] ?? '') + 1 : NaN;
+}
+
+function partsOf(cell: string): string[] {
+  if (cell.length > MAX_DATE_LENGTH) return [];
+  const text = toAsciiDigits(fold(cell))
+    .replace(TIME, '')
+    .replace(WEEKDAY, '')
+    .replace(ORNAMENTS, '$1');
+  return /^[a-z\d ,.][a-z\d ,./'年月日-]*$/.test(text) ? (text.match(/\d+|[a-z]+/g) ?? []) : [];
+}
+
+function build(year = '', month = '', day = ''): Day | null {
+  if (!/^(\d\d){1,2}$/.test(year) || day.length > 2) return null;
+  const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
+  return dayFrom(
+    century + Number(year),
+    /^\d\d?$/.test(month) ? Number(month) : monthNamed(month),
+    Number(day),
+  );
+}
+
+/** Reads a date as it is written, whatever time or zone follows it. `order` settles 01/02/03. */
+export function readDate(cell: string, order: DateOrder, year?: number): Day | null {
+  const parts = partsOf(cell);
+  if (parts.length === 2 && year) parts.push(String(year));
+  const [first = '', second = '', third = ''] = parts;
+  if (parts.length === 1) {
+    const [, ...packed] = /^((?:19|20)\d\d)(\d\d)(\d\d)$/.exec(first) ?? [];
+    return build(...packed);
+  }
+  if (parts.length !== 3) return null;
+  if (/^\d{4}$/.test(first)) return build(first, second, third);
+  if (/\D/.test(first)) return build(third, first, second);
+  if (/\D/.test(second) || order === 'dmy') return build(third, second, first);
+  return order === 'mdy' ? build(third, first, second) : build(first, second, third);
+}
+
+/** A spreadsheet's count of days, which a date becomes when its cell loses its format. */
+export const readSerialDate = (cell: string) =>
+  /^[3-5]\d{4}([.,]\d+)?$/.test(cell) ? shiftDays(SPREADSHEET_EPOCH, parseInt(cell, 10)) : null;
+
+export const isDate = (cell: string) => DATE_ORDERS.some((order) => readDate(cell, order));
+
+export const lacksYear = (cell: string) =>
+  partsOf(cell).length === 2 && DATE_ORDERS.some((order) => readDate(cell, order, LEAP_YEAR));

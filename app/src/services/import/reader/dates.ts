@@ -1,0 +1,99 @@
+import { DATE_ORDERS, dateOrderOf, type DateOrder } from '@tillnote/core/dateOrder';
+import { formatDay } from '@tillnote/core/dayFormat';
+import type { Day } from '@tillnote/core/days';
+import { lacksYear, readDate, readSerialDate } from './dateCell';
+import { quoted } from './question';
+import type { Reading } from './statement';
+
+interface Candidate {
+  order: DateOrder;
+  /** One for each distinct cell. */
+  days: (Day | null)[];
+  read: Day[];
+}
+
+/** Fewer dates than this can be in order by chance. */
+const FEWEST_TO_SHOW_ORDER = 6;
+
+function readerFor(cells: string[], { today, ask }: Reading) {
+  const yearless = cells.filter(lacksYear);
+  if (yearless.length <= cells.length / 2) {
+    return (cell: string, order: DateOrder) => readDate(cell, order) ?? readSerialDate(cell);
+  }
+  const thisYear = Number(today.slice(0, 4));
+  const years = [0, 1, 2, 3].map((back) => String(thisYear - back));
+  const year = ask({
+    id: 'year',
+    text: `Dates such as ${quoted(yearless[0] ?? '')} have no year. When are they from?`,
+    choices: [
+      { value: 'latest', label: 'The last 12 months' },
+      ...years.map((value) => ({ value, label: value })),
+    ],
+  });
+  return (cell: string, order: DateOrder) => {
+    if (year !== 'latest') return readDate(cell, order, Number(year));
+    const day = readDate(cell, order, thisYear);
+    return day && day <= today ? day : readDate(cell, order, thisYear - 1);
+  };
+}
+
+function runsInOrder({ read }: Candidate): boolean {
+  const steps = read.slice(1).map((day, at) => [read[at] ?? day, day] as const);
+  const isSorted = steps.every(([a, b]) => a <= b) || steps.every(([a, b]) => a >= b);
+  return read.length >= FEWEST_TO_SHOW_ORDER && isSorted;
+}
+
+const yearsSpanned = ({ read }: Candidate) => new Set(read.map((day) => day.slice(0, 4))).size;
+
+/** What the file shows comes first. The device's locale only breaks a tie. */
+function likeliest(candidates: Candidate[], { today, locale }: Reading): DateOrder | undefined {
+  const fewestYears = Math.min(...candidates.map(yearsSpanned));
+  const tests: ((candidate: Candidate) => boolean)[] = [
+    (candidate) => yearsSpanned(candidate) === fewestYears,
+    runsInOrder,
+    ({ read }) => read.every((day) => day <= today),
+    ({ order }) => order === dateOrderOf(locale),
+  ];
+  const left = tests.reduce(
+    (some, test) => (some.some(test) ? some.filter(test) : some),
+    candidates,
+  );
+  return left.length === 1 ? left[0]?.order : undefined;
+}
+
+/** Reads a column of dates in one order throughout. Gives the day of each cell that is one. */
+export function readDates(column: string[], reading: Reading): Map<string, Day | null> {
+  const cells = [...new Set(column)].filter(Boolean);
+  const read = readerFor(cells, reading);
+  const all = DATE_ORDERS.map((order): Candidate => {
+    const days = cells.map((cell) => read(cell, order));
+    return { order, days, read: days.filter((day) => day !== null) };
+  });
+  const most = Math.max(...all.map((each) => each.read.length));
+  const readsWhatOtherCannot = (a: Candidate, b: Candidate) =>
+    a.days.some((day, at) => day && !b.days[at]);
+  const dayOrMonthFirst = all.filter(({ order }) => order !== 'ymd');
+  const best = all.filter((each) => each.read.length === most);
+  const isMixed =
+    best[0]?.order !== 'ymd' &&
+    dayOrMonthFirst.every((a) => dayOrMonthFirst.some((b) => readsWhatOtherCannot(a, b)));
+  const rivals = isMixed ? dayOrMonthFirst : best;
+
+  const readingsOf = (at: number) => new Set(rivals.flatMap(({ days }) => days[at] ?? []));
+  const disputed = cells.findIndex((_, at) => readingsOf(at).size > 1);
+  const order =
+    disputed >= 0 &&
+    reading.ask(
+      {
+        id: 'dateOrder',
+        text: `${isMixed ? 'This file has both day-first and month-first dates. ' : ''}Which day is ${quoted(cells[disputed] ?? '')}?`,
+        choices: rivals.flatMap(({ order: value, days }) => {
+          const day = days[disputed];
+          return day ? { value, label: formatDay(day, reading.locale) } : [];
+        }),
+      },
+      isMixed ? undefined : likeliest(rivals, reading),
+    );
+  const chosen = rivals.find((each) => each.order === order) ?? best[0];
+  return new Map(cells.map((cell, at) => [cell, chosen?.days[at] ?? null]));
+}

@@ -1,0 +1,169 @@
+import { ENTRY_TYPES, type EntryType } from '@tillnote/core/records';
+import { balanceMoves, type AmountAt } from './balance';
+import { isHeaded, shareOf, type Column, type Sheet } from './columns';
+import type { MoneyColumn } from './money';
+import { quoted } from './question';
+import { bestOf, cellAt, type Reading, type Row } from './statement';
+import { CARD_REPAYMENT, TYPE_WORDS } from './vocabulary/cells';
+import { plain } from './vocabulary/wordList';
+
+/** The side that a positive amount in a row is on. A negative one is on the other. */
+export type SideOf = (row: Row) => EntryType | undefined;
+
+interface Evidence {
+  sheet: Sheet;
+  /** The rows that will become entries. */
+  rows: Row[];
+  column: MoneyColumn;
+  balance?: Column;
+  amountAt: AmountAt;
+  reading: Reading;
+}
+
+const MOST_ROWS_ASKED_ABOUT = 3;
+const LEAST_TYPE_FIT = 0.9;
+const HEADING_WEIGHT = 0.4;
+const SIGNS: Record<string, EntryType> = { '+': 'income', '-': 'expense' };
+
+export const opposite = (type: EntryType): EntryType => (type === 'income' ? 'expense' : 'income');
+
+function typeNamed(cell: string): EntryType | undefined {
+  const word = plain(cell);
+  return word ? ENTRY_TYPES.find((type) => TYPE_WORDS[type].is(word)) : SIGNS[cell];
+}
+
+const choices = (income: string, expense: string) => [
+  { value: 'income' as const, label: income },
+  { value: 'expense' as const, label: expense },
+];
+
+function byTypeColumn({ sheet }: Evidence): SideOf | undefined {
+  const fit = (column: Column) => {
+    // "Paid" as a status and "Credit" as a kind of card say nothing of the direction.
+    if (isHeaded(column, 'status', 'method')) return 0;
+    const share = shareOf(column.sample, typeNamed);
+    if (isHeaded(column, 'type', 'income', 'expense')) return share + HEADING_WEIGHT;
+    return ENTRY_TYPES.every((type) => column.sample.map(typeNamed).includes(type)) ? share : 0;
+  };
+  const column = bestOf(sheet.columns, fit);
+  return column && fit(column) >= LEAST_TYPE_FIT
+    ? (row) => typeNamed(cellAt(row, column))
+    : undefined;
+}
+
+function byBalance({ sheet, balance, column, amountAt }: Evidence): SideOf | undefined {
+  const moves = balance && balanceMoves(sheet.rows, balance, [column], amountAt);
+  return (
+    moves &&
+    ((row) => (moves.has(row) ? ((moves.get(row) ?? 0) > 0 ? 'income' : 'expense') : undefined))
+  );
+}
+
+/** A book with a line "Income" above some rows and a line "Expenses" above the others. */
+function bySection({ sheet }: Evidence): SideOf | undefined {
+  const sides = new Map<Row, EntryType | undefined>();
+  let side: EntryType | undefined;
+  for (const row of [...sheet.titles, ...sheet.rows]) {
+    const [title = '', more] = row.cells.filter((cell) => cell.trim());
+    if (!more) side = typeNamed(title) ?? side;
+    sides.set(row, side);
+  }
+  const found = new Set(sides.values());
+  return ENTRY_TYPES.every((type) => found.has(type)) ? (row) => sides.get(row) : undefined;
+}
+
+function byCategory({ sheet, reading }: Evidence): SideOf | undefined {
+  const sides = new Map<string, EntryType | undefined>();
+  for (const { name, type } of reading.categories) {
+    sides.set(plain(name), sides.has(plain(name)) ? undefined : type);
+  }
+  const column = sheet.columns.find(
+    (each) =>
+      isHeaded(each, 'category', 'type') &&
+      shareOf(each.sample, (cell) => sides.get(plain(cell))) >= 0.5,
+  );
+  return column && ((row) => sides.get(plain(cellAt(row, column))));
+}
+
+function bySign(evidence: Evidence, byType: SideOf | undefined): SideOf | undefined {
+  const { rows, column, amountAt, reading } = evidence;
+  const markers = new Set(rows.map((row) => amountAt(row, column).marker));
+  const isNegative = (row: Row) => amountAt(row, column).signedMinor < 0;
+  const negatives = rows.filter(isNegative);
+  if (markers.has('debit')) return () => 'income';
+  if (negatives.length === 0) {
+    return markers.has('credit')
+      ? (row) => (amountAt(row, column).marker ? 'income' : 'expense')
+      : undefined;
+  }
+
+  // Where a column gives the type and expenses are written as positive, a minus is a refund.
+  const [ins = [], outs = []] = ENTRY_TYPES.map((type) =>
+    rows.filter((row) => byType?.(row) === type),
+  );
+  if (outs.length > 0 && shareOf(outs, isNegative) <= 0.5 && shareOf(ins, isNegative) <= 0.5)
+    return undefined;
+
+  const mayBeCard = negatives.some(({ cells }) => CARD_REPAYMENT.isIn(plain(cells.join(' '))));
+  const minus = reading.ask(
+    {
+      id: 'signs',
+      text: 'What are the negative amounts?',
+      choices: choices('Money in', 'Money out'),
+    },
+    mayBeCard && negatives.length < rows.length / 2 ? undefined : 'expense',
+  );
+  return () => opposite(minus);
+}
+
+function askAboutRows(open: Row[], { rows, reading }: Evidence): SideOf {
+  if (open.length <= MOST_ROWS_ASKED_ABOUT) {
+    const ask = (row: Row) =>
+      reading.ask({
+        id: `row ${row.number}`,
+        text: `Is row ${row.number}, ${quoted(row.cells.join(' '))}, money in or out?`,
+        choices: choices('Money in', 'Money out'),
+      });
+    const sides = new Map(open.map((row) => [row, ask(row)]));
+    return (row) => sides.get(row);
+  }
+  const which =
+    open.length === rows.length ? 'The amounts' : `Some rows, such as row ${open[0]?.number},`;
+  const side = reading.ask({
+    id: 'side',
+    text: `${which} do not say whether they are money in or out. Which are they?`,
+    choices: [
+      ...choices('All money in', 'All money out'),
+      { value: 'mixed', label: 'Some of each: leave them out' },
+    ],
+  });
+  return () => (side === 'mixed' ? undefined : side);
+}
+
+/** Works out which of a column's amounts are money in and which are money out. */
+export function sideFinder(evidence: Evidence): SideOf {
+  const { rows, column, amountAt } = evidence;
+  if (column.type) {
+    // Some banks put a minus before everything under "Money out".
+    const isNegated =
+      column.type === 'expense' &&
+      shareOf(rows, (row) => amountAt(row, column).signedMinor < 0) > 0.5;
+    return () => (isNegated ? 'income' : column.type);
+  }
+  const byType = byTypeColumn(evidence);
+  const signed = bySign(evidence, byType);
+  if (signed) return signed;
+
+  const finders = [byType, byBalance(evidence), bySection(evidence), byCategory(evidence)];
+  const sides = new Map(
+    rows.map((row) => [
+      row,
+      finders.reduce<EntryType | undefined>((side, find) => side ?? find?.(row), undefined),
+    ]),
+  );
+  const asked = askAboutRows(
+    rows.filter((row) => !sides.get(row)),
+    evidence,
+  );
+  return (row) => sides.get(row) ?? asked(row);
+}

@@ -1,0 +1,58 @@
+import type { Day } from '@tillnote/core/days';
+import type { EntryType, PaymentMethod } from '@tillnote/core/records';
+import type { AiContext } from '@tillnote/core/wire/ai';
+import type { Interview } from './question';
+
+/** The device's day and locale, and the ledger's currency and categories. */
+export type Setting = AiContext;
+export type Reading = Setting & Pick<Interview, 'ask'>;
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+export interface ReadEntry {
+  row: number;
+  type: EntryType;
+  amountMinor: number;
+  date: Day;
+  note: string;
+  payee: string;
+  /** As the file names it, or empty. */
+  category: string;
+  paymentMethod: PaymentMethod | null;
+  taxMinor: number | null;
+  /** The entry's id, in a file that Tillnote exported. */
+  exportedId?: string;
+}
+
+export interface LeftOutRow {
+  row: number;
+  text: string;
+  reason: string;
+  /** False for a row that is rightly no entry, such as a total. */
+  isUnreadable: boolean;
+}
+
+export interface Statement {
+  entries: ReadEntry[];
+  leftOut: LeftOutRow[];
+  settled: Interview['settled'];
+}
+
+export const cellAt = ({ cells }: Row, column?: { index: number }) =>
+  (column && cells[column.index]?.trim()) ?? '';
+
+export const mostCommon = <Value>(values: Value[]): Value | undefined => {
+  const counts = new Map<Value, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
+};
+
+/** The first of those that score highest. */
+export function bestOf<Value>(values: readonly Value[], score: (value: Value) => number) {
+  const scores = values.map(score);
+  return values[scores.indexOf(Math.max(...scores))];
+}

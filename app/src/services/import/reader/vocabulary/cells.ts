@@ -1,0 +1,37 @@
+import { MONEY_IN, MONEY_OUT } from './headings';
+import { wordList } from './wordList';
+
+export const TYPE_WORDS = {
+  income: wordList(`${MONEY_IN}, c, h, crdt, money in, paid in, cash in, receipt, sold, inc, dep`),
+  expense:
+    wordList(`${MONEY_OUT}, d, s, db, dbit, money out, paid out, cash out, paid, payment, bought,
+    bill, fee, charge, exp, direct debit, standing order`),
+};
+
+export const METHOD_WORDS = {
+  cash: wordList('cash, bar, especes, efectivo'),
+  card: wordList('card, contactless, visa, mastercard, amex, karte, carte, tarjeta'),
+  transfer: wordList('transfer, bacs, uberweisung, virement, transferencia'),
+};
+
+export const NEVER_PAID = wordList(`declined, denied, failed, cancelled, canceled, reverted, void,
+  voided, rejected, pending, unpaid`);
+
+export const TOTAL_WORDS = wordList(`total, subtotal, sum, net, profit, balance, summe, gesamt,
+  zwischensumme, gesamtsumme, saldo, solde, totale, totaal, totaux, итого, 合计, 合計`);
+
+export const BALANCE_LINES = wordList(`opening balance, closing balance, starting balance,
+  start balance, beginning balance, ending balance, end balance, previous balance,
+  brought forward, carried forward, balance forward, balance b f, balance c f, balance b d,
+  balance c d, anfangssaldo, endsaldo, anfangsbestand, endbestand, kontostand, solde initial,
+  solde final, ancien solde, nouveau solde, saldo inicial, saldo final, saldo anterior,
+  saldo iniziale, saldo finale, beginsaldo, eindsaldo`);
+
+/** On a credit card's statement this is the negative row, and what was bought is positive. */
+export const CARD_REPAYMENT = wordList('payment received, thank you, autopay');
+
+/** Money that reaches the bank from sales which may have been typed in already. */
+export const BANKED_SALES =
+  wordList(`payout, settlement, cash deposit, cash paid in, counter credit,
+  deposit at, post office, card takings, cash takings, merchant, sumup, zettle, izettle, square,
+  stripe, worldpay, dojo, elavon, adyen, barclaycard, clover, paypal`);

@@ -1,0 +1,53 @@
+import { wordList } from './wordList';
+
+export const MONEY_IN = `in, credit, cr, deposit, income, incoming, inflow, received, takings,
+  revenue, sale, earnings, turnover, lodgement, receipts, haben, gutschrift, einnahme, einnahmen,
+  eingang, einzahlung, recette, entree, encaissement, vente, ingreso, abono, haber, venta, credito,
+  deposito, entrada, receita, venda, entrata, entrate, avere, accredito, accrediti, bij, inkomsten,
+  ontvangen, insattning, inn, wplata, uznanie, uznania, przychod, kredit, masuk, pemasukan, gelir,
+  alacak, доход, приход, 收入, 入金, 収入, 입금, 수입`;
+
+export const MONEY_OUT = `out, debit, dr, withdrawal, withdrawn, expense, expenditure, outgoing,
+  outflow, spent, spend, spending, cost, purchase, soll, lastschrift, belastung, ausgabe, ausgaben,
+  ausgang, auszahlung, depense, sortie, achat, retrait, gasto, cargo, debe, egreso, retiro, salida,
+  compra, debito, saida, despesa, uscita, uscite, spesa, dare, addebito, addebiti, af, uitgaven,
+  debet, uttag, ut, wyplata, obciazenie, obciazenia, wydatek, keluar, pengeluaran, gider, borc,
+  расход, 支出, 出金, 출금, 지출`;
+
+/** The words in a column's heading that tell what it holds. */
+export const HEADINGS = {
+  date: wordList(`date, day, when, time, timestamp, created, posted, datum, tag, buchungstag,
+    buchungsdatum, buchung, jour, fecha, dia, data, dato, tarih, tanggal, дата, 日期, 日付, 날짜`),
+  mainDate: wordList('transaction, trans, txn, operation, operacion, operazione'),
+  laterDate: wordList(`value, due, settled, settlement, cleared, statement, exported, updated,
+    valuta, valutadatum, wertstellung, valeur, valor`),
+  balance: wordList(`balance, bal, running, cumulative, saldo, kontostand, solde, bakiye, остаток,
+    余额, 残高, 잔액`),
+  notMoney: wordList(`id, no, nr, num, number, ref, reference, code, qty, quantity, count, unit,
+    rate, percent, year, month, hours, customers, covers, profit, margin, difference, float, local,
+    original, foreign, iban, blz, kontonummer, belegnummer`),
+  gross: wordList('gross, inc, incl, including, brutto, bruto, brut, ttc, lordo'),
+  net: wordList('net, ex, excl, excluding, subtotal, netto, neto, ht'),
+  tax: wordList('tax, vat, gst, hst, mwst, ust, tva, iva, btw'),
+  fee: wordList('fee, fee amount, processing fee, transaction fee, commission, gebuhr, frais'),
+  income: wordList(MONEY_IN),
+  expense: wordList(MONEY_OUT),
+  /** Money out beside a column of money in, and otherwise just the amount. */
+  payment: wordList('paid, payment, charge'),
+  amount: wordList(`amount, amt, betrag, umsatz, montant, importe, monto, importo, bedrag, belopp,
+    beløb, beløp, kwota, castka, tutar, jumlah, сумма, 金额, 金額, 금액`),
+  total: wordList('total, sum, value, money, summe, gesamt, somme, valor, totale, totaal'),
+  price: wordList('price, each, preis, prix, precio'),
+  quantity: wordList('qty, quantity, menge, quantite, cantidad'),
+  type: wordList('type, kind, direction, typ, art, sens, tipo'),
+  category: wordList('category, categories, kategorie, categorie, categoria, kategori'),
+  payee: wordList(`payee, payer, name, merchant, supplier, vendor, customer, client, counterparty,
+    counter party, who, paid to, beneficiary, empfanger, auftraggeber, begunstigter, naam`),
+  note: wordList(`description, desc, detail, note, memo, narrative, narration, particular, text, item,
+    what, comment, remark, purpose, verwendungszweck, beschreibung, libelle, concepto, descripcion,
+    descricao, historico, descrizione, causale, omschrijving, tekst, opis, keterangan, aciklama,
+    описание, 摘要, 备注, 内容, 적요`),
+  method: wordList('method, paid by, paid with, payment, mode, tender, zahlungsart'),
+  currency: wordList('currency, ccy, wahrung, devise, moneda, divisa, moeda'),
+  status: wordList('status, state'),
+};

@@ -1,0 +1,16 @@
+import { fold } from '@tillnote/core/text';
+
+/** "PaidOut (£)" and "paid_out" are both "paid out". */
+export const plain = (text: string) =>
+  fold(text.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[!-/:-@[-`{-~£€]/g, ' '));
+
+/** Comma-separated phrases, to look for in text that `plain` has tidied. */
+export function wordList(phrases: string) {
+  const list = phrases.split(',').map(plain);
+  const whole = new Set(list);
+  const within = new RegExp(`(?:^| )(?:${list.join('|')})s?(?: |$)`);
+  return {
+    is: (text: string) => whole.has(text) || (text.length > 3 && whole.has(text.replace(/s$/, ''))),
+    isIn: (text: string) => within.test(text),
+  };
+}
