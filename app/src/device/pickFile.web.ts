@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './pickFile.types';
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  if (!asset?.file) return null;
+  const { file, uri } = asset;
+  return {
+    name: file.name,
+    size: file.size,
+    read: async (start, length) =>
+      new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
+    close: async () => URL.revokeObjectURL(uri),
+  };
+}

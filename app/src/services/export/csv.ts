@@ -1,0 +1,41 @@
+import { decimalMarkOf } from '@tillnote/core/money/format';
+import Papa from 'papaparse';
+
+export interface CsvDialect {
+  delimiter: ',' | ';';
+  decimalMark: '.' | ',';
+}
+
+/** Without it, Excel reads UTF-8 as the computer's own code page. */
+export const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+/** What Excel expects in the region. Switzerland has a decimal point and semicolons. */
+export function csvDialectOf(locale: string): CsvDialect {
+  const decimalMark = decimalMarkOf(locale);
+  return { decimalMark, delimiter: decimalMark === ',' || /-(CH|LI)\b/.test(locale) ? ';' : ',' };
+}
+
+// Some spreadsheets split at every one of these at once.
+const holdsAnyDelimiter = (cell: string) => /[;\t]/.test(cell) || /,(?!\d+$)/.test(cell);
+
+export function csvLines(rows: readonly (readonly string[])[], delimiter = ','): string {
+  const options = { delimiter, newline: LINE_END, quotes: holdsAnyDelimiter };
+  return rows.length > 0 ? Papa.unparse([...rows], options) + LINE_END : '';
+}
+
+const FORMULA_START = /^(['\t\r\n]|\s*[=+\-@＝＋－＠])/;
+const CONSTANT = /^\s*(true|false|wahr|falsch|vrai|faux|#[a-z/0]+[!?]?)\s*$/i;
+const WORDS_IN_VALUES =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t(ember)?)?|oct(ober)?|nov(ember)?|dec(ember)?|[ap]m|[et]/gi;
+
+/** Such as 007, 1/2, 5% or "3 March", which would be rewritten as a number or a date. */
+const looksLikeValue = (text: string) =>
+  /\d/.test(text) && /^[\d\s.,:/%()$£€¥+-]*$/.test(text.replace(WORDS_IN_VALUES, ''));
+
+/** Puts an apostrophe before text that a spreadsheet would take for a formula or a value. */
+export const guardText = (text: string) =>
+  FORMULA_START.test(text) || CONSTANT.test(text) || looksLikeValue(text) ? `'${text}` : text;
+
+/** Undoes `guardText` exactly. */
+export const unguardText = (cell: string) => cell.replace(/^'/, '');
