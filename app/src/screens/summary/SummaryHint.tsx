@@ -1,0 +1,37 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { z } from 'zod';
+import { Notice } from '../../components/common/Notice';
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { useStoredValue } from '../../hooks/useStored';
+import { useTask } from '../../hooks/useTask';
+import { useNavigator } from '../../navigation/routes';
+import { storedValue } from '../../storage/storedValue';
+import { useSummaryState } from './useSummaryState';
+
+/** Points to a new summary until it has been opened or dismissed. */
+export function SummaryHint() {
+  const { database } = useRuntime();
+  const navigation = useNavigator();
+  const state = useSummaryState();
+  const lastSeen = storedValue(`summarySeen.${useLedger().id}`, z.string(), '');
+  const seenWeek = useStoredValue(lastSeen);
+  const markSeen = useTask((week: string) => database.write((tx) => lastSeen.write(tx, week)));
+  if (state?.kind !== 'ready' || seenWeek === undefined || seenWeek === state.weekStart)
+    return null;
+
+  const { weekStart } = state;
+  function open() {
+    markSeen.run(weekStart);
+    navigation.navigate('Tabs', { screen: 'Reports', params: { weekStart } });
+  }
+  return (
+    <Notice
+      icon={Sparkles}
+      tone="accent"
+      message="Your weekly summary is ready."
+      offer={{ label: 'Read', onPress: open }}
+      onDismiss={() => markSeen.run(weekStart)}
+    />
+  );
+}

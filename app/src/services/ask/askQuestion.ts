@@ -1,0 +1,25 @@
+import { buildAggregates } from '@tillnote/core/aggregates';
+import { MAX_EARLIER_QUESTIONS, type AskResult } from '@tillnote/core/wire/ask';
+import { postQuestion } from '../../backend/ask/askApi';
+import type { Ledger } from '../../storage/schema';
+import { aiAction } from '../ai/aiAction';
+import type { Runtime } from '../runtime';
+import { readCategoryDays } from './categoryDays';
+
+/** Asks about a ledger, sending its totals only. `earlier` are the chat's answered questions. */
+export function askQuestion(
+  runtime: Runtime,
+  ledger: Ledger,
+  question: string,
+  earlier: string[] = [],
+): Promise<AskResult> {
+  return aiAction(runtime, ledger, async (token, context) => {
+    const rows = await runtime.database.read((db) => readCategoryDays(db, ledger.id));
+    return postQuestion(runtime.api, token, {
+      ...context,
+      question,
+      earlierQuestions: earlier.slice(-MAX_EARLIER_QUESTIONS),
+      aggregates: buildAggregates(rows, context.today),
+    });
+  });
+}
