@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { confirm } from '../components/overlays/confirm';
+import { warnBeforeClosing } from '../device/closeWarning';
+
+const QUESTION = {
+  title: 'Leave without saving?',
+  message: 'What you have not saved here will be lost.',
+  yes: 'Discard',
+  no: 'Keep editing',
+  danger: true,
+};
+
+/**
+ * Asks before a screen with unsaved work is left, by any route. Gives the way out for when the
+ * work is done: it asks nothing, acts once, and goes back unless told where to go.
+ */
+export function useLeaveGuard(hasUnsavedWork: boolean) {
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+
+  usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
+    if (isDone.current) return navigation.dispatch(action);
+    void confirm(QUESTION).then((agreed) => agreed && navigation.dispatch(action));
+  });
+  useEffect(() => (hasUnsavedWork ? warnBeforeClosing() : undefined), [hasUnsavedWork]);
+
+  return function leave(go: () => void = navigation.goBack) {
+    if (isDone.current) return;
+    isDone.current = true;
+    go();
+  };
+}
