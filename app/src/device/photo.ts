@@ -1,0 +1,35 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_WIDTH } from '@tillnote/core/limits';
+import { Refusal } from '@tillnote/core/refusal';
+import { base64Length } from '@tillnote/core/wire/ai';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { writeJpeg } from './jpeg';
+import { discardFile, readAsBase64 } from './tempFiles';
+
+/** A compressed photo in base64, the form in which it is both sent and shown. */
+export type Jpeg = string;
+
+const QUALITY = 0.8;
+
+export const imageSource = (jpeg: Jpeg) => ({ uri: `data:image/jpeg;base64,${jpeg}` });
+
+function refuseFile(): never {
+  throw new Refusal('That file could not be opened as a photo. Choose a JPEG or PNG picture.');
+}
+
+/** Takes a temporary file from the camera or the picker, and leaves no file behind. */
+export async function compressPhoto(uri: string): Promise<Jpeg> {
+  const small = await writeJpeg(uri, MAX_PHOTO_WIDTH, QUALITY)
+    .catch(refuseFile)
+    .finally(() => discardFile(uri));
+  const jpeg = await readAsBase64(small).finally(() => discardFile(small));
+  if (jpeg.length > base64Length(MAX_PHOTO_BYTES)) {
+    throw new Refusal('That photo is too large. Crop it to the receipt and try again.');
+  }
+  return jpeg;
+}
+
+/** The system's picker needs no permission, and hands over a copy. Null if it is dismissed. */
+export async function pickPhoto(): Promise<Jpeg | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch(refuseFile);
+  return assets?.[0] ? compressPhoto(assets[0].uri) : null;
+}

@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { Loaded } from '../../components/common/Loaded';
+import { Page } from '../../components/layout/Page';
+import { useRuntime } from '../../context/runtime';
+import type { ScreenProps } from '../../navigation/routes';
+import { editorTitle, saveLabel } from './editor.view';
+import { readOpening, type Opening } from './opening.model';
+import { CaptureCard } from './parts/CaptureCard';
+import { DetailsCard } from './parts/DetailsCard';
+import { DraftList } from './parts/DraftList';
+import { EditorNotices } from './parts/EditorNotices';
+import { EntryOrigin } from './parts/EntryOrigin';
+import { LedgerPicker } from './parts/LedgerPicker';
+import { MoneyCard } from './parts/MoneyCard';
+import { ReadOnlyEntry } from './parts/ReadOnlyEntry';
+import { ReceiptCard } from './parts/ReceiptCard';
+import { useEditor } from './useEditor';
+import { useEditorExits } from './useEditorExits';
+
+function OpenEditor({ opening }: { opening: Opening }) {
+  const amountField = useRef<TextInput>(null);
+  const editor = useEditor(opening);
+  const { save, remove, recordAgain } = useEditorExits(editor, () => amountField.current?.focus());
+  const { original, capture } = opening;
+  const { forms, destination } = editor;
+
+  return (
+    <Page
+      isForm
+      title={editorTitle(opening, forms.length)}
+      subtitle={destination.ledger.name}
+      action={
+        <Button icon={Check} label={saveLabel(forms.length)} busy={save.busy} onPress={save.run} />
+      }
+    >
+      <EditorNotices editor={editor} />
+      {capture && <CaptureCard capture={capture} onRecordAgain={recordAgain.run} />}
+      {forms.length > 1 && <DraftList editor={editor} />}
+      <LedgerPicker ledger={destination.ledger} onChoose={editor.switchLedger} />
+      <MoneyCard {...editor} amountRef={amountField} />
+      <DetailsCard {...editor} />
+      <ReceiptCard key={editor.form.id} {...editor} />
+      {original && (
+        <>
+          <EntryOrigin entry={original} ledger={opening.destination.ledger} />
+          <Button
+            kind="danger"
+            icon={Trash}
+            label="Delete entry"
+            onPress={() => remove.run(original)}
+          />
+        </>
+      )}
+    </Page>
+  );
+}
+
+export function EditorScreen({ route }: ScreenProps<'Editor'>) {
+  const runtime = useRuntime();
+  // Read once, and not after every write, so that a sync never disturbs what is being typed.
+  const query = useQuery({
+    queryKey: ['editor', route.key, route.params],
+    queryFn: () => readOpening(runtime, route.params),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const opening = query.data;
+  if (!opening) {
+    return (
+      <Page isForm title="Entry">
+        <Loaded query={query}>{() => null}</Loaded>
+      </Page>
+    );
+  }
+  return opening.original && opening.destination.ledger.readOnly ? (
+    <ReadOnlyEntry entry={opening.original} destination={opening.destination} />
+  ) : (
+    <OpenEditor key={opening.forms[0].id} opening={opening} />
+  );
+}

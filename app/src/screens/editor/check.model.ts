@@ -1,0 +1,64 @@
+import type { MoneyStyle } from '@tillnote/core/money/format';
+import { parseAmount } from '@tillnote/core/money/parse';
+import { defaultTax } from '@tillnote/core/money/tax';
+import { entrySchema } from '@tillnote/core/records';
+import type { ConfirmedEntry } from '../../services/capture/saveEntries';
+import { newEntry } from '../../storage/entries';
+import { categoryOf, type Destination } from './destination.model';
+import type { EntryForm } from './form.model';
+
+export type Problems = Partial<Record<'amount' | 'tax' | 'note' | `item${number}`, string>>;
+
+export const hasTaxField = (form: EntryForm, { ledger }: Destination) =>
+  ledger.taxRate !== null || form.hadTax;
+
+/** The tax inside the form's amount at today's rate. */
+export function taxAtRate(form: EntryForm, destination: Destination): number | null {
+  const amount = parseAmount(form.amount, destination.money);
+  if (!amount.ok) return null;
+  return defaultTax(amount.amountMinor, destination.ledger, categoryOf(form, destination));
+}
+
+/** A figure that may be left out, or be nothing. */
+export function readOptional(text: string, money: MoneyStyle) {
+  const parsed = parseAmount(text, money);
+  if (parsed.ok) return { minor: parsed.amountMinor };
+  if (parsed.problem === 'zero') return { minor: 0 };
+  return { minor: null, problem: parsed.problem === 'empty' ? undefined : parsed.message };
+}
+
+/** The entry that the form would save, or null and what is wrong with each field. */
+export function checkForm(form: EntryForm, destination: Destination) {
+  const problems: Problems = {};
+  function optional(field: keyof Problems, text: string) {
+    const { minor, problem } = readOptional(text, destination.money);
+    if (problem) problems[field] = problem;
+    return minor;
+  }
+  const readTax = () =>
+    form.tax === null ? taxAtRate(form, destination) : optional('tax', form.tax);
+
+  const amount = parseAmount(form.amount, destination.money);
+  if (!amount.ok) problems.amount = amount.message;
+  const { id, source, type, date, paymentMethod, photo } = form;
+  const entry: ConfirmedEntry = {
+    ...{ id, source, type, date, paymentMethod, photo },
+    amountMinor: amount.ok ? amount.amountMinor : 0,
+    categoryId: categoryOf(form, destination).id,
+    note: form.note.trim(),
+    taxMinor: hasTaxField(form, destination) ? readTax() : null,
+    items: form.items
+      .map((item) => {
+        const minor = optional(`item${item.key}`, item.amount);
+        return { name: item.name.trim(), amountMinor: minor && item.isDiscount ? -minor : minor };
+      })
+      .filter(({ name, amountMinor }) => name || amountMinor !== null),
+  };
+
+  const issues = entrySchema.safeParse(newEntry(destination.ledger, 0, entry)).error?.issues ?? [];
+  for (const { path, message } of issues) {
+    if (path[0] === 'note') problems.note = message;
+    if (path[0] === 'taxMinor' && amount.ok) problems.tax = message;
+  }
+  return { problems, entry: Object.keys(problems).length === 0 ? entry : null };
+}

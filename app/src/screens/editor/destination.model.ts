@@ -1,0 +1,43 @@
+import type { MoneyStyle } from '@tillnote/core/money/format';
+import type { EntryType } from '@tillnote/core/records';
+import { Refusal } from '@tillnote/core/refusal';
+import { todayOn, type Runtime } from '../../services/runtime';
+import { readCategoryBook, type CategoryBook } from '../../storage/categoryBook';
+import { readCategoryUse } from '../../storage/categoryUse';
+import { findLedger } from '../../storage/ledgers';
+import type { Category, Ledger } from '../../storage/schema';
+
+/** The ledger that the editor will save into. */
+export interface Destination {
+  ledger: Ledger;
+  money: MoneyStyle;
+  book: CategoryBook;
+  /** Counted once, so that the chips never move under a finger. */
+  categoryUse: Map<string, number>;
+}
+
+export const readDestination = (runtime: Runtime, ledgerId: string): Promise<Destination> =>
+  runtime.database.read(async (db) => {
+    const ledger = await findLedger(db, ledgerId);
+    if (!ledger) throw new Refusal('That ledger is no longer on this device.');
+    const { currency, minorDigits } = ledger;
+    const book = await readCategoryBook(db, ledgerId);
+    const categoryUse = await readCategoryUse(db, ledgerId, book, todayOn(runtime));
+    return { ledger, book, categoryUse, money: { currency, minorDigits, locale: runtime.locale } };
+  });
+
+export function mostUsedFirst({ book, categoryUse }: Destination, type: EntryType): Category[] {
+  const uses = ({ id }: Category) => categoryUse.get(id) ?? 0;
+  return book.ofType(type).sort((a, b) => uses(b) - uses(a));
+}
+
+/** Always one of this ledger's categories of the form's type, wherever the choice was made. */
+export function categoryOf(
+  { type, category }: { type: EntryType; category: Category | null },
+  destination: Destination,
+): Category {
+  const { book, ledger } = destination;
+  if (category?.type !== type) return mostUsedFirst(destination, type)[0] ?? book.other(type);
+  if (category.ledgerId === ledger.id) return book.of({ type, categoryId: category.id });
+  return book.named(type, category.name) ?? book.other(type);
+}

@@ -1,0 +1,75 @@
+import { describeDay, formatDay } from '@tillnote/core/dayFormat';
+import type { Day } from '@tillnote/core/days';
+import { formatMoney, formatSignedMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import { parseAmount } from '@tillnote/core/money/parse';
+import { signedAmount } from '@tillnote/core/records';
+import type { Entry } from '../../storage/schema';
+import { categoryOf, type Destination } from './destination.model';
+import { formOfEntry, saysTheSame, type EntryForm } from './form.model';
+import type { Opening } from './opening.model';
+
+export function editorTitle({ original, capture }: Opening, count: number): string {
+  if (original) return 'Edit entry';
+  if (count > 1) return `Check ${count} entries`;
+  return capture?.drafts.length ? 'Check entry' : 'New entry';
+}
+
+export const saveLabel = (count: number) => ['Save', 'Save both'][count - 1] ?? 'Save all';
+
+/** What to say under a field that was not heard or read for certain. */
+export function doubtAbout(form: EntryForm, field: EntryForm['unsure'][number]): string | null {
+  if (!form.unsure.includes(field)) return null;
+  if (field === 'type') return 'Was this money in or money out?';
+  if (field !== 'amount' || form.amount) return `Not sure of the ${field}. Please check it.`;
+  if (form.amountChoices.length > 0) return 'Not sure of the amount. Pick one or type it.';
+  return `${form.source === 'voice' ? 'No amount was heard' : 'No total was found'}. Type it in.`;
+}
+
+export const isForeign = ({ foreignCurrency }: EntryForm, { currency }: MoneyStyle) =>
+  !!foreignCurrency && foreignCurrency !== currency;
+
+export const foreignWarning = (form: EntryForm, { currency }: MoneyStyle) =>
+  `This looks like ${form.foreignCurrency}, but the ledger is in ${currency}. Type what it came to in ${currency}.`;
+
+export const foreignQuestion = (form: EntryForm, amountMinor: number, money: MoneyStyle) => ({
+  title: `Is this in ${money.currency}?`,
+  message: `The amount looked like ${form.foreignCurrency}, and nothing is converted.`,
+  yes: `Save as ${formatMoney(amountMinor, money)}`,
+  no: 'Change the amount',
+});
+
+export function twinQuestion({ amountMinor, date, note }: Entry, money: MoneyStyle) {
+  const entry = `${formatMoney(amountMinor, money)} on ${formatDay(date, money.locale)}`;
+  return {
+    title: 'Already recorded?',
+    message: `This ledger already has ${entry}${note && ` (${note})`}. If it is the same receipt, saving counts it twice.`,
+    yes: 'Save anyway',
+    no: 'Go back',
+  };
+}
+
+/** One draft in a line or two. */
+export function summarise(form: EntryForm, destination: Destination, today: Day) {
+  const { money } = destination;
+  const category = categoryOf(form, destination);
+  const amount = parseAmount(form.amount, money);
+  const day = describeDay(form.date, today, money.locale);
+  return {
+    category,
+    title: form.note || category.name,
+    detail: form.note ? `${category.name} · ${day}` : day,
+    figure: amount.ok
+      ? formatSignedMoney(signedAmount({ ...form, ...amount }), money)
+      : 'No amount',
+    needsLook: !amount.ok || form.unsure.length > 0 || isForeign(form, money),
+  };
+}
+
+/** What has become of the saved entry since the editor opened on it. */
+export function newsOf(latest: Entry, { original, forms, destination }: Opening): string | null {
+  if (latest.deleted) return 'This entry has been deleted. Saving brings it back.';
+  if (latest.updatedAt === original?.updatedAt) return null;
+  return saysTheSame(formOfEntry(latest, destination), forms[0])
+    ? null
+    : 'This entry has just been changed on another device. Saving your changes replaces theirs.';
+}

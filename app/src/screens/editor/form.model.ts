@@ -1,0 +1,155 @@
+import type { Day } from '@tillnote/core/days';
+import { toAmountInput, type MoneyStyle } from '@tillnote/core/money/format';
+import { parseAmount } from '@tillnote/core/money/parse';
+import type { EntrySource, EntryType, PaymentMethod, ReceiptItem } from '@tillnote/core/records';
+import type { Draft } from '@tillnote/core/wire/ai';
+import { v4 as newId } from 'uuid';
+import type { Capture, CapturedDraft } from '../../services/capture/capture';
+import type { EntryPhoto } from '../../services/capture/saveEntries';
+import type { Category, Entry } from '../../storage/schema';
+import type { Destination } from './destination.model';
+
+export interface ItemForm {
+  key: number;
+  name: string;
+  amount: string;
+  /** Apart from the amount, because a phone's number pad has no minus key. */
+  isDiscount: boolean;
+}
+
+type Doubts = Pick<Draft, 'unsure' | 'amountChoices' | 'dateChoices' | 'foreignCurrency'>;
+
+/** An entry as it stands on screen. Amounts are the text in their fields. */
+export interface EntryForm extends Doubts {
+  /** The id that it gets if it is saved as a new entry. */
+  id: string;
+  source: EntrySource;
+  type: EntryType;
+  amount: string;
+  /** The last one chosen: `categoryOf` says what it means for this type and ledger. */
+  category: Category | null;
+  date: Day;
+  note: string;
+  paymentMethod: PaymentMethod | null;
+  /** Null follows the amount at the category's rate. */
+  tax: string | null;
+  /** Tax that was saved stays in view, even if the ledger's rate is now off. */
+  hadTax: boolean;
+  items: ItemForm[];
+  photo: EntryPhoto | null;
+}
+
+export const blankForm = (today: Day): EntryForm => ({
+  id: newId(),
+  source: 'manual',
+  type: 'income',
+  amount: '',
+  category: null,
+  date: today,
+  note: '',
+  paymentMethod: null,
+  tax: null,
+  hadTax: false,
+  items: [],
+  photo: null,
+  unsure: [],
+  amountChoices: [],
+  dateChoices: [],
+  foreignCurrency: null,
+});
+
+const textOf = (amountMinor: number | null, money: MoneyStyle) =>
+  amountMinor === null ? '' : toAmountInput(Math.abs(amountMinor), money);
+
+const itemForms = (items: ReceiptItem[], money: MoneyStyle): ItemForm[] =>
+  items.map(({ name, amountMinor }, key) => ({
+    key,
+    name,
+    amount: textOf(amountMinor, money),
+    isDiscount: (amountMinor ?? 0) < 0,
+  }));
+
+export const withNewItem = (items: ItemForm[], isDiscount: boolean): ItemForm[] => [
+  ...items,
+  { key: (items.at(-1)?.key ?? 0) + 1, name: isDiscount ? 'Discount' : '', amount: '', isDiscount },
+];
+
+export function formOfEntry(entry: Entry, { book, money }: Destination): EntryForm {
+  const { source, type, date, note, paymentMethod, receiptPhotoId } = entry;
+  return {
+    ...blankForm(date),
+    ...{ source, type, note, paymentMethod },
+    amount: textOf(entry.amountMinor, money),
+    category: book.of(entry),
+    tax: textOf(entry.taxMinor, money),
+    hadTax: entry.taxMinor !== null,
+    items: itemForms(entry.items, money),
+    photo: receiptPhotoId ? { id: receiptPhotoId } : null,
+  };
+}
+
+/** The reading itself joins its runners-up, so that it can be chosen again. */
+const allReadings = <Value>(first: Value | null, others: Value[]) =>
+  first === null || others.length === 0 ? others : [...new Set([first, ...others])];
+
+function formOfDraft(draft: CapturedDraft, { book, money }: Destination, today: Day): EntryForm {
+  const { type, amountMinor, date, note, paymentMethod, foreignCurrency, taxMinor = null } = draft;
+  const unsure = new Set(draft.unsure);
+  if (amountMinor === null) unsure.add('amount');
+  if (date === null) unsure.add('date');
+  return {
+    ...blankForm(date ?? today),
+    ...{ type, note, paymentMethod, foreignCurrency },
+    amount: textOf(amountMinor, money),
+    category: book.named(type, draft.category) ?? book.other(type),
+    tax: taxMinor === null || foreignCurrency ? null : textOf(taxMinor, money),
+    items: itemForms(draft.items ?? [], money),
+    unsure: [...unsure],
+    amountChoices: allReadings(amountMinor, draft.amountChoices),
+    dateChoices: allReadings(date, draft.dateChoices),
+  };
+}
+
+export function formsOfCapture(
+  capture: Capture,
+  destination: Destination,
+  today: Day,
+): EntryForm[] {
+  const { source, drafts } = capture;
+  const photo = source === 'receipt' ? { jpeg: capture.photo } : null;
+  if (drafts.length === 0) return [{ ...blankForm(today), type: 'expense', source, photo }];
+  return drafts.map((draft) => ({ ...formOfDraft(draft, destination, today), source, photo }));
+}
+
+/** A field that the user has set is no longer in doubt. */
+export const withChanges = (form: EntryForm, changes: Partial<EntryForm>): EntryForm => ({
+  ...form,
+  ...changes,
+  unsure: form.unsure.filter((field) => !(field in changes)),
+});
+
+/** Whether two forms say the same, whichever ids they would be saved under. */
+export function saysTheSame(a: EntryForm, b: EntryForm): boolean {
+  const content = (form: EntryForm) =>
+    JSON.stringify({ ...form, id: null, category: form.category?.id });
+  return content(a) === content(b);
+}
+
+/** Figures carry over as they stand. One that would be read as another number is left blank. */
+export function inOtherCurrency(form: EntryForm, from: MoneyStyle, to: MoneyStyle): EntryForm {
+  if (from.currency === to.currency && from.minorDigits === to.minorDigits) return form;
+  function carry(text: string) {
+    const [before, after] = [parseAmount(text, from), parseAmount(text, to)];
+    if (!before.ok || !after.ok) return text;
+    const isSameNumber =
+      before.amountMinor * 10 ** to.minorDigits === after.amountMinor * 10 ** from.minorDigits;
+    return isSameNumber ? text : '';
+  }
+  return {
+    ...form,
+    amount: carry(form.amount),
+    tax: form.tax && carry(form.tax),
+    items: form.items.map((item) => ({ ...item, amount: carry(item.amount) })),
+    amountChoices: from.minorDigits === to.minorDigits ? form.amountChoices : [],
+  };
+}

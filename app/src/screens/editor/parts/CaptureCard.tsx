@@ -1,0 +1,50 @@
+import Mic from 'lucide-react-native/icons/mic';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { IconButton } from '../../../components/common/Button';
+import { IconTile } from '../../../components/common/Icon';
+import { Text } from '../../../components/common/Text';
+import { Row, Stack } from '../../../components/layout/Stack';
+import type { Capture } from '../../../services/capture/capture';
+import { useIsCramped } from '../../../theme/lettering';
+import { PhotoPreview } from './PhotoPreview';
+
+function Wording({ label, text }: { label: string; text: string }) {
+  return (
+    <Stack grow gap="none">
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </Stack>
+  );
+}
+
+/** The words or the photo that the draft came from, to check it against. */
+export function CaptureCard({
+  capture,
+  onRecordAgain,
+}: {
+  capture: Capture;
+  onRecordAgain(): void;
+}) {
+  const isCramped = useIsCramped();
+  if (capture.source === 'receipt') {
+    return (
+      <Row>
+        <PhotoPreview small jpeg={capture.photo} />
+        {capture.drafts.length > 0 ? (
+          <Wording label="Read from your photo" text="Check the total and the date." />
+        ) : (
+          <Wording label="Your photo is attached" text="Type the total and pick the date." />
+        )}
+      </Row>
+    );
+  }
+  return (
+    <Row>
+      {!isCramped && <IconTile icon={Mic} round />}
+      <Wording label="You said" text={`“${capture.transcript}”`} />
+      <IconButton boxed icon={RotateCcw} label="Say it again" onPress={onRecordAgain} />
+    </Row>
+  );
+}

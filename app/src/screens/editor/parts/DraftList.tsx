@@ -1,0 +1,50 @@
+import X from 'lucide-react-native/icons/x';
+import { IconButton } from '../../../components/common/Button';
+import { Tap } from '../../../components/common/Tap';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { radius, space } from '../../../theme/look';
+import { stylesFor } from '../../../theme/useLook';
+import type { Editor } from '../useEditor';
+import { DraftSummary } from './DraftSummary';
+
+/** The entries from one breath. The fields below belong to the chosen one. */
+export function DraftList({ editor }: { editor: Editor }) {
+  const styles = useStyles();
+  return (
+    <Stack role="group" aria-label="Drafts" gap="sm">
+      {editor.forms.map((form, index) => {
+        const isShown = form.id === editor.form.id;
+        return (
+          <Row key={form.id} gap="none" style={[styles.draft, isShown && styles.shown]}>
+            <Tap
+              role="radio"
+              aria-checked={isShown}
+              onPress={() => editor.show(form.id)}
+              style={styles.summary}
+            >
+              <DraftSummary form={form} destination={editor.destination} />
+            </Tap>
+            <IconButton
+              icon={X}
+              tone="muted"
+              label={`Leave out entry ${index + 1}`}
+              onPress={() => editor.drop(form.id)}
+            />
+          </Row>
+        );
+      })}
+    </Stack>
+  );
+}
+
+const useStyles = stylesFor((look) => ({
+  draft: {
+    padding: 1,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: look.border,
+    backgroundColor: look.card,
+  },
+  shown: { padding: 0, borderWidth: 2, borderColor: look.accent },
+  summary: { flex: 1, paddingVertical: 10, paddingLeft: space.md },
+}));

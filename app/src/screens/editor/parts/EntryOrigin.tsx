@@ -1,0 +1,35 @@
+import { formatMoment } from '@tillnote/core/dayFormat';
+import { can } from '@tillnote/core/roles';
+import Clock from 'lucide-react-native/icons/clock';
+import { RowsCard } from '../../../components/common/Card';
+import { MenuRow } from '../../../components/common/MenuRow';
+import { useRuntime } from '../../../context/runtime';
+import { useNavigator } from '../../../navigation/routes';
+import type { Entry, Ledger } from '../../../storage/schema';
+import { SOURCE_LABELS } from '../../shared/entryLabels';
+import { useAuthorName } from '../../sharing/useAuthorName';
+
+/** Who made a saved entry, how and when. */
+export function EntryOrigin({ entry, ledger }: { entry: Entry; ledger: Ledger }) {
+  const { locale } = useRuntime();
+  const navigation = useNavigator();
+  const author = useAuthorName(ledger)(entry);
+  const { icon, label } = SOURCE_LABELS[entry.source];
+  return (
+    <RowsCard>
+      <MenuRow
+        icon={icon}
+        title={author ? `Recorded by ${author}` : 'Recorded'}
+        detail={`${formatMoment(entry.createdAt, locale)} · ${label}`}
+      />
+      {ledger.shared && can(ledger.role, 'seeHistory') && (
+        <MenuRow
+          icon={Clock}
+          title="History"
+          detail="Earlier versions, and who made them"
+          onPress={() => navigation.navigate('History', { ledgerId: ledger.id, entryId: entry.id })}
+        />
+      )}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { explainError } from '@tillnote/core/refusal';
+import { fromByteArray } from 'base64-js';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { Notice } from '../../../components/common/Notice';
+import { Waiting } from '../../../components/common/Progress';
+import { useRuntime } from '../../../context/runtime';
+import { readPhoto } from '../../../services/books/photoFiles';
+import type { Ledger } from '../../../storage/schema';
+import { PhotoPreview } from './PhotoPreview';
+
+/** A saved entry's photo, fetched first if it was taken on another device. */
+export function StoredPhoto({ ledger, photoId }: { ledger: Ledger; photoId: string }) {
+  const runtime = useRuntime();
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['photo', photoId],
+    async queryFn() {
+      const bytes = await readPhoto(runtime, photoId);
+      return bytes && fromByteArray(bytes);
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (data) return <PhotoPreview jpeg={data} />;
+  if (isFetching) return <Waiting label="Loading the photo" />;
+  return (
+    <Notice
+      icon={ImageOff}
+      message={`The photo has not reached this device yet. ${error ? explainError(error) : ''}`}
+      offer={{ label: 'Try again', onPress: () => refetch() }}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { formatDay } from '@tillnote/core/dayFormat';
+import { explainError, Refusal } from '@tillnote/core/refusal';
+import { confirm } from '../../components/overlays/confirm';
+import { clearToast, toast } from '../../components/overlays/toast';
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useTask } from '../../hooks/useTask';
+import { useNavigator } from '../../navigation/routes';
+import { findTwin, saveEntries, type ConfirmedEntry } from '../../services/capture/saveEntries';
+import { todayOn } from '../../services/runtime';
+import { setEntryDeleted } from '../../storage/entries';
+import type { Entry } from '../../storage/schema';
+import { useAiGate } from '../consent/useAiGate';
+import { checkForm } from './check.model';
+import { foreignQuestion, isForeign, twinQuestion } from './editor.view';
+import type { EntryForm } from './form.model';
+import type { Editor } from './useEditor';
+
+const DELETE_QUESTION = {
+  title: 'Delete this entry?',
+  message: 'It will no longer count in the books.',
+  yes: 'Delete',
+  danger: true,
+};
+
+/** The ways out of the editor: save, delete, record again, or leave after a question. */
+export function useEditorExits(editor: Editor, focusAmount: () => void) {
+  const runtime = useRuntime();
+  const navigation = useNavigator();
+  const selected = useLedger();
+  const mayUseAi = useAiGate();
+  const leave = useLeaveGuard(editor.hasChanges);
+  const { original } = editor.opening;
+  const { ledger, money } = editor.destination;
+
+  async function standsByIt(form: EntryForm, entry: ConfirmedEntry): Promise<boolean> {
+    if (isForeign(form, money)) {
+      editor.show(form.id);
+      if (!(await confirm(foreignQuestion(form, entry.amountMinor, money)))) return false;
+    }
+    const isNewReceipt = !original && (form.source === 'receipt' || !!form.photo);
+    const twin =
+      isNewReceipt && (await runtime.database.read((db) => findTwin(db, ledger.id, entry)));
+    return !twin || confirm(twinQuestion(twin, money));
+  }
+
+  /** Today's entry is its own confirmation, at the top of Home. Any other may be out of sight. */
+  function sayWhereItWent(entries: ConfirmedEntry[]) {
+    const day = entries.find(({ date }) => date !== (original?.date ?? todayOn(runtime)))?.date;
+    if (ledger.id !== selected.id) toast(`Saved to ${ledger.name}`);
+    else if (day && entries.length === 1) toast(`Saved under ${formatDay(day, money.locale)}`);
+    else if (entries.length > 1) toast(`Saved ${entries.length} entries`);
+    else clearToast();
+  }
+
+  const save = useTask(async () => {
+    const isAsStored = original && !original.deleted && original.syncState !== 'error';
+    if (isAsStored && !editor.hasChanges) return leave();
+
+    const checked = new Map<EntryForm, ConfirmedEntry>();
+    for (const form of editor.forms) {
+      const { entry, problems } = checkForm(form, editor.destination);
+      if (!entry) {
+        editor.showProblems(form.id);
+        if (problems.amount) return focusAmount();
+        // The field may have been scrolled out of sight.
+        throw new Refusal(Object.values(problems)[0]);
+      }
+      checked.set(form, entry);
+    }
+    for (const [form, entry] of checked) if (!(await standsByIt(form, entry))) return;
+
+    const entries = [...checked.values()];
+    await saveEntries(runtime, ledger.id, entries, original);
+    leave();
+    sayWhereItWent(entries);
+  });
+
+  const remove = useTask(async (entry: Entry) => {
+    const setDeleted = (deleted: boolean) =>
+      runtime.database.write((tx) => setEntryDeleted(tx, entry, deleted));
+    const undo = () =>
+      setDeleted(false).catch((error) => toast(explainError(error), { failed: true }));
+
+    if (!(await confirm(DELETE_QUESTION))) return;
+    await setDeleted(true);
+    leave();
+    toast('Entry deleted', { offer: { label: 'Undo', onPress: undo } });
+  });
+
+  const recordAgain = useTask(async () => {
+    if (!(await mayUseAi())) return;
+    const openVoice = () => navigation.replace('Voice');
+    // Corrections made by hand are asked about like any other unsaved work.
+    if (editor.forms === editor.opening.forms) leave(openVoice);
+    else openVoice();
+  });
+
+  return { save, remove, recordAgain };
+}

@@ -1,0 +1,72 @@
+import { Refusal } from '@tillnote/core/refusal';
+import { toByteArray } from 'base64-js';
+import { v4 as newId } from 'uuid';
+import type { Jpeg } from '../../device/photo';
+import type { Reader } from '../../storage/database';
+import { saveEntry, setEntryDeleted, type EntryInput } from '../../storage/entries';
+import { listEntries } from '../../storage/entryList';
+import { putPhotos } from '../../storage/photos';
+import type { Entry, Photo } from '../../storage/schema';
+import { clearUnusedPhotos, readPhoto, writePhoto } from '../books/photoFiles';
+import type { Runtime } from '../runtime';
+
+/** The photo that the entry has already, or one that is not stored yet. */
+export type EntryPhoto = { id: string } | { jpeg: Jpeg };
+
+export type ConfirmedEntry = EntryInput & { photo: EntryPhoto | null };
+
+/** The bytes that need a file. A photo belongs to one ledger, so a moved entry takes a copy. */
+async function bytesToStore(runtime: Runtime, photo: EntryPhoto | null, isMoving: boolean) {
+  if (photo && 'jpeg' in photo) return toByteArray(photo.jpeg);
+  if (!photo || !isMoving) return null;
+  const bytes = await readPhoto(runtime, photo.id);
+  if (!bytes) throw new Refusal('This entry cannot be moved until its photo is on this device.');
+  return bytes;
+}
+
+/**
+ * Stores all of the entries with their photos, or nothing. `original` is the saved entry that
+ * they replace: in its own ledger it is changed, and from another it is moved.
+ */
+export async function saveEntries(
+  runtime: Runtime,
+  ledgerId: string,
+  confirmed: readonly ConfirmedEntry[],
+  original: Entry | null = null,
+): Promise<void> {
+  const isMoving = !!original && original.ledgerId !== ledgerId;
+  const inputs: EntryInput[] = [];
+  const written: Photo[] = [];
+  try {
+    for (const { photo, ...entry } of confirmed) {
+      const bytes = await bytesToStore(runtime, photo, isMoving);
+      const file = bytes && (await writePhoto(runtime, newId(), bytes));
+      if (file) written.push(file);
+      inputs.push({
+        ...entry,
+        id: original && !isMoving ? original.id : entry.id,
+        receiptPhotoId: file?.id ?? (photo && 'id' in photo ? photo.id : null),
+      });
+    }
+    await runtime.database.write(async (tx) => {
+      if (isMoving) await setEntryDeleted(tx, original, true);
+      await putPhotos(tx, written);
+      for (const input of inputs) await saveEntry(tx, ledgerId, input);
+    });
+  } catch (error) {
+    await Promise.allSettled(written.map(({ localPath }) => runtime.files.remove(localPath)));
+    throw error;
+  }
+
+  // The save has succeeded whether or not the old photo goes now: the next clearing finds it.
+  if (original?.receiptPhotoId && original.receiptPhotoId !== inputs[0]?.receiptPhotoId) {
+    await clearUnusedPhotos(runtime).catch(() => undefined);
+  }
+}
+
+/** An entry of the same total on the same day, however it was made. */
+export async function findTwin(db: Reader, ledgerId: string, entry: EntryInput) {
+  const { type, amountMinor, date } = entry;
+  const filter = { ledgerId, type, amountMinor, range: { from: date, to: date } };
+  return (await listEntries(db, filter, { limit: 1 }))[0];
+}
