@@ -1,5 +1,29 @@
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@?expo[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@dr.pogodin',
+  '@noble',
+  'unzipit',
+  'uuid',
+];
+
 module.exports = {
   displayName: 'phone',
   preset: 'jest-expo',
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/timers.ts'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
 };

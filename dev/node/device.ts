@@ -17,12 +17,13 @@ function memoryStore<Value>() {
 
 function memoryFiles(): FileStore {
   const { get, set, remove } = memoryStore<Uint8Array>();
-  return { read: get, write: set, remove };
+  return { exists: async (name) => !!(await get(name)), read: get, write: set, remove };
 }
 
 function folderFiles(folder: string): FileStore {
   const inFolder = (name: string) => path.join(folder, name);
   return {
+    exists: async (name) => existsSync(inFolder(name)),
     read: async (name) => (existsSync(inFolder(name)) ? readFile(inFolder(name)) : null),
     async write(name, bytes) {
       await mkdir(path.dirname(inFolder(name)), { recursive: true });

@@ -13,6 +13,7 @@ import type { FileStore } from './ports';
 const inAppFolder = (path: string) => `${DocumentDirectoryPath}/${path}`;
 
 export const deviceFiles: FileStore = {
+  exists: (path) => exists(inAppFolder(path)),
   async read(path) {
     const file = inAppFolder(path);
     return (await exists(file)) ? toByteArray(await readFile(file, 'base64')) : null;

@@ -12,6 +12,7 @@ export interface SqlDriver {
 
 /** Paths are relative to the app's own folder, which iOS moves on update. */
 export interface FileStore {
+  exists(path: string): Promise<boolean>;
   read(path: string): Promise<Uint8Array | null>;
   /** Writes the whole file or nothing. */
   write(path: string, bytes: Uint8Array): Promise<void>;
