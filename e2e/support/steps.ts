@@ -22,7 +22,10 @@ export async function typeEntry(page, { type = 'Expense', amount, category, note
   await button(page, 'Manual').click();
   await choice(page, type).click();
   await field(page, 'Amount').fill(amount);
-  if (category) await choice(page, category).click();
+  if (category) {
+    if (!(await choice(page, category).isVisible())) await button(page, 'More').click();
+    await choice(page, category).click();
+  }
   if (date) await field(page, 'Date').fill(date);
   if (note) await field(page, 'Note').fill(note);
   await button(page, 'Save').click();

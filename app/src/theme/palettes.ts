@@ -20,7 +20,7 @@ const LIGHT = { isDark: false, card: '#ffffff', edge: '#ffffff', text: '#1c1917'
 
 // prettier-ignore
 export const PALETTES = {
-  ember:   { ...DARK,  name: 'Ember',   page: '#0f172a', edge: '#020617', card: '#1e293b', raised: '#334155', border: '#475569', muted: '#a8b6ca', accentFill: '#f97316', accent: '#fb923c' },
+  ember:   { ...DARK,  name: 'Ember',   page: '#0f172a', edge: '#020617', card: '#1e293b', raised: '#334155', border: '#475569', muted: '#a8b6ca', accentFill: '#f97316', accent: '#fb9645' },
   harbour: { ...DARK,  name: 'Harbour', page: '#0a1a2b', edge: '#030b14', card: '#132b42', raised: '#1f3d5a', border: '#36587a', muted: '#a2b9d0', accentFill: '#38bdf8', accent: '#5cc8fa' },
   moss:    { ...DARK,  name: 'Moss',    page: '#0d1a15', edge: '#040b08', card: '#182b23', raised: '#263e34', border: '#3d5a4d', muted: '#a4bbb0', accentFill: '#a3e635', accent: '#a3e635' },
   plum:    { ...DARK,  name: 'Plum',    page: '#181122', edge: '#09060f', card: '#281e37', raised: '#3a2e4e', border: '#55466e', muted: '#b9accd', accentFill: '#c084fc', accent: '#d0a4fd' },
