@@ -1,0 +1,94 @@
+import { BACKUP_ALLOWANCE, type NewSnapshot } from '@tillnote/core/wire/backup';
+import type { Db } from '../db/schema';
+import { DAY } from '../durations';
+import { ApiError } from '../http/apiError';
+import { backupFolderOf, backupStorageFull, wholeParts } from './parts';
+import { outdatedSnapshots } from './retention';
+
+/** A restore may still be reading a snapshot that has just been pushed out. */
+const RELEASED_KEPT_MS = DAY;
+const IDS_A_STATEMENT = 500;
+
+export const listSnapshots = (db: Db, uid: string) =>
+  db
+    .selectFrom('backupSnapshots')
+    .select(['id', 'seriesId', 'format', 'keyId', 'label', 'createdAt', 'sizeBytes'])
+    .where('uid', '=', uid)
+    .orderBy('createdAt', 'desc')
+    .execute();
+
+async function setExpiry(tx: Db, uid: string, partIds: string[], expiresAt: number | null) {
+  const ofAccount = tx.updateTable('backupParts').set({ expiresAt }).where('uid', '=', uid);
+  for (let start = 0; start < partIds.length; start += IDS_A_STATEMENT) {
+    await ofAccount.where('id', 'in', partIds.slice(start, start + IDS_A_STATEMENT)).execute();
+  }
+}
+
+async function partIdsOf(tx: Db, uid: string, id: string): Promise<string[]> {
+  const { partIds } = await tx
+    .selectFrom('backupSnapshots')
+    .select('partIds')
+    .where((row) => row.and({ uid, id }))
+    .executeTakeFirstOrThrow();
+  return partIds.split(',');
+}
+
+async function thinOut(tx: Db, uid: string, now: number) {
+  const all = await listSnapshots(tx, uid);
+  const outdated = outdatedSnapshots(all, now);
+  const kept = all.filter((snapshot) => !outdated.includes(snapshot));
+  if (kept.length > BACKUP_ALLOWANCE.snapshots) throw backupStorageFull();
+
+  const released = new Set<string>();
+  for (const { id } of outdated) {
+    for (const partId of await partIdsOf(tx, uid, id)) released.add(partId);
+    await tx.deleteFrom('backupSnapshots').where('uid', '=', uid).where('id', '=', id).execute();
+  }
+  if (released.size === 0) return;
+  for (const { id } of kept) {
+    for (const partId of await partIdsOf(tx, uid, id)) released.delete(partId);
+  }
+  await setExpiry(tx, uid, [...released], now + RELEASED_KEPT_MS);
+}
+
+/** A snapshot exists only when all its parts do. Sending it twice stores it once. */
+export async function addSnapshot(tx: Db, uid: string, snapshot: NewSnapshot, now: number) {
+  const earlier = await listSnapshots(tx, uid);
+  const twin = earlier.find(({ id }) => id === snapshot.id);
+  if (twin) return twin;
+
+  const partIds = new Set(snapshot.partIds);
+  const parts = (await wholeParts(tx, uid).execute()).filter(({ id }) => partIds.has(id));
+  if (parts.length < partIds.size) {
+    throw new ApiError('conflict', 'Part of the backup did not reach the server.');
+  }
+  const newlyUsed = parts.filter(({ expiresAt }) => expiresAt !== null).map(({ id }) => id);
+  await setExpiry(tx, uid, newlyUsed, null);
+
+  const row = {
+    ...snapshot,
+    uid,
+    partIds: [...partIds].join(),
+    createdAt: Math.max(now, (earlier[0]?.createdAt ?? 0) + 1),
+    sizeBytes: parts.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+  };
+  await tx.insertInto('backupSnapshots').values(row).execute();
+  await thinOut(tx, uid, now);
+  return row;
+}
+
+/** The parts are left expired, for `clearExpiredParts`. */
+export async function deleteSnapshots(tx: Db, uid: string): Promise<void> {
+  await tx.deleteFrom('backupSnapshots').where('uid', '=', uid).execute();
+  await tx
+    .updateTable('backupParts')
+    .set({ isWhole: 0, expiresAt: 0 })
+    .where('uid', '=', uid)
+    .execute();
+}
+
+export async function forgetAccountBackups(tx: Db, uid: string): Promise<string[]> {
+  await tx.deleteFrom('backupSnapshots').where('uid', '=', uid).execute();
+  await tx.deleteFrom('backupParts').where('uid', '=', uid).execute();
+  return [backupFolderOf(uid)];
+}
