@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/routes';
 import { aiRoutes } from './ai/routes';
+import { backupRoutes } from './backups/routes';
 import type { Api } from './http/api';
 import { proRoutes } from './pro/routes';
 import { quotaRoutes } from './quota/routes';
@@ -7,4 +8,4 @@ import type { Services } from './services';
 
 export type Job = (api: Api, services: Services) => void | Promise<void>;
 
-export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes, aiRoutes];
+export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes, aiRoutes, backupRoutes];

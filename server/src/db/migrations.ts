@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from 'kysely';
 import { createAccountTables } from '../accounts/tables';
+import { createBackupTables } from '../backups/tables';
 import { createAttemptTables } from '../http/tables';
 import { createProTables } from '../pro/tables';
 import { createQuotaTables } from '../quota/tables';
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-pro': { up: createProTables },
   '004-quota': { up: createQuotaTables },
   '005-sharing': { up: createSharingTables },
+  '006-backups': { up: createBackupTables },
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,11 +1,17 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { BackupTables } from '../backups/tables';
 import type { AttemptTables } from '../http/tables';
 import type { ProTables } from '../pro/tables';
 import type { QuotaTables } from '../quota/tables';
 import type { SharingTables } from '../sharing/tables';
 
-export type Tables = AccountTables & AttemptTables & ProTables & QuotaTables & SharingTables;
+export type Tables = AccountTables &
+  AttemptTables &
+  ProTables &
+  QuotaTables &
+  SharingTables &
+  BackupTables;
 
 /** The database, or a transaction in it. */
 export type Db = Kysely<Tables>;
