@@ -1,4 +1,5 @@
 import { Refusal } from '@tillnote/core/refusal';
+import { RECORDS_COLUMNS } from '../../export/recordsCsv';
 import { isNumber } from './amountCell';
 import { isDate, lacksYear, readSerialDate } from './dateCell';
 import { bestOf, cellAt, mostCommon, type Row } from './statement';
@@ -22,6 +23,8 @@ export interface Sheet {
   rows: Row[];
   columns: Column[];
   date: Column;
+  /** Tillnote wrote it, so every row is an entry and its text is exact. */
+  isOwnExport: boolean;
   /** Whether a row has more cells than it should, as when a comma was not quoted. */
   overflows(row: Row): boolean;
 }
@@ -136,6 +139,7 @@ export function sheetOf(all: Row[]): Sheet {
     rows,
     columns,
     date: dateColumnOf(columns),
+    isOwnExport: RECORDS_COLUMNS.every((name) => headings.includes(name)),
     overflows: ({ cells }) =>
       cells.length > width ||
       (!!header && cells.slice(headings.length).some((cell) => cell.trim())),

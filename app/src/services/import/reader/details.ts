@@ -1,14 +1,14 @@
 import { MAX_NOTE_LENGTH } from '@tillnote/core/limits';
-import { PAYMENT_METHODS } from '@tillnote/core/records';
+import { denominationOf } from '@tillnote/core/money/currency';
+import { entrySchema, PAYMENT_METHODS } from '@tillnote/core/records';
+import { unguardText } from '../../export/csv';
+import { itemsFromCell, type RECORDS_COLUMNS } from '../../export/recordsCsv';
 import { isHeaded, type Column, type Sheet } from './columns';
 import { bestOf, cellAt, type ReadEntry, type Row } from './statement';
 import { METHOD_WORDS } from './vocabulary/cells';
 import { plain } from './vocabulary/wordList';
 
-export type Details = Pick<
-  ReadEntry,
-  'note' | 'payee' | 'category' | 'paymentMethod' | 'exportedId'
->;
+type Details = Omit<ReadEntry, 'row' | 'date' | 'type' | 'amountMinor' | 'taxMinor'>;
 
 /** Banks pad their text, and some exports leave control characters in it. */
 const tidy = (cell: string) =>
@@ -21,8 +21,37 @@ const tidy = (cell: string) =>
 
 const variety = ({ sample }: Column) => [...new Set(sample)].join('').length;
 
+function methodNamed(cell: string) {
+  const words = plain(cell);
+  return PAYMENT_METHODS.find((method) => METHOD_WORDS[method].isIn(words)) ?? null;
+}
+
+function exportedDetails(row: Row, columns: Column[], minorDigits: number): Details {
+  const cell = (name: (typeof RECORDS_COLUMNS)[number]) =>
+    row.cells[columns.findIndex(({ title }) => title === name)] ?? '';
+  const note = unguardText(cell('Note')).slice(0, MAX_NOTE_LENGTH);
+  const category = unguardText(cell('Category'));
+  // Item amounts are in the file's minor units, which mean something else with other digits.
+  const sameDigits = denominationOf(cell('Currency')).minorDigits === minorDigits;
+  const items = itemsFromCell(cell('Items')).map((item) =>
+    sameDigits ? item : { ...item, amountMinor: null },
+  );
+  return {
+    note,
+    payee: note || category,
+    category,
+    paymentMethod: methodNamed(cell('Payment method')),
+    items: entrySchema.shape.items.safeParse(items).data ?? [],
+    exportedId: cell('ID').trim() || undefined,
+  };
+}
+
 /** Makes the reader of all that a row says beside its date and money. */
-export function detailsReader({ columns }: Sheet): (row: Row) => Details {
+export function detailsReader(
+  { columns, isOwnExport }: Sheet,
+  minorDigits: number,
+): (row: Row) => Details {
+  if (isOwnExport) return (row) => exportedDetails(row, columns, minorDigits);
   const texts = columns.filter(({ holds }) => holds === 'text');
   const category = texts.find((column) => isHeaded(column, 'category'));
   const method = texts.find(
@@ -41,13 +70,11 @@ export function detailsReader({ columns }: Sheet): (row: Row) => Details {
 
   return (row) => {
     const [who = '', what = ''] = [payee, note].map((column) => tidy(cellAt(row, column)));
-    const paidBy = method && plain(cellAt(row, method));
     return {
       note: what.includes(who) ? what : tidy([who, what].filter(Boolean).join(' – ')),
       payee: who || what,
       category: tidy(cellAt(row, category)),
-      paymentMethod:
-        (paidBy && PAYMENT_METHODS.find((each) => METHOD_WORDS[each].isIn(paidBy))) || null,
+      paymentMethod: method ? methodNamed(cellAt(row, method)) : null,
     };
   };
 }

@@ -18,7 +18,9 @@ import {
 
 function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
   const cells = columns
-    .filter((column) => column.holds === 'numbers' && !isHeaded(column, 'notMoney'))
+    .filter(
+      (column) => column.holds === 'numbers' && !isHeaded(column, 'notMoney', 'note', 'category'),
+    )
     .flatMap(({ sample }) => sample);
   const conventions = {
     minorDigits: setting.minorDigits,
@@ -37,7 +39,7 @@ function readEntries(sheet: Sheet, reading: Reading): Omit<Statement, 'settled'>
   const amountAt = amountReader(sheet, reading);
   const { columns, balance, tax } = moneyOf(sheet, amountAt, reading);
   const { dated, leftOut } = sortRows(sheet, columns, amountAt, reading);
-  const detailsOf = detailsReader(sheet);
+  const detailsOf = detailsReader(sheet, reading.minorDigits);
   const sources = columns.map((column) => {
     const rows = [...dated.keys()].filter((row) => amountAt(row, column).signedMinor !== 0);
     const sideOf = sideFinder({ sheet, rows, column, balance, amountAt, reading });

@@ -36,8 +36,10 @@ function totalSpotter(money: Column[], amountAt: AmountAt) {
     const addsUp = sums.every(({ column, overall, sinceLast }) =>
       [0, overall, sinceLast].includes(amountAt(row, column).signedMinor),
     );
-    const signs = [!isDated, TOTAL_WORDS.isIn(words), addsUp && rowsAdded > 1];
-    const isTotal = BALANCE_LINES.isIn(words) || signs.filter(Boolean).length > 1;
+    const isProven = addsUp && rowsAdded > 1;
+    const isBareSum = isProven && !isDated && !/[a-z]{4}/.test(words);
+    const isTotal =
+      BALANCE_LINES.isIn(words) || (TOTAL_WORDS.isIn(words) && (isProven || !isDated)) || isBareSum;
     for (const sum of sums) {
       const amount = isTotal ? 0 : amountAt(row, sum.column).signedMinor;
       sum.overall += amount;
@@ -100,7 +102,8 @@ export function sortRows(sheet: Sheet, money: Column[], amountAt: AmountAt, read
     const problem = amounts.find((each) => each.problem)?.problem;
     const reject = (reason: string, isUnreadable?: boolean) =>
       !leftOut.push(leaveOut(row, reason, isUnreadable));
-    if (isTotal(row, isDated)) return reject('A total or a balance.', false);
+    if (!(sheet.isOwnExport && isDated) && isTotal(row, isDated))
+      return reject('A total or a balance.', false);
     if (isTitle || sheet.overflows(row))
       return reject('Its columns do not line up with the others.');
     if (problem) return reject(problem.message);

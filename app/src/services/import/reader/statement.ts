@@ -1,5 +1,5 @@
 import type { Day } from '@tillnote/core/days';
-import type { EntryType, PaymentMethod } from '@tillnote/core/records';
+import type { EntryType, PaymentMethod, ReceiptItem } from '@tillnote/core/records';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import type { Interview } from './question';
 
@@ -24,8 +24,9 @@ export interface ReadEntry {
   category: string;
   paymentMethod: PaymentMethod | null;
   taxMinor: number | null;
-  /** The entry's id, in a file that Tillnote exported. */
+  /** Only a file that Tillnote exported has these. */
   exportedId?: string;
+  items?: ReceiptItem[];
 }
 
 export interface LeftOutRow {

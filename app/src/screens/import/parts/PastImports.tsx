@@ -1,0 +1,70 @@
+import { formatDayRange, formatMoment } from '@tillnote/core/dayFormat';
+import { countOf } from '@tillnote/core/text';
+import { Button } from '../../../components/common/Button';
+import { RowsCard } from '../../../components/common/Card';
+import { Loaded } from '../../../components/common/Loaded';
+import { MenuRow } from '../../../components/common/MenuRow';
+import { Section } from '../../../components/layout/Section';
+import { confirm } from '../../../components/overlays/confirm';
+import { toast } from '../../../components/overlays/toast';
+import { useLedger } from '../../../context/ledgers';
+import { useRuntime } from '../../../context/runtime';
+import { useStored } from '../../../hooks/useStored';
+import { useTask } from '../../../hooks/useTask';
+import { undoImport } from '../../../services/import/saveImport';
+import { listImports, type PastImport } from '../../../storage/imports';
+
+function PastImportRow({ past }: { past: PastImport }) {
+  const runtime = useRuntime();
+  const ledger = useLedger();
+  const when = formatMoment(past.importedAt, runtime.locale);
+  const title = past.fileName ?? 'A CSV file';
+  const entries = countOf(past.count, 'entry', 'entries');
+
+  const undoing = useTask(async () => {
+    const agreed = await confirm({
+      title: 'Undo this import?',
+      message: `This deletes the ${entries} that it brought in, with any changes made since. You can import the file again.`,
+      yes: 'Undo import',
+      danger: true,
+    });
+    if (!agreed) return;
+    await undoImport(runtime, ledger.id, past.id);
+    toast('Import undone');
+  });
+
+  return (
+    <MenuRow
+      title={title}
+      detail={`${entries} · ${formatDayRange(past, runtime.locale)}\nImported ${when}`}
+    >
+      <Button
+        kind="link"
+        label="Undo"
+        aria-label={`Undo ${title}`}
+        busy={undoing.busy}
+        onPress={undoing.run}
+      />
+    </MenuRow>
+  );
+}
+
+export function PastImports() {
+  const { id } = useLedger();
+  const imports = useStored(['imports', id], (db) => listImports(db, id));
+  return (
+    <Loaded query={imports}>
+      {(all) =>
+        all.length > 0 && (
+          <Section title="Past imports">
+            <RowsCard>
+              {all.map((past) => (
+                <PastImportRow key={past.id} past={past} />
+              ))}
+            </RowsCard>
+          </Section>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,158 @@
+import { FlashList } from '@shopify/flash-list';
+import { formatDayRange } from '@tillnote/core/dayFormat';
+import { countOf } from '@tillnote/core/text';
+import { useMemo, useState } from 'react';
+import { Button } from '../../../components/common/Button';
+import { Notice } from '../../../components/common/Notice';
+import { Progress } from '../../../components/common/Progress';
+import { Text } from '../../../components/common/Text';
+import { Segments } from '../../../components/forms/Segments';
+import { Page } from '../../../components/layout/Page';
+import { PAGE_PADDING } from '../../../components/layout/PageBody';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useLedger } from '../../../context/ledgers';
+import { useCategoryBook } from '../../../hooks/useCategoryBook';
+import { useMoney } from '../../../hooks/useMoney';
+import { rangeOf, type Candidate, type Preview } from '../../../services/import/previewImport';
+import { CategoryChips } from '../../shared/CategoryChips';
+import { TotalCards } from '../../shared/TotalCards';
+import {
+  NO_CHOICES,
+  payeesOf,
+  rowsToImport,
+  totalsOfRows,
+  withCategory,
+  withRows,
+  type Payee,
+} from '../import.model';
+import { categoryLabel, listsOf, warningsOf, type ListName, type Warning } from '../import.view';
+import { PreviewItem } from './PreviewItem';
+import { ReadingChoices } from './ReadingChoices';
+
+interface Props {
+  fileName: string;
+  preview: Preview;
+  /** From 0 to 1 while the entries are being stored. */
+  savedShare?: number;
+  onAnswer(questionId: string, value: string): void;
+  onImport(rows: Candidate[]): void;
+  onCancel(): void;
+}
+
+export function PreviewPage({
+  fileName,
+  preview,
+  savedShare,
+  onAnswer,
+  onImport,
+  onCancel,
+}: Props) {
+  const ledger = useLedger();
+  const money = useMoney(ledger);
+  const book = useCategoryBook(ledger.id).data;
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const [listName, setListName] = useState<ListName>();
+  const [categorising, setCategorising] = useState<Payee>();
+
+  const payees = useMemo(() => payeesOf(preview.candidates), [preview]);
+  const lists = useMemo(() => listsOf(preview, payees), [preview, payees]);
+  const { rows, range, totals, warnings } = useMemo(() => {
+    const kept = rowsToImport(payees, choices);
+    return {
+      rows: kept,
+      range: rangeOf(kept),
+      totals: totalsOfRows(kept),
+      warnings: warningsOf(preview, payees, choices),
+    };
+  }, [preview, payees, choices]);
+  const list = lists.find(({ value }) => value === listName) ?? lists[0];
+
+  const keep = (some: Candidate[], isKept: boolean) => setChoices(withRows(choices, some, isKept));
+  const offerOf = ({ leaveOut, show }: Warning) =>
+    leaveOut
+      ? { label: 'Leave out', onPress: () => keep(leaveOut, false) }
+      : show && { label: 'Show', onPress: () => setListName(show) };
+
+  const header = (
+    <Stack>
+      <Row spread wrap>
+        <Text variant="label" tone="muted">
+          {range ? formatDayRange(range, money.locale) : 'Nothing to import'}
+        </Text>
+        <ReadingChoices settled={preview.settled} onAnswer={onAnswer} />
+      </Row>
+      {payees.length > 0 && <TotalCards totals={totals} money={money} />}
+      {warnings.map((warning) => (
+        <Notice
+          key={warning.message}
+          tone={warning.tone}
+          message={warning.message}
+          offer={offerOf(warning)}
+        />
+      ))}
+      {lists.length > 1 && (
+        <Segments label="Show" options={lists} value={list?.value ?? null} onChange={setListName} />
+      )}
+      {list?.value === 'payees' && (
+        <Text variant="detail" tone="muted">
+          Untick what is not trade: transfers between your accounts, loans and drawings.
+        </Text>
+      )}
+    </Stack>
+  );
+
+  const footer =
+    savedShare === undefined ? (
+      <Row wrap gap="sm">
+        <Button kind="neutral" label="Cancel" onPress={onCancel} style={{ flexGrow: 1 }} />
+        <Button
+          label={`Import ${countOf(rows.length, 'entry', 'entries')}`}
+          disabled={rows.length === 0}
+          onPress={() => onImport(rows)}
+          style={{ flexGrow: 4 }}
+        />
+      </Row>
+    ) : (
+      <Progress label="Importing…" share={savedShare} />
+    );
+
+  return (
+    <Page
+      title="Check and import"
+      subtitle={`${fileName} into ${ledger.name}`}
+      scrolls={false}
+      footer={footer}
+    >
+      <FlashList
+        data={list?.items}
+        ListHeaderComponent={header}
+        contentContainerStyle={PAGE_PADDING}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <PreviewItem
+            {...{ item, preview, choices, money }}
+            onKeep={keep}
+            onCategorise={setCategorising}
+          />
+        )}
+      />
+      {categorising && book && (
+        <Sheet
+          title="Category"
+          subtitle={categorising.name}
+          onClose={() => setCategorising(undefined)}
+        >
+          <CategoryChips
+            categories={book.ofType(categorising.type)}
+            chosenId={book.named(categorising.type, categoryLabel(categorising, choices))?.id}
+            onChoose={({ name }) => {
+              setChoices(withCategory(choices, categorising, name));
+              setCategorising(undefined);
+            }}
+          />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

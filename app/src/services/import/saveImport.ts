@@ -1,0 +1,111 @@
+import { MAX_CATEGORIES } from '@tillnote/core/limits';
+import { entrySchema, nameSchema, type EntryType, type RecordOf } from '@tillnote/core/records';
+import { fold } from '@tillnote/core/text';
+import { v4 as newId, v5 as derivedId } from 'uuid';
+import { removeCategory } from '../../storage/categories';
+import { readCategoryBook, type CategoryBook } from '../../storage/categoryBook';
+import { newEntry } from '../../storage/entries';
+import { categoryScope } from '../../storage/entryFilter';
+import { deleteImported, importedFileNames, takenIds } from '../../storage/imports';
+import { ledgerToChange } from '../../storage/ledgers';
+import { editRecords } from '../../storage/records';
+import { totalsOf } from '../../storage/totals';
+import type { Runtime } from '../runtime';
+import { batchesOf } from './batches';
+import type { Candidate } from './previewImport';
+
+interface Import {
+  ledgerId: string;
+  fileName: string;
+  rows: Candidate[];
+  onProgress?(share: number): void;
+}
+
+const categoryKey = (type: EntryType, name: string) => JSON.stringify([type, fold(name)]);
+
+/** A category that an import adds takes its id from that import, so that undoing finds it again. */
+function categoriser(book: CategoryBook, importId: string) {
+  const ids = new Map([
+    ...book.all.flatMap(({ type, builtInName, id }) =>
+      builtInName
+        ? [[categoryKey(type, builtInName), book.of({ type, categoryId: id }).id] as const]
+        : [],
+    ),
+    ...book.live.map(({ type, name, id }) => [categoryKey(type, name), id] as const),
+  ]);
+  const added: Omit<RecordOf<'category'>, 'updatedAt'>[] = [];
+
+  function add(type: EntryType, typed: string): string {
+    const name = nameSchema.safeParse(typed).data;
+    if (!name || book.live.length + added.length >= MAX_CATEGORIES) return book.other(type).id;
+    const id = derivedId(categoryKey(type, name), importId);
+    added.push({
+      id,
+      name,
+      type,
+      builtInName: null,
+      successorId: null,
+      taxRate: null,
+      deleted: false,
+    });
+    return id;
+  }
+
+  function idFor({ type, category }: Candidate): string {
+    const key = categoryKey(type, category);
+    const id = ids.get(key) ?? add(type, category);
+    ids.set(key, id);
+    return id;
+  }
+  return { idFor, added };
+}
+
+/** Stores all the rows or none. Returns the import's id. */
+export function saveImport(
+  { database }: Runtime,
+  { ledgerId, fileName, rows, onProgress }: Import,
+) {
+  return database.write(async (tx) => {
+    const ledger = await ledgerToChange(tx, ledgerId, 'import');
+    const importId = newId();
+    const categories = categoriser(await readCategoryBook(tx, ledgerId), importId);
+    const toEntry = (row: Candidate) =>
+      entrySchema.parse(
+        newEntry(ledger, tx.now, {
+          ...row,
+          categoryId: categories.idFor(row),
+          source: 'import',
+          importId,
+        }),
+      );
+
+    const batches = batchesOf(rows);
+    for (const [index, batch] of batches.entries()) {
+      // A sync or a restore may have brought some of them since the preview.
+      const taken = await takenIds(
+        tx,
+        ledgerId,
+        batch.map(({ id }) => id),
+      );
+      await editRecords(tx, ledger, 'entry', batch.filter(({ id }) => !taken.has(id)).map(toEntry));
+      onProgress?.((index + 1) / batches.length);
+    }
+    await editRecords(tx, ledger, 'category', categories.added);
+    const names = importedFileNames(ledgerId);
+    await names.write(tx, { ...(await names.read(tx)), [importId]: fileName });
+    return importId;
+  });
+}
+
+/** Deletes what an import brought: its entries, and the categories that nothing else has used. */
+export function undoImport({ database }: Runtime, ledgerId: string, importId: string) {
+  return database.write(async (tx) => {
+    await deleteImported(tx, await ledgerToChange(tx, ledgerId, 'import'), importId);
+    const book = await readCategoryBook(tx, ledgerId);
+    for (const category of book.live) {
+      if (category.id !== derivedId(categoryKey(category.type, category.name), importId)) continue;
+      const { count } = await totalsOf(tx, { ledgerId, category: categoryScope(book, category) });
+      if (count === 0) await removeCategory(tx, category, book.other(category.type).id);
+    }
+  });
+}
