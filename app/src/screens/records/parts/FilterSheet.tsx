@@ -1,0 +1,107 @@
+import { monthOf, shiftMonths, weekOf, yearOf, type Day } from '@tillnote/core/days';
+import { PAYMENT_METHODS } from '@tillnote/core/records';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../components/common/Button';
+import { Chip, Chips } from '../../../components/common/Chip';
+import { DayRangeFields } from '../../../components/forms/DayField';
+import { Field } from '../../../components/forms/Field';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useRuntime } from '../../../context/runtime';
+import { useToday } from '../../../hooks/useToday';
+import { isSameRange } from '../../reports/period.model';
+import { CategoryChips } from '../../shared/CategoryChips';
+import { TYPE_OPTIONS } from '../../shared/entryLabels';
+import { paymentName } from '../paymentName';
+import { chosenCategory } from '../records.model';
+import { TypeChips, type NarrowingProps } from './FilterChips';
+
+function Choices({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Field label={label}>
+      <Chips label={label}>{children}</Chips>
+    </Field>
+  );
+}
+
+const usualRanges = (today: Day) => [
+  { label: 'This week', range: weekOf(today) },
+  { label: 'This month', range: monthOf(today) },
+  { label: 'Last month', range: monthOf(shiftMonths(today, -1)) },
+  { label: 'This year', range: yearOf(today) },
+];
+
+function DateChoices({ narrowing, onChange }: NarrowingProps) {
+  const { locale } = useRuntime();
+  const today = useToday();
+  const { range } = narrowing;
+  const usual = usualRanges(today);
+  const matching = range && usual.find((each) => isSameRange(each.range, range));
+  const [isByHand, setByHand] = useState(!!range && !matching);
+
+  function choose(next: typeof range, byHand: boolean) {
+    setByHand(byHand);
+    onChange({ ...narrowing, range: next });
+  }
+
+  return (
+    <>
+      <Choices label="Dates">
+        <Chip label="Any time" chosen={!range} onPress={() => choose(undefined, false)} />
+        {usual.map((each) => (
+          <Chip
+            key={each.label}
+            label={each.label}
+            chosen={!isByHand && each === matching}
+            onPress={() => choose(each.range, false)}
+          />
+        ))}
+        <Chip
+          label="Pick dates"
+          chosen={isByHand}
+          onPress={() => choose(range ?? monthOf(today), true)}
+        />
+      </Choices>
+      {isByHand && range && (
+        <DayRangeFields range={range} locale={locale} onChange={(next) => choose(next, true)} />
+      )}
+    </>
+  );
+}
+
+/** Each choice applies at once, so the sheet can be left in any way. */
+export function FilterSheet(props: NarrowingProps & { onClose(): void }) {
+  const { narrowing, book, onChange, onClose } = props;
+  const chosenId = chosenCategory(narrowing, book)?.id;
+  return (
+    <Sheet title="Filter records" onClose={onClose}>
+      <Choices label="Type">
+        <TypeChips {...props} />
+      </Choices>
+      <DateChoices {...props} />
+      <Choices label="Paid by">
+        {[undefined, ...PAYMENT_METHODS, null].map((paymentMethod) => (
+          <Chip
+            key={String(paymentMethod)}
+            label={paymentMethod === undefined ? 'Any way' : paymentName(paymentMethod)}
+            chosen={paymentMethod === narrowing.paymentMethod}
+            onPress={() => onChange({ ...narrowing, paymentMethod })}
+          />
+        ))}
+      </Choices>
+      {TYPE_OPTIONS.filter(({ value }) => value === (narrowing.type ?? value)).map(
+        ({ value, label }) => (
+          <Field key={value} label={`${label} category`}>
+            <CategoryChips
+              categories={book.ofType(value)}
+              chosenId={chosenId}
+              onChoose={({ id, type }) =>
+                onChange({ ...narrowing, type, categoryId: id === chosenId ? undefined : id })
+              }
+            />
+          </Field>
+        ),
+      )}
+      <Button label="Show records" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { formatMoney, formatSignedMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import { countOf } from '@tillnote/core/text';
+import { Card } from '../../../components/common/Card';
+import { useStored } from '../../../hooks/useStored';
+import type { EntryFilter } from '../../../storage/entryFilter';
+import { totalsOf } from '../../../storage/totals';
+import { space } from '../../../theme/look';
+import { FigureLine } from '../../shared/FigureLine';
+
+interface Props {
+  filter: EntryFilter;
+  money: MoneyStyle;
+  /** A search's total reads the whole history, so it waits for the rows. */
+  hasRows: boolean;
+}
+
+export function ShownTotal({ filter, money, hasRows }: Props) {
+  const { data: totals, error } = useStored(['shownTotal', filter], (db) => totalsOf(db, filter), {
+    enabled: useIsFocused() && hasRows,
+    gcTime: 0,
+  });
+  return (
+    <Card role="status" aria-label="Total shown" style={{ paddingVertical: space.md }}>
+      {totals && !error ? (
+        <FigureLine
+          isSum
+          label={countOf(totals.count, 'entry', 'entries')}
+          detail={`Income ${formatMoney(totals.incomeMinor, money)} · Expense ${formatMoney(totals.expenseMinor, money)}`}
+          figure={formatSignedMoney(totals.profitMinor, money)}
+          tone={totals.profitMinor > 0 ? 'good' : 'text'}
+        />
+      ) : (
+        <FigureLine
+          isSum
+          label="Total"
+          detail={error ? 'This could not be added up.' : 'Adding up'}
+          figure="…"
+          tone="muted"
+        />
+      )}
+    </Card>
+  );
+}
