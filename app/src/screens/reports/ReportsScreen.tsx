@@ -1,0 +1,59 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { Day } from '@tillnote/core/days';
+import { can } from '@tillnote/core/roles';
+import Share from 'lucide-react-native/icons/share';
+import { IconButton } from '../../components/common/Button';
+import { Loaded } from '../../components/common/Loaded';
+import { TabPage } from '../../components/layout/Page';
+import { useLedger } from '../../context/ledgers';
+import { useMoney } from '../../hooks/useMoney';
+import { useStored } from '../../hooks/useStored';
+import { useToday } from '../../hooks/useToday';
+import { useNavigator, type TabRoutes } from '../../navigation/routes';
+import { SummaryCard } from '../summary/SummaryCard';
+import { Figures } from './parts/Figures';
+import { PeriodPicker } from './parts/PeriodPicker';
+import type { Period } from './period.model';
+import { readReport } from './reports.model';
+import { usePeriod } from './usePeriod';
+
+function PeriodReport({ period, today }: { period: Period; today: Day }) {
+  const ledger = useLedger();
+  const money = useMoney(ledger);
+  // Out of sight it reads nothing, so that a save on Home never waits for a year's sums.
+  const query = useStored(
+    ['report', ledger.id, ledger.minorDigits, period.range, today],
+    (db) => readReport(db, ledger.id, period, today),
+    { enabled: useIsFocused(), placeholderData: keepPreviousData, gcTime: 0 },
+  );
+  return <Loaded query={query}>{(report) => <Figures report={report} money={money} />}</Loaded>;
+}
+
+export function ReportsScreen({ route }: BottomTabScreenProps<TabRoutes, 'Reports'>) {
+  const navigation = useNavigator();
+  const ledger = useLedger();
+  const today = useToday();
+  const [period, setPeriod] = usePeriod(today, route.params);
+  return (
+    <TabPage
+      title="Reports"
+      subtitle={ledger.name}
+      action={
+        can(ledger.role, 'export') && (
+          <IconButton
+            boxed
+            icon={Share}
+            label="Export for the accountant"
+            onPress={() => navigation.navigate('Export')}
+          />
+        )
+      }
+    >
+      <PeriodPicker period={period} today={today} onChange={setPeriod} />
+      <PeriodReport key={`${ledger.id} ${ledger.minorDigits}`} period={period} today={today} />
+      <SummaryCard />
+    </TabPage>
+  );
+}

@@ -1,0 +1,71 @@
+import type { DayRange } from '@tillnote/core/days';
+import type { MoneyStyle } from '@tillnote/core/money/format';
+import type { EntryType } from '@tillnote/core/records';
+import { useWindowDimensions, View } from 'react-native';
+import { BarChart, type BarChartSelectEvent } from 'react-native-chart-kit/v2';
+import { chartTheme } from '../../../theme/charts';
+import { COLUMN_WIDTH, space } from '../../../theme/look';
+import { useLook } from '../../../theme/useLook';
+import type { Bar, BarUnit } from '../bars.model';
+import { axisAmount, axisDay, describeBars } from '../bars.view';
+import { useChartTap } from './useChartTap';
+
+export type Measure = 'flow' | 'profit';
+
+interface Props {
+  bars: Bar[];
+  unit: BarUnit;
+  measure: Measure;
+  money: MoneyStyle;
+  onOpen(range: DayRange, type?: EntryType): void;
+}
+
+const HEIGHT = 220;
+
+// A few bars keep to the width that a week’s have, and do not swell to fill the chart.
+const widthRatioFor = (barCount: number) => Math.min(0.8, 0.11 * barCount);
+
+function toPoint({ range, totals }: Bar, measure: Measure) {
+  const [up, down] =
+    measure === 'flow'
+      ? [totals.incomeMinor, -totals.expenseMinor]
+      : [totals.profitMinor, totals.profitMinor];
+  return { range, day: range.from, up: up > 0 ? up : null, down: down < 0 ? down : null };
+}
+
+/** Money in rises from zero and money out hangs below it, so colour is not needed to tell them. */
+export function Bars({ bars, unit, measure, money, onOpen }: Props) {
+  const look = useLook();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (space.lg + space.xs);
+  const tap = useChartTap(({ raw, value }: BarChartSelectEvent<ReturnType<typeof toPoint>>) => {
+    const type = value > 0 ? 'income' : 'expense';
+    if (raw) onOpen(raw.range, measure === 'flow' ? type : undefined);
+  });
+  return (
+    <View style={{ alignItems: 'center', marginVertical: -space.sm }}>
+      <BarChart
+        key={tap.key}
+        interaction={tap.interaction}
+        accessibilityLabel={describeBars(bars, unit, money)}
+        data={bars.map((bar) => toPoint(bar, measure))}
+        xKey="day"
+        series={[
+          { yKey: 'up', color: look.good },
+          { yKey: 'down', color: look.bad },
+        ]}
+        mode="stacked"
+        yDomain={{ includeZero: true, nice: true }}
+        formatXLabel={(day) => axisDay(String(day), unit, bars.length, money.locale)}
+        formatYLabel={(amountMinor) => axisAmount(amountMinor, money)}
+        width={width}
+        height={HEIGHT}
+        barRadius={3}
+        barWidthRatio={widthRatioFor(bars.length)}
+        legend={false}
+        tooltip={false}
+        selectionAnimation={false}
+        theme={chartTheme(look)}
+      />
+    </View>
+  );
+}

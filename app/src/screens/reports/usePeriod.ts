@@ -1,0 +1,24 @@
+import { isWithin, type Day } from '@tillnote/core/days';
+import { useState } from 'react';
+import type { TabRoutes } from '../../navigation/routes';
+import { periodAround, type CalendarKind, type Period } from './period.model';
+
+type Request = TabRoutes['Reports'];
+
+const choiceFor = (request: Request) =>
+  request ? periodAround('week', request.weekStart) : 'month';
+
+/** The period on show. This week, month or year moves on with the calendar; any other stays put. */
+export function usePeriod(today: Day, request: Request) {
+  const [choice, setChoice] = useState<Period | CalendarKind>(choiceFor(request));
+  const [answered, setAnswered] = useState(request);
+  if (request && request !== answered) {
+    setAnswered(request);
+    setChoice(choiceFor(request));
+  }
+
+  const period = typeof choice === 'string' ? periodAround(choice, today) : choice;
+  const setPeriod = (next: Period) =>
+    setChoice(next.kind !== 'custom' && isWithin(today, next.range) ? next.kind : next);
+  return [period, setPeriod] as const;
+}
