@@ -1,0 +1,91 @@
+import { formatMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import { signedAmount } from '@tillnote/core/records';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Scale from 'lucide-react-native/icons/scale';
+import Share from 'lucide-react-native/icons/share';
+import Store from 'lucide-react-native/icons/store';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { MessageCard } from '../../../components/common/MessageCard';
+import { Notice } from '../../../components/common/Notice';
+import { Row } from '../../../components/layout/Stack';
+import { useLedger } from '../../../context/ledgers';
+import { countStillHolds, type TillDay } from '../../../services/closeDay/tillDay';
+import { overOrShort } from '../../../services/closeDay/tillSums';
+import type { DayClose } from '../../../storage/schema';
+import { FigureLine } from '../../shared/FigureLine';
+import { reckoning, tradeLines, verdictOf } from '../closeDay.view';
+import { useClosedDay } from '../useClosedDay';
+
+interface Props {
+  till: TillDay;
+  close: DayClose;
+  money: MoneyStyle;
+  onRecount(): void;
+}
+
+function bookingNews({ booking }: TillDay, difference: number, money: MoneyStyle): string {
+  if (booking) return `Booked as ${booking.type} of ${formatMoney(booking.amountMinor, money)}.`;
+  return difference === 0
+    ? 'The till matches your books.'
+    : 'If no entry is missing, book it so that your profit is true.';
+}
+
+export function ClosedDay({ till, close, money, onRecount }: Props) {
+  const mayChange = !useLedger().readOnly;
+  const { book, share, remove } = useClosedDay(till, close, money);
+  const difference = overOrShort(close);
+  const holds = countStillHolds(till);
+  const isSettled = difference === (till.booking ? signedAmount(till.booking) : 0);
+  const booking = { label: 'Book the difference', busy: book.busy, onPress: book.run };
+
+  return (
+    <>
+      {!holds && (
+        <Notice
+          tone="warn"
+          message="The day’s entries have changed since this count."
+          offer={mayChange ? { label: 'Update it', onPress: onRecount } : undefined}
+        />
+      )}
+      <MessageCard
+        icon={isSettled ? CircleCheck : Scale}
+        tone={isSettled ? 'good' : 'warn'}
+        title={verdictOf(close, money).text}
+        message={holds || till.booking ? bookingNews(till, difference, money) : undefined}
+        offer={mayChange && holds && !isSettled ? booking : undefined}
+      />
+      <Card icon={Banknote} title="The till">
+        {reckoning(close, money).map((line) => (
+          <FigureLine key={line.label} {...line} />
+        ))}
+      </Card>
+      <Card icon={Store} title="The day’s trade">
+        {tradeLines(till, money).map((line) => (
+          <FigureLine key={line.label} {...line} />
+        ))}
+      </Card>
+      <Row wrap gap="sm">
+        <Button
+          kind="soft"
+          icon={Share}
+          label="Share"
+          onPress={share.run}
+          style={{ flexGrow: 1 }}
+        />
+        {mayChange && (
+          <Button
+            kind="neutral"
+            icon={Calculator}
+            label="Count again"
+            onPress={onRecount}
+            style={{ flexGrow: 1 }}
+          />
+        )}
+      </Row>
+      {mayChange && <Button kind="link" label="Remove this close" onPress={remove.run} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { formatMoney, formatSignedMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Check from 'lucide-react-native/icons/check';
+import { Divider } from 'react-native-paper';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { AmountField } from '../../../components/forms/AmountField';
+import { Stack } from '../../../components/layout/Stack';
+import type { TillDay } from '../../../services/closeDay/tillDay';
+import { expectedInTill } from '../../../services/closeDay/tillSums';
+import { useIsCramped } from '../../../theme/lettering';
+import { FigureLine } from '../../shared/FigureLine';
+import { floatHint, verdictOf } from '../closeDay.view';
+import type { CountForm } from '../useCountForm';
+
+interface Props {
+  till: TillDay;
+  form: CountForm;
+  money: MoneyStyle;
+}
+
+export function CountTill({ till, form, money }: Props) {
+  const isCramped = useIsCramped();
+  const { figures, errors, field, save } = form;
+  const unread = Object.keys(errors);
+  const canReckon = unread.every((name) => name === 'countedMinor');
+  const verdict = unread.length === 0 && verdictOf(figures, money);
+  return (
+    <>
+      <Card icon={Banknote} title="The day’s cash">
+        <AmountField label="Opening float" hint={floatHint(till, money)} {...field('floatMinor')} />
+        <FigureLine
+          label="Cash in"
+          figure={formatSignedMoney(figures.cashInMinor, money)}
+          tone="good"
+        />
+        <FigureLine label="Cash out" figure={formatSignedMoney(-figures.cashOutMinor, money)} />
+        <Stack style={!isCramped && { flexDirection: 'row' }}>
+          <Stack grow={!isCramped}>
+            <AmountField label="Banked" {...field('bankedMinor')} />
+          </Stack>
+          <Stack grow={!isCramped}>
+            <AmountField label="Taken home" {...field('takenHomeMinor')} />
+          </Stack>
+        </Stack>
+        <Divider />
+        <FigureLine
+          isSum
+          label="Should be in the till"
+          detail="Cash banked or taken home does not change profit."
+          figure={canReckon ? formatMoney(expectedInTill(figures), money) : '–'}
+        />
+      </Card>
+      <Card icon={Calculator} title="Your count">
+        <AmountField
+          large
+          label="Counted in the till"
+          hint="What is left after banking and taking home. It becomes the next float."
+          {...field('countedMinor')}
+        />
+        {verdict && (
+          <FigureLine isSum label="The till is" figure={verdict.text} tone={verdict.tone} />
+        )}
+      </Card>
+      <Button icon={Check} label="Save the count" busy={save.busy} onPress={save.run} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { MoneyStyle } from '@tillnote/core/money/format';
+import { confirm } from '../../components/overlays/confirm';
+import { toast } from '../../components/overlays/toast';
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { shareText } from '../../device/shareText';
+import { useTask } from '../../hooks/useTask';
+import { bookDifference, removeClose } from '../../services/closeDay/closeDay';
+import type { TillDay } from '../../services/closeDay/tillDay';
+import type { DayClose } from '../../storage/schema';
+import { closeAsText } from './closeDay.view';
+
+/** What can be done with a day once it is closed. */
+export function useClosedDay(till: TillDay, close: DayClose, money: MoneyStyle) {
+  const runtime = useRuntime();
+  const ledger = useLedger();
+  return {
+    book: useTask(() => bookDifference(runtime, till)),
+    share: useTask(async () => {
+      const outcome = await shareText(closeAsText(ledger.name, till, close, money));
+      if (outcome === 'copied') toast('Copied. Paste it into a message.');
+    }),
+    remove: useTask(async () => {
+      const agreed = await confirm({
+        title: 'Remove this close?',
+        message: `The count goes${till.booking ? ', and so does its booked over or short' : ''}. The day’s other entries stay.`,
+        yes: 'Remove',
+        danger: true,
+      });
+      if (agreed) await removeClose(runtime, till);
+    }),
+  };
+}

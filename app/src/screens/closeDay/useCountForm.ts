@@ -1,0 +1,48 @@
+import type { MoneyStyle } from '@tillnote/core/money/format';
+import { useState } from 'react';
+import { toast } from '../../components/overlays/toast';
+import { useRuntime } from '../../context/runtime';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useTask } from '../../hooks/useTask';
+import { closeDay } from '../../services/closeDay/closeDay';
+import type { TillDay } from '../../services/closeDay/tillDay';
+import { readCount, startingTexts, type CountField, type CountTexts } from './count.model';
+
+/** What was typed outlasts a change of day, and a late entry that has to be asked about. */
+export function useCountForm(till: TillDay, money: MoneyStyle) {
+  const runtime = useRuntime();
+  const [typed, setTyped] = useState<Partial<CountTexts>>({});
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [recountedDay, setRecountedDay] = useState<string | null>(null);
+  const hasTyped = Object.keys(typed).length > 0;
+  useLeaveGuard(hasTyped);
+
+  const texts = { ...startingTexts(till, money), ...typed };
+  const { count, errors } = readCount(texts, money);
+
+  const save = useTask(async () => {
+    setShowsErrors(true);
+    if (Object.keys(errors).length > 0) return;
+    await closeDay(runtime, till, count);
+    if (till.booking) toast('The over or short in your books now follows this count.');
+    setTyped({});
+    setShowsErrors(false);
+    setRecountedDay(null);
+  });
+
+  return {
+    figures: { ...count, ...till.cash },
+    errors,
+    save,
+    isRecounting: hasTyped || recountedDay === till.date,
+    recount: () => setRecountedDay(till.date),
+    field: (field: CountField) => ({
+      money,
+      value: texts[field],
+      error: showsErrors ? errors[field] : undefined,
+      onChangeText: (text: string) => setTyped((before) => ({ ...before, [field]: text })),
+    }),
+  };
+}
+
+export type CountForm = ReturnType<typeof useCountForm>;
