@@ -1,0 +1,36 @@
+import { formatDay } from '@tillnote/core/dayFormat';
+import { noonOf, type Day } from '@tillnote/core/days';
+import { countOf } from '@tillnote/core/text';
+import { dueDays, type Schedule } from '../../services/repeats/schedule';
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const ENDINGS: Record<number, string> = {
+  1: 'st',
+  2: 'nd',
+  3: 'rd',
+  21: 'st',
+  22: 'nd',
+  23: 'rd',
+  31: 'st',
+};
+const SHORTEST_MONTH = 28;
+
+export function describeRhythm({ every, startDate }: Schedule): string {
+  const start = noonOf(startDate);
+  if (every === 'week') return `Every ${WEEKDAYS[start.getDay()]}`;
+  const day = start.getDate();
+  const orLast = day > SHORTEST_MONTH ? ', or a shorter month’s last day' : '';
+  return `Monthly on the ${day}${ENDINGS[day] ?? 'th'}${orLast}`;
+}
+
+/** What saving would put into the books straight away, if anything. */
+export function describeCatchUp(schedule: Schedule, today: Day, locale: string): string | null {
+  const due = dueDays(schedule, today);
+  const [first, last] = [due[0], due.at(-1)];
+  if (!first || !last) return null;
+  const when =
+    first === last
+      ? `dated ${formatDay(first, locale)}`
+      : `from ${formatDay(first, locale)} to ${formatDay(last, locale)}`;
+  return `Saving adds ${countOf(due.length, 'entry', 'entries')} now, ${when}.`;
+}
