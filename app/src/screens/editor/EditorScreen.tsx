@@ -44,7 +44,7 @@ function OpenEditor({ opening }: { opening: Opening }) {
       <LedgerPicker ledger={destination.ledger} onChoose={editor.switchLedger} />
       <MoneyCard {...editor} amountRef={amountField} />
       <DetailsCard {...editor} />
-      <ReceiptCard key={editor.form.id} {...editor} />
+      <ReceiptCard key={editor.form.id} {...editor} photoLedger={opening.destination.ledger} />
       {original && (
         <>
           <EntryOrigin entry={original} ledger={opening.destination.ledger} />

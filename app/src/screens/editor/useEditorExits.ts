@@ -9,7 +9,7 @@ import { useTask } from '../../hooks/useTask';
 import { useNavigator } from '../../navigation/routes';
 import { findTwin, saveEntries, type ConfirmedEntry } from '../../services/capture/saveEntries';
 import { todayOn } from '../../services/runtime';
-import { setEntryDeleted } from '../../storage/entries';
+import { findEntry, setEntryDeleted } from '../../storage/entries';
 import type { Entry } from '../../storage/schema';
 import { useAiGate } from '../consent/useAiGate';
 import { checkForm } from './check.model';
@@ -34,10 +34,20 @@ export function useEditorExits(editor: Editor, focusAmount: () => void) {
   const { original } = editor.opening;
   const { ledger, money } = editor.destination;
 
+  /** A deleted or refused entry is saved even unchanged, to bring it back or send it again. */
+  async function hasNothingToSave(): Promise<boolean> {
+    if (!original || editor.hasChanges) return false;
+    const stored = await runtime.database.read((db) => findEntry(db, original));
+    return !stored?.deleted && stored?.syncState !== 'error';
+  }
+
   async function standsByIt(form: EntryForm, entry: ConfirmedEntry): Promise<boolean> {
     if (isForeign(form, money)) {
       editor.show(form.id);
-      if (!(await confirm(foreignQuestion(form, entry.amountMinor, money)))) return false;
+      if (!(await confirm(foreignQuestion(form, entry.amountMinor, money)))) {
+        focusAmount();
+        return false;
+      }
     }
     const isNewReceipt = !original && (form.source === 'receipt' || !!form.photo);
     const twin =
@@ -55,8 +65,7 @@ export function useEditorExits(editor: Editor, focusAmount: () => void) {
   }
 
   const save = useTask(async () => {
-    const isAsStored = original && !original.deleted && original.syncState !== 'error';
-    if (isAsStored && !editor.hasChanges) return leave();
+    if (await hasNothingToSave()) return leave();
 
     const checked = new Map<EntryForm, ConfirmedEntry>();
     for (const form of editor.forms) {

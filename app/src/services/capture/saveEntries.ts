@@ -3,7 +3,7 @@ import { toByteArray } from 'base64-js';
 import { v4 as newId } from 'uuid';
 import type { Jpeg } from '../../device/photo';
 import type { Reader } from '../../storage/database';
-import { saveEntry, setEntryDeleted, type EntryInput } from '../../storage/entries';
+import { findEntry, saveEntry, setEntryDeleted, type EntryInput } from '../../storage/entries';
 import { listEntries } from '../../storage/entryList';
 import { putPhotos } from '../../storage/photos';
 import type { Entry, Photo } from '../../storage/schema';
@@ -49,6 +49,9 @@ export async function saveEntries(
       });
     }
     await runtime.database.write(async (tx) => {
+      if (original && !(await findEntry(tx, original))) {
+        throw new Refusal('That entry is no longer on this device.');
+      }
       if (isMoving) await setEntryDeleted(tx, original, true);
       await putPhotos(tx, written);
       for (const input of inputs) await saveEntry(tx, ledgerId, input);

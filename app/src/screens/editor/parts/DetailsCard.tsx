@@ -11,6 +11,7 @@ import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useToday } from '../../../hooks/useToday';
+import { space } from '../../../theme/look';
 import { PaymentChips } from '../../shared/PaymentChips';
 import { hasTaxField, readOptional, taxAtRate } from '../check.model';
 import { doubtAbout } from '../editor.view';
@@ -79,7 +80,7 @@ function Tax({ form, destination, problems, change }: FieldsProps) {
 export function DetailsCard(props: FieldsProps) {
   const { form, destination, problems, change } = props;
   return (
-    <Card title="Details" icon={NotebookPen}>
+    <Card title="Details" icon={NotebookPen} style={{ gap: space.lg }}>
       <When {...props} />
       <TextField
         multiline

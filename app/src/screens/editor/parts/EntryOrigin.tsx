@@ -1,11 +1,11 @@
 import { formatMoment } from '@tillnote/core/dayFormat';
-import { can } from '@tillnote/core/roles';
 import Clock from 'lucide-react-native/icons/clock';
 import { RowsCard } from '../../../components/common/Card';
 import { MenuRow } from '../../../components/common/MenuRow';
 import { useRuntime } from '../../../context/runtime';
 import { useNavigator } from '../../../navigation/routes';
 import type { Entry, Ledger } from '../../../storage/schema';
+import { useHasHistory } from '../../history/useHasHistory';
 import { SOURCE_LABELS } from '../../shared/entryLabels';
 import { useAuthorName } from '../../sharing/useAuthorName';
 
@@ -14,6 +14,7 @@ export function EntryOrigin({ entry, ledger }: { entry: Entry; ledger: Ledger })
   const { locale } = useRuntime();
   const navigation = useNavigator();
   const author = useAuthorName(ledger)(entry);
+  const hasHistory = useHasHistory(ledger, entry.id);
   const { icon, label } = SOURCE_LABELS[entry.source];
   return (
     <RowsCard>
@@ -22,7 +23,7 @@ export function EntryOrigin({ entry, ledger }: { entry: Entry; ledger: Ledger })
         title={author ? `Recorded by ${author}` : 'Recorded'}
         detail={`${formatMoment(entry.createdAt, locale)} · ${label}`}
       />
-      {ledger.shared && can(ledger.role, 'seeHistory') && (
+      {hasHistory && (
         <MenuRow
           icon={Clock}
           title="History"

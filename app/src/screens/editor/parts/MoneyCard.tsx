@@ -7,6 +7,7 @@ import { Chip, Chips } from '../../../components/common/Chip';
 import { AmountField } from '../../../components/forms/AmountField';
 import { Field } from '../../../components/forms/Field';
 import { Segments } from '../../../components/forms/Segments';
+import { space } from '../../../theme/look';
 import { CategoryChips } from '../../shared/CategoryChips';
 import { TYPE_OPTIONS } from '../../shared/entryLabels';
 import { categoryOf, mostUsedFirst } from '../destination.model';
@@ -16,7 +17,7 @@ import { Doubt } from './Doubt';
 
 type Props = FieldsProps & { amountRef: Ref<TextInput> };
 
-const CHIPS_AT_FIRST = 20;
+const CHIPS_AT_FIRST = 7;
 
 function Amount({ form, destination: { money }, problems, change, amountRef }: Props) {
   return (
@@ -75,7 +76,7 @@ function Categories({ form, destination, change }: FieldsProps) {
 export function MoneyCard(props: Props) {
   const { form, change } = props;
   return (
-    <Card>
+    <Card style={{ gap: space.lg }}>
       <Doubt message={doubtAbout(form, 'type')}>
         <Segments
           label="Type"

@@ -1,16 +1,50 @@
-import { Image } from 'react-native';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useRef, useState } from 'react';
+import { Image, View } from 'react-native';
+import {
+  fitContainer,
+  ResumableZoom,
+  useImageResolution,
+  type ResumableZoomRefType,
+} from 'react-native-zoom-toolkit';
+import { IconButton } from '../../../components/common/Button';
 import { imageSource, type Jpeg } from '../../../device/photo';
 import { FullScreen } from './FullScreen';
 
+const MAX_ZOOM = 8;
+
+/** Zooms by a pinch, a double tap or its buttons. */
 export function PhotoViewer({ jpeg, onClose }: { jpeg: Jpeg; onClose(): void }) {
+  const source = imageSource(jpeg);
+  const { resolution } = useImageResolution(source);
+  const [room, setRoom] = useState({ width: 1, height: 1 });
+  const { width, height } = resolution
+    ? fitContainer(resolution.width / resolution.height, room)
+    : room;
+  const lens = useRef<ResumableZoomRefType>(null);
+  const zoomBy = (factor: number) => lens.current?.zoom(lens.current.getState().scale * factor);
+
+  const actions = (
+    <>
+      <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomBy(1 / 2)} />
+      <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(2)} />
+    </>
+  );
   return (
-    <FullScreen title="Photo" onClose={onClose}>
-      <Image
-        aria-label="Receipt photo"
-        source={imageSource(jpeg)}
-        resizeMode="contain"
-        style={{ flex: 1 }}
-      />
+    <FullScreen title="Photo" actions={actions} onClose={onClose}>
+      <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+        <ResumableZoom ref={lens} maxScale={MAX_ZOOM} extendGestures>
+          <Image
+            accessibilityLabel="Receipt photo"
+            source={source}
+            resizeMode="contain"
+            // Android would otherwise keep only as many pixels as the unzoomed view has.
+            resizeMethod="scale"
+            style={{ width, height }}
+          />
+        </ResumableZoom>
+      </View>
     </FullScreen>
   );
 }

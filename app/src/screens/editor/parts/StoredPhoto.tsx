@@ -5,7 +5,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { Notice } from '../../../components/common/Notice';
 import { Waiting } from '../../../components/common/Progress';
 import { useRuntime } from '../../../context/runtime';
-import { readPhoto } from '../../../services/books/photoFiles';
+import { fetchPhoto } from '../../../services/sync/photoSync';
 import type { Ledger } from '../../../storage/schema';
 import { PhotoPreview } from './PhotoPreview';
 
@@ -15,7 +15,7 @@ export function StoredPhoto({ ledger, photoId }: { ledger: Ledger; photoId: stri
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['photo', photoId],
     async queryFn() {
-      const bytes = await readPhoto(runtime, photoId);
+      const bytes = await fetchPhoto(runtime, ledger, photoId);
       return bytes && fromByteArray(bytes);
     },
     staleTime: Infinity,

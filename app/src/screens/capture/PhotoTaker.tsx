@@ -1,0 +1,107 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import Images from 'lucide-react-native/icons/images';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Waiting } from '../../components/common/Progress';
+import { Tap } from '../../components/common/Tap';
+import { PAGE_PADDING, PageBody } from '../../components/layout/PageBody';
+import { Stack } from '../../components/layout/Stack';
+import { compressPhoto, pickPhoto, type Jpeg } from '../../device/photo';
+import { Viewfinder } from '../../device/Viewfinder';
+import type { Shutter } from '../../device/Viewfinder.types';
+import { useTask } from '../../hooks/useTask';
+import { radius, space } from '../../theme/look';
+import { stylesFor } from '../../theme/useLook';
+import { CaptureBar, SideButton } from './CaptureBar';
+import { NoAccess } from './NoAccess';
+import { useAccess } from './useAccess';
+
+/** The camera with its torch, and the library, which works whatever the camera is allowed. */
+export function PhotoTaker({ onPhoto }: { onPhoto(jpeg: Jpeg): unknown }) {
+  const styles = useStyles();
+  const { access, askAgain } = useAccess('camera');
+  const shutter = useRef<Shutter>(null);
+  const [camera, setCamera] = useState<{ hasTorch: boolean } | 'failed' | null>(null);
+  const [isTorchOn, setTorchOn] = useState(false);
+
+  const obtain = useTask(async (source: () => Promise<Jpeg | null>) => {
+    const jpeg = await source();
+    if (jpeg) onPhoto(jpeg);
+  });
+  const shoot = async () => shutter.current && compressPhoto(await shutter.current.takePhoto());
+  const library = { icon: Images, onPress: () => obtain.run(pickPhoto) };
+
+  if (camera === 'failed' || (access && access !== 'granted')) {
+    return (
+      <PageBody>
+        <NoAccess
+          sensor="camera"
+          access={access && access !== 'granted' ? access : 'missing'}
+          onAskAgain={() => askAgain().then(() => setCamera(null))}
+          instead={{ ...library, label: 'Choose photo', busy: obtain.busy }}
+        />
+      </PageBody>
+    );
+  }
+
+  const torch = camera?.hasTorch && (
+    <SideButton
+      role="switch"
+      aria-checked={isTorchOn}
+      icon={isTorchOn ? Flashlight : FlashlightOff}
+      label="Torch"
+      onPress={() => setTorchOn(!isTorchOn)}
+    />
+  );
+  return (
+    <Stack grow style={PAGE_PADDING}>
+      <View style={styles.frame}>
+        {access && (
+          <Viewfinder
+            ref={shutter}
+            isTorchOn={isTorchOn}
+            onReady={setCamera}
+            onFail={() => setCamera('failed')}
+          />
+        )}
+        {(!camera || obtain.busy) && <Waiting />}
+      </View>
+      <CaptureBar
+        hint="Lay it flat, with the total and date in view"
+        left={<SideButton {...library} label="Library" />}
+        right={torch}
+      >
+        <Tap
+          aria-label="Take photo"
+          disabled={!camera}
+          onPress={() => obtain.run(shoot)}
+          style={styles.shutter}
+        >
+          <View style={styles.shutterFace} />
+        </Tap>
+      </CaptureBar>
+    </Stack>
+  );
+}
+
+const useStyles = stylesFor((look) => ({
+  frame: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: look.border,
+    backgroundColor: look.onAccent,
+  },
+  shutter: {
+    width: 80,
+    height: 80,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: look.border,
+  },
+  shutterFace: { flex: 1, borderRadius: radius.pill, backgroundColor: look.accentFill },
+}));

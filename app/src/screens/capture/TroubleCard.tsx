@@ -1,0 +1,41 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MessageCard } from '../../components/common/MessageCard';
+import type { Trouble } from './reading.model';
+
+interface Props {
+  trouble: Trouble;
+  media: 'recording' | 'photo';
+  onRetry(): unknown;
+  /** The other ways forward. */
+  children?: ReactNode;
+}
+
+export function TroubleCard({ trouble: { kind, message }, media, onRetry, children }: Props) {
+  const headings = {
+    offline: { icon: WifiOff, title: 'Needs internet' },
+    quota: { icon: Sparkles, title: 'No AI actions left' },
+    unreadable: {
+      icon: CircleAlert,
+      title: media === 'photo' ? 'That could not be read' : 'That was not clear',
+    },
+    failed: { icon: CircleAlert, title: 'That did not go through' },
+  };
+  const canRetry = kind !== 'unreadable';
+  return (
+    <View role="alert">
+      <MessageCard
+        {...headings[kind]}
+        tone="warn"
+        message={canRetry ? `${message} Your ${media} is still here.` : message}
+        offer={canRetry ? { icon: RefreshCw, label: 'Try again', onPress: onRetry } : undefined}
+      >
+        {children}
+      </MessageCard>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { explainError } from '@tillnote/core/refusal';
+import { failedWith } from '../../backend/client';
+import { holdCapture, type Capture } from '../../services/capture/capture';
+
+export interface Trouble {
+  /** Only `unreadable` is the fault of the recording or photo, so any other can be sent again. */
+  kind: 'offline' | 'quota' | 'unreadable' | 'failed';
+  message: string;
+}
+
+export type Reading<Read extends Capture> =
+  | { step: 'idle' }
+  | { step: 'reading'; media: string }
+  | { step: 'failed'; media: string; trouble: Trouble }
+  | { step: 'read'; media: string; ledgerId: string; capture: Read };
+
+export function troubleOf(error: unknown): Trouble {
+  const message = explainError(error);
+  if (failedWith(error, 'offline')) return { kind: 'offline', message: 'Check your connection.' };
+  if (failedWith(error, 'quota_used')) return { kind: 'quota', message };
+  const isUnreadable = failedWith(error, 'unreadable', 'unsupported', 'too_large');
+  return { kind: isUnreadable ? 'unreadable' : 'failed', message };
+}
+
+export const editorParams = (ledgerId: string, capture: Capture) => ({
+  ledgerId,
+  captureId: holdCapture(capture),
+});

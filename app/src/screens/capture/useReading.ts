@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { useLedger } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { useNavigator } from '../../navigation/routes';
+import type { Capture } from '../../services/capture/capture';
+import type { CaptureReader } from '../../services/capture/readCapture';
+import { editorParams, troubleOf, type Reading } from './reading.model';
+
+/** Has a recording or a photo read, shows the result for `pauseMs`, and opens it in the editor. */
+export function useReading<Read extends Capture>(reader: CaptureReader<Read>, pauseMs = 0) {
+  const runtime = useRuntime();
+  const ledger = useLedger();
+  const navigation = useNavigator();
+  const [reading, setReading] = useState<Reading<Read>>({ step: 'idle' });
+  const underWay = useRef<AbortController>(null);
+
+  useEffect(() => () => underWay.current?.abort(), []);
+  useEffect(() => {
+    if (reading.step !== 'read') return;
+    const open = () =>
+      navigation.replace('Editor', editorParams(reading.ledgerId, reading.capture));
+    const timer = setTimeout(open, pauseMs);
+    return () => clearTimeout(timer);
+  }, [reading, navigation, pauseMs]);
+
+  async function send(media: string) {
+    if (underWay.current) return;
+    const { signal } = (underWay.current = new AbortController());
+    setReading({ step: 'reading', media });
+    const outcome = await reader(runtime, ledger, media, signal).then(
+      (capture): Reading<Read> => ({ step: 'read', media, capture, ledgerId: ledger.id }),
+      (error): Reading<Read> => ({ step: 'failed', media, trouble: troubleOf(error) }),
+    );
+    if (signal.aborted) return;
+    underWay.current = null;
+    setReading(outcome);
+    if (outcome.step === 'failed' && outcome.trouble.kind === 'quota') {
+      navigation.navigate('Paywall', { reason: 'quota' });
+    }
+  }
+
+  function startOver() {
+    underWay.current?.abort();
+    underWay.current = null;
+    setReading({ step: 'idle' });
+  }
+
+  return { reading, send, startOver };
+}

@@ -1,0 +1,79 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { MessageCard } from '../../components/common/MessageCard';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { useLedger } from '../../context/ledgers';
+import { useOnline } from '../../hooks/useOnline';
+import type { ScreenProps } from '../../navigation/routes';
+import { readVoice } from '../../services/capture/readCapture';
+import { NoAccess } from '../capture/NoAccess';
+import { ReadingProgress } from '../capture/ReadingProgress';
+import { TroubleCard } from '../capture/TroubleCard';
+import { useAccess } from '../capture/useAccess';
+import { useReading } from '../capture/useReading';
+import { Examples } from './parts/Examples';
+import { Heard } from './parts/Heard';
+import { Listening } from './parts/Listening';
+import { RecordControls } from './parts/RecordControls';
+import { useRecording } from './useRecording';
+
+// Long enough to see that it was understood. The editor shows the words again.
+const HEARD_MS = 1200;
+
+export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
+  const ledger = useLedger();
+  const isOnline = useOnline();
+  const { access, askAgain } = useAccess('microphone');
+  const { reading, send, startOver } = useReading(readVoice, HEARD_MS);
+  const recording = useRecording(send);
+  const typeItIn = () => navigation.replace('Editor', { ledgerId: ledger.id });
+  const typing = { icon: PenLine, label: 'Type it instead', onPress: typeItIn };
+
+  function body() {
+    if (recording.meter) return <Listening meter={recording.meter} />;
+    if (reading.step === 'reading')
+      return <ReadingProgress label="Writing it down" onCancel={startOver} />;
+    if (reading.step === 'read') return <Heard {...reading} />;
+    if (reading.step === 'failed') {
+      return (
+        <TroubleCard
+          media="recording"
+          trouble={reading.trouble}
+          onRetry={() => send(reading.media)}
+        />
+      );
+    }
+    if (!isOnline) {
+      const message = 'Voice works again when you are back online. Typing always works.';
+      return (
+        <MessageCard
+          icon={WifiOff}
+          tone="warn"
+          title="Needs internet"
+          message={message}
+          offer={typing}
+        />
+      );
+    }
+    if (access && access !== 'granted') {
+      return (
+        <NoAccess sensor="microphone" access={access} onAskAgain={askAgain} instead={typing} />
+      );
+    }
+    return <Examples />;
+  }
+
+  const isReady = reading.step === 'failed' || (reading.step === 'idle' && isOnline);
+  const canRecord = access === 'granted' && (isReady || !!recording.meter);
+  return (
+    <Page
+      isForm
+      title="Voice"
+      subtitle={ledger.name}
+      footer={canRecord && <RecordControls recording={recording} onType={typeItIn} />}
+    >
+      <Stack style={{ flexGrow: 1, justifyContent: 'center' }}>{body()}</Stack>
+    </Page>
+  );
+}

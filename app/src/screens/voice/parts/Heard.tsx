@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import { Card } from '../../../components/common/Card';
+import { Intro } from '../../../components/common/Intro';
+import { useRuntime } from '../../../context/runtime';
+import { useToday } from '../../../hooks/useToday';
+import type { VoiceCapture } from '../../../services/capture/capture';
+import { readDestination } from '../../editor/destination.model';
+import { formsOfCapture } from '../../editor/form.model';
+import { DraftSummary } from '../../editor/parts/DraftSummary';
+
+export function Heard({ ledgerId, capture }: { ledgerId: string; capture: VoiceCapture }) {
+  const runtime = useRuntime();
+  const today = useToday();
+  const { data: destination } = useQuery({
+    queryKey: ['destination', ledgerId],
+    queryFn: () => readDestination(runtime, ledgerId),
+    gcTime: 0,
+  });
+  return (
+    <>
+      <Intro icon={Check} tone="good" title={`“${capture.transcript}”`} />
+      {destination &&
+        formsOfCapture(capture, destination, today).map((form, index) => (
+          <Card key={index}>
+            <DraftSummary form={form} destination={destination} />
+          </Card>
+        ))}
+    </>
+  );
+}

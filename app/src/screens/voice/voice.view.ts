@@ -1,0 +1,24 @@
+import { MAX_RECORDING_SECONDS } from '@tillnote/core/limits';
+import type { Grip } from './useHoldOrTap';
+
+export const EXAMPLES = [
+  'Sold three coffees, nine sixty',
+  'Paid 120 for flour yesterday, by card',
+  'Took 300 and spent 18 on parking',
+];
+
+const WHILE_RECORDING: Record<Grip, string> = {
+  free: 'Tap again when you have finished',
+  held: 'Let go to finish, or slide away to cancel',
+  away: 'Let go to cancel',
+};
+
+export const instruction = (isRecording: boolean, grip: Grip) =>
+  isRecording ? WHILE_RECORDING[grip] : 'Hold to talk, or tap to start';
+
+export const clock = (seconds: number) =>
+  `0:${String(Math.floor(Math.min(seconds, MAX_RECORDING_SECONDS))).padStart(2, '0')}`;
+
+/** The latest levels, with silence before them until there are enough. */
+export const latestLevels = (levels: number[], count: number) =>
+  Array.from({ length: count }, (_, index) => levels[levels.length - count + index] ?? 0);
