@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@shopify',
   '@dr.pogodin',
+  '@exodus',
   '@noble',
   'unzipit',
   'uuid',

@@ -10,6 +10,7 @@ import type { Reader, Writer } from './database';
 import { putRecords, stateAfterEdit } from './records';
 import { ledgers, type Ledger } from './schema';
 import { storedValue } from './storedValue';
+import { queueEdits } from './sync/outbox';
 
 export const selectedLedgerId = storedValue('selectedLedgerId', z.string().nullable(), null);
 
@@ -71,6 +72,7 @@ export async function editLedger(
     .update(ledgers)
     .set({ ...settings, id: undefined, syncState: stateAfterEdit(ledger), syncError: null })
     .where(eq(ledgers.id, id));
+  await queueEdits(tx, ledger, 'ledger', [settings], new Map([[id, ledger]]));
 }
 
 /** Takes the ledger and all its rows off this device. Its photos' files are cleared apart. */

@@ -5,6 +5,7 @@ import { isAnyOf, upsertRows } from './bulk';
 import type { Reader, Writer } from './database';
 import { categories, dayCloses, entries, ledgers, repeatRules } from './schema';
 import type { Ledger, SyncState } from './schema';
+import { queueEdits } from './sync/outbox';
 
 // Every kind of record inside a ledger is read and written the same way.
 
@@ -98,5 +99,6 @@ export async function editRecords<Kind extends StoredKind>(
     (value) =>
       ({ ...value, updatedAt: nextStamp(tx.now, previous.get(value.id)) }) as RecordOf<Kind>,
   );
+  await queueEdits(tx, ledger, kind, stamped, previous);
   await putRecords(tx, ledger.id, kind, stamped, stateAfterEdit(ledger));
 }

@@ -15,7 +15,7 @@ export const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull
 const minorUnits = (name: string) => integer(name).notNull();
 const entryType = () => text('type', { enum: ENTRY_TYPES }).notNull();
 
-const syncColumns = () => ({
+export const syncColumns = () => ({
   id: text('id').notNull(),
   updatedAt: integer('updated_at').notNull(),
   syncState: text('sync_state').$type<SyncState>().notNull(),

@@ -5,13 +5,16 @@ import { useRuntime } from '../../context/runtime';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useTask } from '../../hooks/useTask';
 import { deleteAccount, signOut } from '../../services/account/account';
+import { forgetBackup } from '../../services/backup/cloud/enrolment';
 import { stopSharing } from '../../services/sharing/stopSharing';
 import { isOwn } from '../../storage/ledgers';
 
-export function useAccountExits() {
+export function useAccountExits(uid?: string) {
   const runtime = useRuntime();
   const signIn = useSignIn();
-  const shared = useLedgers().filter((ledger) => ledger.shared && isOwn(ledger));
+  const shared = useLedgers().filter(
+    (ledger) => ledger.shared && isOwn(ledger) && ledger.ownerUid === uid,
+  );
 
   const leave = useTask(async () => {
     const agreed = await confirm({
@@ -34,6 +37,7 @@ export function useAccountExits() {
     if (!agreed || !(await signIn('again'))) return;
     for (const { id } of shared) await stopSharing(runtime, id);
     await deleteAccount(runtime);
+    await forgetBackup(runtime);
     toast('Account deleted. Your books are still here.');
   });
 

@@ -2,9 +2,11 @@ import { deleteUnusedPhotos, findPhoto } from '../../storage/photos';
 import type { Photo } from '../../storage/schema';
 import type { Runtime } from '../runtime';
 
+export const photoPath = (id: string) => `receipts/${id}.jpg`;
+
 /** Writes the file and gives its row, to be stored in one transaction with the entry that uses it. */
 export async function writePhoto(runtime: Runtime, id: string, jpeg: Uint8Array): Promise<Photo> {
-  const localPath = `receipts/${id}.jpg`;
+  const localPath = photoPath(id);
   await runtime.files.write(localPath, jpeg);
   return { id, localPath, remoteKey: null, sizeBytes: jpeg.byteLength };
 }
