@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 export async function openApp(page) {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Recent records' })).toBeVisible({
-    timeout: 90_000,
+    timeout: 45_000,
   });
 }
 
