@@ -1,5 +1,5 @@
 // Jest runs CommonJS, so packages that ship only ES modules are compiled too.
-const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit'];
+const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit', '@exodus'];
 
 export default {
   testTimeout: 60_000,

@@ -5,7 +5,15 @@ import type { Api } from './http/api';
 import { proRoutes } from './pro/routes';
 import { quotaRoutes } from './quota/routes';
 import type { Services } from './services';
+import { sharingRoutes } from './sharing/routes';
 
 export type Job = (api: Api, services: Services) => void | Promise<void>;
 
-export const JOBS: Job[] = [accountRoutes, proRoutes, quotaRoutes, aiRoutes, backupRoutes];
+export const JOBS: Job[] = [
+  accountRoutes,
+  proRoutes,
+  quotaRoutes,
+  aiRoutes,
+  sharingRoutes,
+  backupRoutes,
+];

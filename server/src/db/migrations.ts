@@ -5,6 +5,7 @@ import { createAttemptTables } from '../http/tables';
 import { createProTables } from '../pro/tables';
 import { createQuotaTables } from '../quota/tables';
 import { createSharingTables } from '../sharing/tables';
+import { createSyncTables } from '../sync/tables';
 import type { Db } from './schema';
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-quota': { up: createQuotaTables },
   '005-sharing': { up: createSharingTables },
   '006-backups': { up: createBackupTables },
+  '007-sync': { up: createSyncTables },
 };
 
 export async function migrate(db: Db): Promise<void> {

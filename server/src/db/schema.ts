@@ -5,12 +5,14 @@ import type { AttemptTables } from '../http/tables';
 import type { ProTables } from '../pro/tables';
 import type { QuotaTables } from '../quota/tables';
 import type { SharingTables } from '../sharing/tables';
+import type { SyncTables } from '../sync/tables';
 
 export type Tables = AccountTables &
   AttemptTables &
   ProTables &
   QuotaTables &
   SharingTables &
+  SyncTables &
   BackupTables;
 
 /** The database, or a transaction in it. */
