@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 // Jest runs CommonJS, so packages that ship only ES modules are compiled too.
 const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit', '@exodus'];
 
 export default {
   testTimeout: 60_000,
+  // Tests start servers, databases and models, which need cores of their own.
+  maxWorkers: availableParallelism() < 4 ? 2 : 3,
   projects: [
     {
       displayName: 'node',

@@ -1,35 +1,16 @@
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { buildApp, sourcesOf } from './appBuild.mjs';
 import { modelLicences, packageLicences } from './licences.mjs';
-import { announce, fromRoot, readJson, ROOT } from './run.mjs';
+import { bundleForNode } from './nodeBundle.mjs';
+import { announce, fromRoot } from './run.mjs';
 
 export const SERVER_SOURCES = fromRoot('.cache/server-sources.json');
 
+const PROGRAMS = { tillnote: 'server/src/cli/main.ts', aiWorker: 'server/src/ai/worker.ts' };
 const RUNTIME_PACKAGES = ['node_modules/onnxruntime-node', 'node_modules/onnxruntime-common'];
 const RUNTIME_PLATFORMS = ['linux/x64', 'linux/arm64', `${process.platform}/${process.arch}`];
 
 const inDist = (...parts) => fromRoot('dist', ...parts);
-
-/** Returns the files that went in. Only the root's own dependencies are left for npm to install. */
-async function bundleServer() {
-  const { build } = await import('esbuild');
-  const { metafile } = await build({
-    absWorkingDir: ROOT,
-    entryPoints: { tillnote: 'server/src/cli/main.ts', aiWorker: 'server/src/ai/worker.ts' },
-    outdir: inDist(),
-    external: Object.keys(readJson(fromRoot('package.json')).dependencies),
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    // Bundled CommonJS packages still call require for Node's own modules.
-    banner: {
-      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-    },
-    metafile: true,
-  });
-  return Object.keys(metafile.inputs);
-}
 
 /** The weights' own packages install only with overrides, which npm ignores in a dependency. */
 async function copyModels() {
@@ -60,7 +41,7 @@ export async function buildPackage() {
   rmSync(inDist(), { recursive: true, force: true });
   mkdirSync(inDist());
   cpSync(web, inDist('web'), { recursive: true, filter: (path) => !path.endsWith('.map') });
-  const serverSources = await bundleServer();
+  const serverSources = await bundleForNode(PROGRAMS, inDist());
   await copyModels();
   copyRuntime();
   const included = [...serverSources, ...sourcesOf(web), ...RUNTIME_PACKAGES];
