@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { errorCodes, type FastifyRequest } from 'fastify';
+import { errorCodes, type FastifyContextConfig, type FastifyRequest } from 'fastify';
 import type { Api } from './api';
 import { checkJsonShape } from './jsonShape';
 
@@ -13,7 +13,8 @@ declare module 'fastify' {
 }
 
 export const DEFAULT_BODY_BYTES = 64 * 2 ** 10;
-const DEFAULT_JSON_VALUES = 20_000;
+
+export const jsonValueLimit = ({ maxJsonValues = 20_000 }: FastifyContextConfig) => maxJsonValues;
 
 /** The body of a file upload, not yet read. */
 export function uploadOf({ body }: FastifyRequest): Readable {
@@ -29,7 +30,7 @@ export function parseBodies(api: Api) {
     'application/json',
     { parseAs: 'string' },
     async (request: FastifyRequest, json: string) => {
-      checkJsonShape(json, request.routeOptions.config.maxJsonValues ?? DEFAULT_JSON_VALUES);
+      checkJsonShape(json, jsonValueLimit(request.routeOptions.config));
       return json ? parseJson(request, json) : undefined;
     },
   );

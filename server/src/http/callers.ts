@@ -41,9 +41,10 @@ export function guardRoutes(api: Api, db: Db) {
     if (url.startsWith('/v1/') && !config?.callers) throw new Error(`${url} names no callers.`);
   });
 
-  api.addHook('preParsing', async (request) => {
+  api.addHook('preParsing', async (request, reply) => {
     const { callers = 'anyone' } = request.routeOptions.config;
     if (callers === 'anyone') return;
+    reply.header('cache-control', 'no-store');
     const token = bearerToken(request);
     if (token) request.caller = await findCaller(db, token);
     callerOf(request, callers);

@@ -2,7 +2,7 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorReplySchema } from '@tillnote/core/wire/errors';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Api } from './api';
-import { DEFAULT_BODY_BYTES } from './bodies';
+import { DEFAULT_BODY_BYTES, jsonValueLimit } from './bodies';
 import { callsPerMinute } from './rateLimits';
 
 /** Adds what each route's options say about callers and limits to what its schemas say. */
@@ -15,6 +15,7 @@ const describeRoute: SwaggerTransform = (input) => {
     security: callers === 'anyone' ? [] : [{ token: [] }],
     'x-callers': callers,
     'x-max-body-bytes': bodyLimit,
+    'x-max-json-values': jsonValueLimit(config),
     'x-calls-per-minute': callsPerMinute(config),
   };
   return jsonSchemaTransform({ ...input, schema });
