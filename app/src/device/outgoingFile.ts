@@ -1,0 +1,39 @@
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { fromByteArray } from 'base64-js';
+import Share from 'react-native-share';
+import type { StartOutgoingFile } from './outgoingFile.types';
+
+// On Android the share library can offer only what lies in the cache.
+const FOLDER = `${CachesDirectoryPath}/outgoing`;
+// Bytes reach the file as base64, which is slow to make in one go.
+const BYTES_A_WRITE = 2 ** 19;
+
+async function discard() {
+  if (await exists(FOLDER)) await unlink(FOLDER);
+}
+
+/** A file stays until the next one starts, since the app it went to may read it much later. */
+export const startOutgoingFile: StartOutgoingFile = async (name, type) => {
+  await discard();
+  await mkdir(FOLDER);
+  const path = `${FOLDER}/${name}`;
+  return {
+    async append(bytes) {
+      for (let start = 0; start < bytes.length; start += BYTES_A_WRITE) {
+        const piece = bytes.subarray(start, start + BYTES_A_WRITE);
+        await appendFile(path, fromByteArray(piece), 'base64');
+      }
+    },
+    async handOver() {
+      const url = encodeURI(`file://${path}`);
+      return (await Share.open({ url, type, failOnCancel: false })).success;
+    },
+    discard,
+  };
+};

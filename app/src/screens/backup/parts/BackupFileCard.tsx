@@ -1,0 +1,47 @@
+import { formatMoment } from '@tillnote/core/dayFormat';
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState } from 'react';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { Text } from '../../../components/common/Text';
+import { toast } from '../../../components/overlays/toast';
+import { useRuntime } from '../../../context/runtime';
+import { startOutgoingFile } from '../../../device/outgoingFile';
+import { useLongTask } from '../../../hooks/useLongTask';
+import { useStoredValue } from '../../../hooks/useStored';
+import { saveBackupFile } from '../../../services/backup/backupFile';
+import { lastFileAt } from '../../../services/backup/reminder';
+import { describeMissingPhotos } from '../../shared/fileWording';
+import { TaskProgress } from '../../shared/TaskProgress';
+import { deviceKit } from '../deviceKit';
+
+export function BackupFileCard() {
+  const runtime = useRuntime();
+  const savedAt = useStoredValue(lastFileAt);
+  const [missingPhotoCount, setMissingPhotoCount] = useState(0);
+  const save = useLongTask(async (watcher) => {
+    const saved = await saveBackupFile(runtime, deviceKit, startOutgoingFile, watcher);
+    setMissingPhotoCount(saved.missingPhotoCount);
+    if (saved.isSaved) toast('Backup file saved');
+  });
+
+  return (
+    <Card>
+      <Text size={14} tone="muted">
+        All your ledgers and photos in one file, free. Keep it somewhere other than this device. The
+        file is not encrypted: anyone who has it can read your books.
+      </Text>
+      {!!savedAt && <Text variant="label">Last saved {formatMoment(savedAt, runtime.locale)}</Text>}
+      {!!save.error && <Notice tone="bad" message={save.error} />}
+      {missingPhotoCount > 0 && (
+        <Notice tone="warn" message={describeMissingPhotos(missingPhotoCount)} />
+      )}
+      {save.busy ? (
+        <TaskProgress task={save} />
+      ) : (
+        <Button kind="soft" icon={FileDown} label="Save a backup file" onPress={save.run} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { countOf } from '@tillnote/core/text';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { RowsCard } from '../../../components/common/Card';
+import { MenuRow, SwitchRow } from '../../../components/common/MenuRow';
+import { ACCOUNTING_PROGRAMS } from '../../../services/export/accountingFiles';
+import type { AccountingProgram } from '../../../services/export/accountingFiles';
+
+interface Props {
+  entryCount: number;
+  programs: AccountingProgram[];
+  onChange(programs: AccountingProgram[]): void;
+}
+
+const PROGRAMS = Object.keys(ACCOUNTING_PROGRAMS) as AccountingProgram[];
+
+export function ContentsCard({ entryCount, programs, onChange }: Props) {
+  return (
+    <RowsCard>
+      <MenuRow
+        icon={FileSpreadsheet}
+        title={countOf(entryCount, 'entry', 'entries')}
+        detail="In a spreadsheet, with their receipt photos"
+      />
+      <MenuRow
+        icon={FileText}
+        title="Profit and loss"
+        detail="One page to print, and totals by month"
+      />
+      {PROGRAMS.map((program) => (
+        <SwitchRow
+          key={program}
+          icon={Landmark}
+          title={`File for ${ACCOUNTING_PROGRAMS[program].name}`}
+          isOn={programs.includes(program)}
+          onChange={(isOn) =>
+            onChange(isOn ? [...programs, program] : programs.filter((each) => each !== program))
+          }
+        />
+      ))}
+    </RowsCard>
+  );
+}

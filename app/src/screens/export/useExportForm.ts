@@ -1,0 +1,49 @@
+import { can } from '@tillnote/core/roles';
+import { useState } from 'react';
+import { useLedger, useLedgers } from '../../context/ledgers';
+import { useRuntime } from '../../context/runtime';
+import { startOutgoingFile } from '../../device/outgoingFile';
+import { useLongTask } from '../../hooks/useLongTask';
+import { useToday } from '../../hooks/useToday';
+import type { AccountingProgram } from '../../services/export/accountingFiles';
+import { exportBooks, type FinishedExport } from '../../services/export/exportBooks';
+import { rangeOf, type ExportPeriod } from './export.model';
+
+interface Choices {
+  ledgerId: string;
+  period: ExportPeriod;
+  programs: AccountingProgram[];
+}
+
+export function useExportForm(firstLedgerId?: string) {
+  const runtime = useRuntime();
+  const today = useToday();
+  const selected = useLedger();
+  const ledgers = useLedgers().filter(({ role }) => can(role, 'export'));
+  const [choices, setChoices] = useState<Choices>({
+    ledgerId: firstLedgerId ?? selected.id,
+    period: 'All time',
+    programs: [],
+  });
+  const [last, setLast] = useState<{ choices: Choices; finished: FinishedExport } | null>(null);
+  const range = rangeOf(choices.period, today);
+
+  const build = useLongTask(async (watcher, ledgerId: string) => {
+    setLast(null);
+    const request = { ledgerId, range, programs: choices.programs };
+    const finished = await exportBooks(runtime, startOutgoingFile, request, watcher);
+    await finished.file.handOver();
+    setLast({ choices, finished });
+  });
+
+  return {
+    ...choices,
+    today,
+    range,
+    ledgers,
+    ledger: ledgers.find(({ id }) => id === choices.ledgerId) ?? ledgers[0],
+    build,
+    finished: last?.choices === choices ? last.finished : null,
+    choose: (changes: Partial<Choices>) => setChoices({ ...choices, ...changes }),
+  };
+}

@@ -1,0 +1,27 @@
+import { countOf } from '@tillnote/core/text';
+import type { DeletedSince } from '../../services/backup/restore/merge';
+import type { StoredKind } from '../../storage/records';
+
+const NOUNS: Record<StoredKind, [one: string, many: string]> = {
+  entry: ['entry', 'entries'],
+  category: ['category', 'categories'],
+  repeatRule: ['repeating entry', 'repeating entries'],
+  dayClose: ['day close', 'day closes'],
+};
+
+/** One offer for each kind, since wanting the entries back need not mean wanting the old rent. */
+export function offersToBringBack(deletedSince: readonly DeletedSince[]) {
+  return Object.entries(NOUNS).flatMap(([kind, nouns]) => {
+    const groups = deletedSince.filter((group) => group.kind === kind);
+    const count = groups.reduce((sum, { ids }) => sum + ids.length, 0);
+    return count > 0 ? [{ kind, groups, title: countOf(count, ...nouns) }] : [];
+  });
+}
+
+export const describeArrivals = (entryCount: number) =>
+  entryCount > 0
+    ? `${countOf(entryCount, 'entry', 'entries')} came from the backup.`
+    : 'This backup has no entry that is new to this device.';
+
+export const describeCopy = (name: string) =>
+  `One ledger could not be joined to the one on this device, as happens when its currency has changed. It is back as a copy: ${name}.`;

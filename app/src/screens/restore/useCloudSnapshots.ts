@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useRuntime } from '../../context/runtime';
+import { deviceCipher } from '../../device/cipher';
+import { useStoredValue } from '../../hooks/useStored';
+import { storedAccount } from '../../services/account/tokens';
+import { listCloudSnapshots, unlockSnapshots } from '../../services/backup/cloud/download';
+import { savedRecoveryCode } from '../../services/backup/cloud/recoveryCode';
+
+/** The account's snapshots, parted by whether a code that is at hand opens them. */
+export function useCloudSnapshots(enabled: boolean) {
+  const runtime = useRuntime();
+  const account = useStoredValue(storedAccount);
+  const [typedCodes, setTypedCodes] = useState<string[]>([]);
+
+  const query = useQuery({
+    queryKey: ['cloudSnapshots', account, typedCodes],
+    async queryFn() {
+      const all = await listCloudSnapshots(runtime);
+      const codes = typedCodes.concat((await savedRecoveryCode(runtime)) ?? []);
+      const unlocked = await unlockSnapshots(deviceCipher, all, codes);
+      return { unlocked, locked: all.filter(({ id }) => !unlocked.some((each) => each.id === id)) };
+    },
+    enabled,
+    gcTime: 0,
+  });
+
+  return { query, account, addCode: (code: string) => setTypedCodes([...typedCodes, code]) };
+}

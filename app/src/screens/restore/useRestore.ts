@@ -1,0 +1,65 @@
+import { formatMoment } from '@tillnote/core/dayFormat';
+import { useState } from 'react';
+import { confirm } from '../../components/overlays/confirm';
+import { useRuntime } from '../../context/runtime';
+import { deviceCipher } from '../../device/cipher';
+import { pickFile } from '../../device/pickFile';
+import type { PickedFile } from '../../device/pickFile.types';
+import { useLongTask } from '../../hooks/useLongTask';
+import { useSignIn } from '../../hooks/useSignIn';
+import { useTask } from '../../hooks/useTask';
+import type { Watcher } from '../../services/archive/steps';
+import { openBackupFile } from '../../services/backup/backupFile';
+import { openCloudSnapshot, type UnlockedSnapshot } from '../../services/backup/cloud/download';
+import { countsOf } from '../../services/backup/format/manifest';
+import type { OpenSnapshot } from '../../services/backup/format/openSnapshot';
+import { restoreSnapshot, type Restored } from '../../services/backup/restore/restoreSnapshot';
+import { applyTheme } from '../backup/deviceKit';
+import { describeContents } from '../shared/fileWording';
+
+type Step = { name: 'source' } | { name: 'cloud' } | { name: 'done'; restored: Restored };
+
+export function useRestore() {
+  const runtime = useRuntime();
+  const signIn = useSignIn();
+  const [step, setStep] = useState<Step>({ name: 'source' });
+
+  async function confirmAndRestore(snapshot: OpenSnapshot, watcher: Watcher) {
+    const { manifest } = snapshot;
+    const made = formatMoment(manifest.createdAt, runtime.locale);
+    const agreed = await confirm({
+      title: 'Restore this backup?',
+      message: `It is from ${made} and holds ${describeContents(countsOf(manifest))}. Anything newer on this device stays.`,
+      yes: 'Restore',
+      no: 'Not now',
+    });
+    if (!agreed) return;
+    const restored = await restoreSnapshot(runtime, deviceCipher, snapshot, watcher);
+    applyTheme(restored.theme);
+    setStep({ name: 'done', restored });
+  }
+
+  const restore = useLongTask(async (watcher, source: UnlockedSnapshot | PickedFile) => {
+    if ('code' in source) {
+      const snapshot = await openCloudSnapshot(runtime, deviceCipher, source, watcher.signal);
+      return confirmAndRestore(snapshot, watcher);
+    }
+    try {
+      await confirmAndRestore(await openBackupFile(deviceCipher, source), watcher);
+    } finally {
+      await source.close();
+    }
+  });
+
+  const fromCloud = useTask(async () => {
+    restore.clearError();
+    if (await signIn('restore')) setStep({ name: 'cloud' });
+  });
+
+  const fromFile = useTask(async () => {
+    const file = await pickFile();
+    if (file) restore.run(file);
+  });
+
+  return { step, restore, fromCloud: fromCloud.run, fromFile: fromFile.run };
+}

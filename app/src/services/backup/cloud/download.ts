@@ -1,0 +1,61 @@
+import type { StoredSnapshot } from '@tillnote/core/wire/backup';
+import { toByteArray } from 'base64-js';
+import { z } from 'zod';
+import { backupApi } from '../../../backend/backup/backupApi';
+import { failedWith } from '../../../backend/client';
+import type { Cipher } from '../../../device/cipher.types';
+import { asAccount } from '../../account/tokens';
+import type { Runtime } from '../../runtime';
+import { openSnapshot, parseJsonBytes } from '../format/openSnapshot';
+import { damagedBackup, refuseNewerFormat } from '../format/refusals';
+import { keyIdOf, LABEL, sealerFor } from './keys';
+
+const countsSchema = z.object({ entryCount: z.int(), photoCount: z.int() });
+
+export interface UnlockedSnapshot extends StoredSnapshot {
+  code: string;
+  /** Null where they cannot be read. Opening the snapshot then says why, if it matters. */
+  counts: z.infer<typeof countsSchema> | null;
+}
+
+export const listCloudSnapshots = (runtime: Runtime) =>
+  asAccount(runtime, (token) => backupApi(runtime.api, token).list());
+
+/** Those that one of the codes opens. */
+export async function unlockSnapshots(
+  cipher: Cipher,
+  snapshots: StoredSnapshot[],
+  codes: string[],
+) {
+  const codeOf = new Map(codes.map((code) => [keyIdOf(code), code]));
+  const unlocked: UnlockedSnapshot[] = [];
+  for (const snapshot of snapshots) {
+    const code = codeOf.get(snapshot.keyId);
+    if (!code) continue;
+    const counts = await (
+      await sealerFor(cipher, code, snapshot.id)
+    )
+      .open(LABEL, toByteArray(snapshot.label))
+      .then((bytes) => countsSchema.parse(parseJsonBytes(bytes)))
+      .catch(() => null);
+    unlocked.push({ ...snapshot, code, counts });
+  }
+  return unlocked;
+}
+
+export async function openCloudSnapshot(
+  runtime: Runtime,
+  cipher: Cipher,
+  { id, code, format }: UnlockedSnapshot,
+  signal?: AbortSignal,
+) {
+  refuseNewerFormat(format);
+  const sealer = await sealerFor(cipher, code, id);
+  const server = await asAccount(runtime, async (token) => backupApi(runtime.api, token, signal));
+  return openSnapshot(async (name) => {
+    const sealed = await server.getPart(sealer.idOf(name)).catch((error: unknown) => {
+      throw failedWith(error, 'not_found') ? damagedBackup() : error;
+    });
+    return sealer.open(name, sealed);
+  });
+}

@@ -1,0 +1,47 @@
+import { Refusal } from '@tillnote/core/refusal';
+import { backupApi } from '../../../backend/backup/backupApi';
+import { asAccount, storedAccount } from '../../account/tokens';
+import type { Runtime } from '../../runtime';
+import { withBackupStopped } from './backUp';
+import { keyIdOf } from './keys';
+import { forgetRecoveryCode, saveRecoveryCode } from './recoveryCode';
+import { readBackupState, storedBackupState } from './state';
+
+async function signedInUid({ database }: Runtime): Promise<string> {
+  const account = await database.read(storedAccount.read);
+  if (!account) throw new Refusal('Sign in to continue.');
+  return account.uid;
+}
+
+/** For when the owner has confirmed that they have saved the code. */
+export const turnOnBackup = (runtime: Runtime, code: string) =>
+  withBackupStopped(runtime, async () => {
+    const uid = await signedInUid(runtime);
+    await saveRecoveryCode(runtime, uid, code);
+    const state = { uid, keyId: keyIdOf(code), status: 'idle', last: null, failure: null } as const;
+    await runtime.database.write((tx) => storedBackupState.write(tx, state));
+  });
+
+/** Keeps a code that the owner has typed, unless backups are being made with another. */
+export async function rememberCode(runtime: Runtime, code: string): Promise<void> {
+  const state = await runtime.database.read(readBackupState);
+  if (state && state.keyId !== keyIdOf(code)) return;
+  await saveRecoveryCode(runtime, await signedInUid(runtime), code);
+}
+
+/** The code stays for as long as there are copies that it opens. */
+export const turnOffBackup = (runtime: Runtime, { deleteCopies }: { deleteCopies: boolean }) =>
+  withBackupStopped(runtime, async () => {
+    if (deleteCopies)
+      await asAccount(runtime, (token) => backupApi(runtime.api, token).deleteAll());
+    await runtime.database.write((tx) => storedBackupState.write(tx, null));
+    if (deleteCopies) await forgetRecoveryCode(runtime, await signedInUid(runtime));
+  });
+
+/** For when the account has been deleted, and its backups with it. */
+export const forgetBackup = (runtime: Runtime) =>
+  withBackupStopped(runtime, async () => {
+    const state = await runtime.database.read(storedBackupState.read);
+    await runtime.database.write((tx) => storedBackupState.write(tx, null));
+    if (state) await forgetRecoveryCode(runtime, state.uid);
+  });

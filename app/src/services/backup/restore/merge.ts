@@ -1,0 +1,99 @@
+import { beats } from '@tillnote/core/syncRules';
+import type { Writer } from '../../../storage/database';
+import { importedFileNames } from '../../../storage/imports';
+import { listLedgers, selectedLedgerId } from '../../../storage/ledgers';
+import { findRecords, putRecords, stateAfterEdit, type StoredKind } from '../../../storage/records';
+import { weeklySummaries, type Ledger } from '../../../storage/schema';
+import { dropUntouchedStarter } from '../../../storage/starterLedger';
+import { findSummary } from '../../../storage/summaries';
+import { addMemberNames } from '../../../storage/sync/roster';
+import { addVersions } from '../../../storage/sync/versions';
+import { stepThrough, type Watcher } from '../../archive/steps';
+import type { KeptLedger, Manifest, Page } from '../format/manifest';
+import { recordsIn } from '../format/openSnapshot';
+import { restoredAsOf } from '../reminder';
+import { placeLedger } from './placeLedger';
+
+export interface CheckedLedger {
+  kept: KeptLedger;
+  /** Still compressed, which keeps ten years of entries to a few megabytes. */
+  pages: { kind: Page['kind']; packed: Uint8Array }[];
+}
+
+/** Records that are in the snapshot, and have been deleted since. */
+export interface DeletedSince {
+  ledgerId: string;
+  kind: StoredKind;
+  ids: string[];
+}
+
+async function mergeRecords(tx: Writer, ledger: Ledger, kind: StoredKind, packed: Uint8Array) {
+  const kept = recordsIn(kind, packed);
+  const local = await findRecords(
+    tx,
+    ledger.id,
+    kind,
+    kept.map(({ id }) => id),
+  );
+  const winners = [];
+  const deletedIds = [];
+  for (const record of kept) {
+    const twin = local.get(record.id);
+    if (!twin || beats(kind, record, twin)) winners.push(record);
+    else if (twin.deleted && !record.deleted) deletedIds.push(record.id);
+  }
+  await putRecords(tx, ledger.id, kind, winners, stateAfterEdit(ledger));
+  return { arrived: winners.filter(({ deleted }) => !deleted).length, deletedIds };
+}
+
+async function mergeDetails(tx: Writer, ledgerId: string, kept: KeptLedger) {
+  const unknown = { joinedAt: 0, active: false, lastActiveAt: null };
+  await addMemberNames(
+    tx,
+    ledgerId,
+    kept.members.map((member) => ({ ...member, ...unknown })),
+  );
+
+  const fileNames = importedFileNames(ledgerId);
+  await fileNames.write(tx, { ...kept.importedFileNames, ...(await fileNames.read(tx)) });
+
+  if (kept.summary && !(await findSummary(tx, ledgerId))) {
+    await tx.insert(weeklySummaries).values({ ...kept.summary, ledgerId });
+  }
+}
+
+/** By id and stamp, so that newer work stays and merging twice changes nothing. */
+export async function mergeSnapshot(
+  tx: Writer,
+  manifest: Manifest,
+  checked: CheckedLedger[],
+  watcher: Watcher,
+) {
+  const deletedSince: DeletedSince[] = [];
+  const copyNames: string[] = [];
+  const returnedIds: string[] = [];
+  let entryCount = 0;
+
+  for (const { kept, pages } of checked) {
+    const { ledger, isCopy, isNew } = await placeLedger(tx, kept);
+    if (isCopy) copyNames.push(ledger.name);
+    else if (isNew) returnedIds.push(ledger.id);
+    await mergeDetails(tx, ledger.id, kept);
+    await stepThrough(watcher, `Restoring ${ledger.name}`, pages, async ({ kind, packed }) => {
+      if (kind === 'version') return addVersions(tx, ledger, recordsIn(kind, packed));
+      const { arrived, deletedIds: ids } = await mergeRecords(tx, ledger, kind, packed);
+      if (kind === 'entry') entryCount += arrived;
+      if (ids.length > 0) deletedSince.push({ ledgerId: ledger.id, kind, ids });
+    });
+  }
+  await dropUntouchedStarter(tx);
+
+  // Settings return with the ledgers. Where those were here already, the user's choices are newer.
+  const returned = (await listLedgers(tx)).filter(({ id }) => returnedIds.includes(id));
+  const selected = returned.find(({ id }) => id === manifest.selectedLedgerId) ?? returned[0];
+  if (selected) {
+    await selectedLedgerId.write(tx, selected.id);
+    await restoredAsOf.write(tx, manifest.createdAt);
+  }
+  return { entryCount, deletedSince, copyNames, theme: selected ? manifest.theme : null };
+}

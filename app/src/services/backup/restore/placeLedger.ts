@@ -1,0 +1,49 @@
+import { MAX_NAME_LENGTH } from '@tillnote/core/limits';
+import { fold } from '@tillnote/core/text';
+import { eq } from 'drizzle-orm';
+import { v5 as derivedId } from 'uuid';
+import type { Writer } from '../../../storage/database';
+import { findLedger, isOwn, listLedgers, UNSHARED } from '../../../storage/ledgers';
+import { stateAfterEdit } from '../../../storage/records';
+import { ledgers, type Ledger } from '../../../storage/schema';
+import { isUntouchedStarter } from '../../../storage/starterLedger';
+import type { KeptLedger } from '../format/manifest';
+
+async function unusedName(tx: Writer, wanted: string): Promise<string> {
+  const taken = new Set<string>();
+  for (const ledger of await listLedgers(tx)) {
+    if (!(await isUntouchedStarter(tx, ledger))) taken.add(fold(ledger.name));
+  }
+  let name = wanted;
+  for (let number = 1; taken.has(fold(name)); number++) {
+    const ending = number === 1 ? ' (restored)' : ` (restored ${number})`;
+    const start = wanted.slice(0, MAX_NAME_LENGTH - ending.length);
+    // The cut may fall inside an emoji.
+    name = start.replace(/[\ud800-\udbff]$/, '') + ending;
+  }
+  return name;
+}
+
+/** The ledger that a kept one's records go into: itself, or a copy where they must not mix. */
+export async function placeLedger(tx: Writer, { settings, createdAt }: KeptLedger) {
+  let id = settings.id;
+  let local = await findLedger(tx, id);
+  while (local && (local.minorDigits !== settings.minorDigits || !isOwn(local))) {
+    // Derived, so that restoring again finds the same copy.
+    id = derivedId(`copy ${settings.minorDigits}`, id);
+    local = await findLedger(tx, id);
+  }
+  const isCopy = id !== settings.id;
+
+  if (!local) {
+    const name = await unusedName(tx, settings.name);
+    const ledger: Ledger = { ...settings, ...UNSHARED, id, name, createdAt };
+    await tx.insert(ledgers).values(ledger);
+    return { ledger, isCopy, isNew: true };
+  }
+  if (!isCopy && settings.updatedAt > local.updatedAt) {
+    const newer = { ...settings, id: undefined, syncState: stateAfterEdit(local) };
+    await tx.update(ledgers).set(newer).where(eq(ledgers.id, id));
+  }
+  return { ledger: local, isCopy, isNew: false };
+}

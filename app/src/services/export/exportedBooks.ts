@@ -1,0 +1,55 @@
+import { ALL_TIME, type DayRange } from '@tillnote/core/days';
+import { between, sql } from 'drizzle-orm';
+import { readCategoryBook } from '../../storage/categoryBook';
+import type { Reader } from '../../storage/database';
+import { entryConditions } from '../../storage/entryFilter';
+import { listEntries } from '../../storage/entryList';
+import { freezeRecords } from '../../storage/frozenRecords';
+import { ledgerToChange } from '../../storage/ledgers';
+import { listPhotoUses } from '../../storage/photoUses';
+import { selectRecords } from '../../storage/records';
+import { dayCloses } from '../../storage/schema';
+import { entryVersions } from '../../storage/sync/schema';
+import { sumsBy } from '../../storage/totals';
+import { listRules } from '../repeats/repeats';
+
+/** "All time" is named by its first and last entries. */
+async function rangeToShow(db: Reader, ledgerId: string, range: DayRange): Promise<DayRange> {
+  if (range.from !== ALL_TIME.from || range.to !== ALL_TIME.to) return range;
+  const [first] = await listEntries(db, { ledgerId }, { limit: 1, oldestFirst: true });
+  const [last] = await listEntries(db, { ledgerId }, { limit: 1 });
+  return first && last ? { from: first.date, to: last.date } : range;
+}
+
+/** An entry that was moved out of the period still has its story told there. */
+const everDatedWithin = (ledgerId: string, { from, to }: DayRange) =>
+  sql`${entryVersions.entryId} in (select ${entryVersions.entryId} from ${entryVersions}
+    where ${entryVersions.ledgerId} = ${ledgerId}
+      and ${entryVersions.entry} ->> 'date' between ${from} and ${to})`;
+
+/** All that an export shows, read in one turn so that its files agree with each other. */
+export async function readExportedBooks(db: Reader, ledgerId: string, range: DayRange) {
+  const filter = { ledgerId, range };
+  const live = entryConditions(filter);
+  const deleted = entryConditions({ ...filter, deleted: true });
+  const closes = await selectRecords(db, ledgerId, 'dayClose', {
+    where: between(dayCloses.date, range.from, range.to),
+  });
+  return {
+    ledger: await ledgerToChange(db, ledgerId, 'export'),
+    range: await rangeToShow(db, ledgerId, range),
+    book: await readCategoryBook(db, ledgerId),
+    sums: await sumsBy(db, filter, 'month', 'categoryId'),
+    entryPages: await freezeRecords(db, ledgerId, 'entry', live),
+    deletedPages: await freezeRecords(db, ledgerId, 'entry', deleted),
+    versionPages: await freezeRecords(db, ledgerId, 'version', everDatedWithin(ledgerId, range)),
+    photoUses: await listPhotoUses(db, live),
+    closes: closes.filter((close) => !close.deleted).sort((a, b) => (a.date < b.date ? -1 : 1)),
+    rules: await listRules(db, ledgerId),
+  };
+}
+
+export type ExportedBooks = Awaited<ReturnType<typeof readExportedBooks>>;
+
+export const showsTax = ({ ledger, sums }: ExportedBooks) =>
+  ledger.taxRate !== null || sums.some(({ taxMinor }) => taxMinor > 0);
