@@ -5,14 +5,23 @@ import { parseAmount } from '@tillnote/core/money/parse';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import type { ReceiptResult } from '@tillnote/core/wire/receipt';
 import { pickCategory } from '../categories/pickCategory';
+import type { Item } from './reasoning/items';
 import type { Receipt } from './reasoning/receipt';
 
 const MAX_CHOICES = 3;
+const FUEL = 'Fuel';
 
-function categoryOf({ kind, shop, items }: Receipt, { categories }: AiContext) {
+function categoryOf({ kind, shop, items, isFuel }: Receipt, { categories }: AiContext) {
   if (kind === 'refund') return { name: OTHER, sure: true };
   if (kind === 'dayReport') return pickCategory('sales', 'income', categories);
-  return pickCategory([shop, ...items.map(({ name }) => name)].join('\n'), 'expense', categories);
+  const clues = [shop, ...items.map(({ name }) => name), isFuel ? FUEL : ''];
+  return pickCategory(clues.join('\n'), 'expense', categories);
+}
+
+function itemsOf({ kind, items, isFuel, total }: Receipt): Item[] {
+  if (kind === 'dayReport') return [];
+  if (kind === 'refund') return items.map(({ name, value }) => ({ name, value: Math.abs(value) }));
+  return isFuel && total.value && items.length === 0 ? [{ name: FUEL, value: total.value }] : items;
 }
 
 /** The receipt in the ledger's terms: its minor units and its categories. */
@@ -48,11 +57,11 @@ export function draftOf(receipt: Receipt, context: AiContext): ReceiptResult {
     dateChoices: date.others.slice(0, MAX_CHOICES),
     category: category.name,
     note: receipt.shop,
-    items: (kind === 'dayReport' ? [] : receipt.items)
+    items: itemsOf(receipt)
       .slice(0, MAX_ITEMS)
       .map(({ name, value }) => ({
         name: name.slice(0, MAX_ITEM_NAME_LENGTH),
-        amountMinor: inLedger(kind === 'refund' ? Math.abs(value) : value),
+        amountMinor: inLedger(value),
       })),
     taxMinor: amountMinor === null ? null : inLedger(tax),
     paymentMethod: receipt.paymentMethod,

@@ -14,6 +14,10 @@ export function joinPrints(prints: Print[]): Print {
   };
 }
 
+export function slicePrint({ text, certainties }: Print, start: number, end?: number): Print {
+  return { text: text.slice(start, end), certainties: certainties.slice(start, end) };
+}
+
 /** The average certainty of the characters, spaces aside. */
 export function legibilityOf({ text, certainties }: Print): number {
   const inked = certainties.filter((_, index) => text[index]?.trim());
@@ -26,4 +30,13 @@ export function certaintyOfDigits(print: Print, start: number, length: number): 
     .slice(start, start + length)
     .filter((_, index) => /\d/.test(print.text.charAt(start + index)));
   return Math.min(1, ...digits);
+}
+
+const CLEAR_SPACE = 0.3;
+
+/** The text for people to read: a doubtful space inside a word is left out. */
+export function spelled({ text, certainties }: Print): string {
+  return text.replace(/(?<=[\p{L}'’]) (?=[\p{Ll}'’])/gu, (space, index: number) =>
+    (certainties[index] ?? 1) < CLEAR_SPACE ? '' : space,
+  );
 }

@@ -1,11 +1,12 @@
-import type { Point } from 'paddleocr';
+interface Point {
+  x: number;
+  y: number;
+}
 
 export type Corners = [Point, Point, Point, Point];
 
 /** A run of print: its centre, its size, and its slope in radians, clockwise. */
-export interface TextBox {
-  x: number;
-  y: number;
+export interface TextBox extends Point {
   width: number;
   height: number;
   angle: number;

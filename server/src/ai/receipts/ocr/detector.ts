@@ -27,7 +27,8 @@ export async function loadDetector(modelsDir?: string): Promise<Detector> {
   const service = new DetectionService(
     (await loadRuntime()) as OrtModule,
     session as OrtInferenceSession,
-    { channelOrder: 'bgr', boxScoreThreshold: 0.45, unclipRatio: 1.7, textPixelThreshold: 0.25 },
+    // A curled line fills little of its box, so the usual threshold of 0.6 would lose it.
+    { channelOrder: 'bgr', boxScoreThreshold: 0.2, unclipRatio: 1.7, textPixelThreshold: 0.25 },
   );
 
   return async (photo, pixels) => {

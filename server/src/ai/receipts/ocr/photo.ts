@@ -13,6 +13,9 @@ const SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
 const DAMAGED = 'That photo is damaged or cut off. Take it again.';
 
+// Each photo is seen once, so a cache would only hold memory.
+sharp.cache(false);
+
 async function toImage(picture: Sharp): Promise<Image> {
   const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
   return new Image(info.width, info.height, info.channels, data);
@@ -65,6 +68,9 @@ export const cropped = (photo: Image, region: Region) => toImage(edit(photo).ext
 export const resized = (photo: Image, width: number, height: number) =>
   toImage(edit(photo).resize({ width, height, fit: 'fill' }));
 
-/** Darkens faded print and joins the dots of a dot-matrix or worn print head. */
-export const inked = async (photo: Image, blur: number) =>
-  toImage(edit(await toImage(edit(photo).blur(blur))).normalise({ lower: 1, upper: 70 }));
+/** Darkens faded print, joins the dots of a worn print head, and drops red stamps and margins. */
+export async function inked(photo: Image): Promise<Image> {
+  const red: [number, number, number] = [1, 0, 0];
+  const softened = await toImage(edit(photo).recomb([red, red, red]).blur(0.8));
+  return toImage(edit(softened).normalise({ lower: 1, upper: 90 }));
+}

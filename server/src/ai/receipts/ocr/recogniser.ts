@@ -3,10 +3,9 @@ import type { Image } from 'paddleocr';
 import { modelPath } from '../../models';
 import { loadRuntime, openSession } from '../../onnx';
 import type { Print } from '../print';
-import { cornersOf, type TextBox } from './boxes';
+import type { TextBox } from './boxes';
+import { stripOf } from './strip';
 
-const LINE_HEIGHT = 48;
-const LINE_WIDTH = { least: 32, most: 1600 };
 /** The model learned on Chinese, which has no spaces, so it is shy of them. */
 const FAINTEST_SPACE = 0.05;
 
@@ -33,8 +32,10 @@ function decode(chances: Float32Array, alphabet: string[]): Print {
     const best = indexOfLargest(slice);
     const [text = '', certainty = 0] = [alphabet[best], slice[best]];
     const last = characters.at(-1);
-    if (text === ' ' || (!text && (slice.at(-1) ?? 0) > FAINTEST_SPACE)) {
-      if (last && last.text !== ' ') characters.push({ text: ' ', certainty: 1 });
+    const space = slice.at(-1) ?? 0;
+    if (!text.trim() && space > FAINTEST_SPACE) {
+      if (last?.text === ' ') last.certainty = Math.max(last.certainty, space);
+      else if (last) characters.push({ text: ' ', certainty: space });
     } else if (text && last && best === previous) {
       last.certainty = Math.max(last.certainty, certainty);
     } else if (text) {
@@ -55,16 +56,9 @@ export async function loadRecogniser(modelsDir?: string): Promise<Recogniser> {
   const alphabet = ['', ...dictionary.replace(/\r?\n$/, '').split(/\r?\n/), ' '];
 
   return async (photo, box) => {
-    const line = photo.cropRotated(cornersOf({ ...box, width: Math.max(box.width, box.height) }));
-    const natural = Math.round((LINE_HEIGHT * line.width) / line.height);
-    const width = Math.min(Math.max(natural, LINE_WIDTH.least), LINE_WIDTH.most);
-    const pixels = line.resize({ width, height: LINE_HEIGHT }).tensor({
-      mean_values: [127.5, 127.5, 127.5],
-      norm_values: [1 / 127.5, 1 / 127.5, 1 / 127.5],
-      channel_order: 'bgr',
-    });
+    const { values, shape } = stripOf(photo, box);
     const [input = ''] = session.inputNames;
-    const outputs = await session.run({ [input]: new Tensor(pixels, [1, 3, LINE_HEIGHT, width]) });
+    const outputs = await session.run({ [input]: new Tensor(values, shape) });
     const [output] = Object.values(outputs);
     if (!(output?.data instanceof Float32Array) || output.dims[2] !== alphabet.length) {
       throw new Error('text-dictionary.txt does not belong to text-recogniser.onnx.');

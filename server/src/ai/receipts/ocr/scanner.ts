@@ -20,8 +20,8 @@ const widened = (photo: Image, by: number) =>
 /** Each way of looking makes its own mistakes, so a doubtful figure gets another. */
 const LOOKS: Look[] = [
   { pixels: 700_000, prepare: (photo) => photo },
-  { pixels: 1_000_000, prepare: (photo) => widened(photo, 1.4) },
-  { pixels: 500_000, prepare: async (photo) => inked(await widened(photo, 1.15), 1) },
+  { pixels: 900_000, prepare: (photo) => widened(photo, 1.3) },
+  { pixels: 500_000, prepare: async (photo) => inked(await widened(photo, 1.15)) },
 ];
 
 async function readRows(photo: Image, pixels: number, models: Models): Promise<Print[]> {

@@ -3,6 +3,8 @@ import { isAdjustment, isPayment, isSum } from './roles';
 
 const MAX_WAYS = 128;
 
+export const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+
 interface Way {
   sum: number;
   parts: Line[];
@@ -34,8 +36,7 @@ export function partsOf(value: number, above: Line[]): Line[] | null {
     );
     const found = longer.find(({ sum, parts }) => sum === value && parts.length > 1);
     if (found) return found.parts;
-    // A sum already holds what is above it, so no run goes on from one.
-    if (!isSum(line)) ways = [...longer, ...(line.role === 'plain' ? [] : ways)].slice(0, MAX_WAYS);
+    ways = [...longer, ...(line.role === 'plain' ? [] : ways)].slice(0, MAX_WAYS);
   }
   return null;
 }
@@ -52,7 +53,7 @@ export function workedTotal(lines: Line[]): Way | null {
   const end = below.findIndex((line) => !isAdjustment(line));
   const parts = [subtotal, ...(end < 0 ? below : below.slice(0, end))];
   if (parts.some((line) => valueOf(line) === null)) return null;
-  return { parts, sum: parts.reduce((sum, line) => sum + signedValueOf(line), 0) };
+  return { parts, sum: sumOf(parts.map(signedValueOf)) };
 }
 
 export function signedValueOf(line: Line): number {

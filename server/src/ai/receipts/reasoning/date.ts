@@ -1,21 +1,23 @@
 import { type Day, daysBetween } from '@tillnote/core/days';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { DATE_LABEL, OTHER_DATE_LABEL } from '../vocabulary/calendar';
+import { sumOf } from './arithmetic';
+import { localOrder, meaningsOf, orderShown, startsWithYear } from './dateOrder';
 import type { Line } from './lines';
-import { type DateOrder, datesIn, type PrintedDate } from './printedDates';
+import { datesIn } from './printedDates';
 import { tally } from './votes';
 import { anyOf } from './wording';
 
 const LABEL = anyOf(DATE_LABEL);
 const OTHER_LABEL = anyOf(OTHER_DATE_LABEL);
 const TIME = /\d:\d\d/;
-const US_ADDRESS = /[a-z], ?[A-Z]{2},? \d{5}\b/;
 
-/** A clearly printed date weighs 1, and half as much again beside a time or the word for date. */
-const SUPPORTED = 1.5;
-const ENOUGH = 0.3;
-const SURE = 0.9;
-const LEAD = 1.25;
+/** A clearly printed date weighs 1, and twice that beside a time or the word for date. */
+const SUPPORTED = 2;
+/** How clearly a date must be read to be given, and to need no other look. */
+const CLARITY = { enough: 0.6, sure: 0.85 };
+/** How many times the runner-up's weight the winner needs. */
+const LEAD = 1.4;
 const RECENT_DAYS = 45;
 /** A till across a time zone may be a day ahead. */
 const MAX_DAYS_AHEAD = 1;
@@ -28,31 +30,23 @@ export interface ReceiptDate {
   others: Day[];
 }
 
-function orderOfLocale(locale: string): DateOrder {
-  const [first] = new Intl.DateTimeFormat(locale)
-    .formatToParts(0)
-    .filter(({ type }) => type !== 'literal');
-  return first?.type === 'month' ? 'mdy' : first?.type === 'day' ? 'dmy' : 'ymd';
-}
-
-/** The order that the receipt itself gives away, wherever the phone is from. */
-function orderShown(dates: PrintedDate[], lines: Line[]): DateOrder | undefined {
-  const numeric = dates.filter(({ text }) => !/[a-z]/.test(text));
-  const plain = numeric.find(
-    ({ days, clarity }) => clarity > SURE && !days.ymd && !days.dmy !== !days.mdy,
-  );
-  if (plain) return plain.days.dmy ? 'dmy' : 'mdy';
-  if (lines.some(({ print }) => US_ADDRESS.test(print.text))) return 'mdy';
-  return numeric.some(({ text }) => /^\d\d?\.\d\d?\./.test(text)) ? 'dmy' : undefined;
-}
+/** Its label may be on the row above. */
+const isOtherDate = (line: Line, above?: Line) =>
+  OTHER_LABEL.test(line.wording) ||
+  (!!above &&
+    OTHER_LABEL.test(above.wording) &&
+    !/\d/.test(above.print.text) &&
+    !TIME.test(line.print.text));
 
 function datesOfSale(lines: Line[]) {
   return lines.flatMap((line, index) => {
-    if (OTHER_LABEL.test(line.wording)) return [];
+    if (isOtherDate(line, lines[index - 1])) return [];
     const nearby = lines.slice(Math.max(index - 1, 0), index + 2);
     const isSupported =
       LABEL.test(line.wording) || nearby.some(({ print }) => TIME.test(print.text));
-    return datesIn(line.print).map((date) => ({
+    const dates = datesIn(line.print);
+    const isPeriod = dates.length > 1 && !isSupported;
+    return (isPeriod ? [] : dates).map((date) => ({
       ...date,
       weight: date.clarity * (isSupported ? SUPPORTED : 1),
     }));
@@ -60,12 +54,10 @@ function datesOfSale(lines: Line[]) {
 }
 
 export function findDate(looks: Line[][], { today, locale }: AiContext): ReceiptDate {
-  const dates = looks.flatMap(datesOfSale);
-  const shown = orderShown(dates, looks.flat());
-  const orders: DateOrder[] = [shown ?? orderOfLocale(locale), 'mdy', 'dmy'];
-  const meanings = dates.flatMap(({ days, ...date }) => {
-    const usual = orders.flatMap((order) => days[order] ?? []);
-    const [value, ...others] = (usual.length > 0 ? usual : Object.values(days)).filter(
+  const shown = orderShown(looks.flat());
+  const [order, isYearFirst] = [shown ?? localOrder(locale), startsWithYear(locale)];
+  const meanings = looks.flatMap(datesOfSale).flatMap((date) => {
+    const [value, ...others] = meaningsOf(date, order, isYearFirst).filter(
       (day) => daysBetween(today, day) <= MAX_DAYS_AHEAD,
     );
     return value ? { ...date, value, others } : [];
@@ -78,9 +70,10 @@ export function findDate(looks: Line[][], { today, locale }: AiContext): Receipt
   const sources = meanings.filter(({ value }) => value === best.value);
   const swapped = shown ? [] : sources.flatMap(({ others }) => others);
   const isRecent = (day: Day) => daysBetween(day, today) <= RECENT_DAYS;
-  const isFound =
-    best.weight / looks.length >= ENOUGH && best.weight >= LEAD * (second?.weight ?? 0);
-  const isClear = isFound && sources.reduce((sum, { clarity }) => sum + clarity, 0) >= SURE;
+  const clarities = sources.map(({ clarity }) => clarity);
+  const isBelievable = Math.max(...clarities) >= CLARITY.enough || (sources.length > 1 && !second);
+  const isFound = isBelievable && best.weight >= LEAD * (second?.weight ?? 0);
+  const isClear = isFound && sumOf(clarities) >= CLARITY.sure;
   const day = isFound ? best.value : null;
   const others = [best.value, ...swapped, ...ranked.map(({ value }) => value)];
   return {

@@ -13,58 +13,81 @@ export interface Figure {
 
 const MAX_DIGITS = 10;
 
-const NOT_MONEY = new RegExp(
-  [
-    /\d{1,2}(?:[.,]\d{1,4})? ?%/, // a rate
-    /\b\d{1,4}([/-])\d{1,2}\1\d{2,4}|\b\d{1,2}\.\d{1,2}\.\d{2,4}/, // a date
-    /\b\d{1,2}:\d\d(?::\d\d| ?[ap]m?\b)/, // a time
-    /[#*x]{3,20} ?\d{4}\b|#\d{1,20}/, // a card's or an order's number
-  ]
-    .map(({ source }) => source)
-    .join('|'),
-  'gi',
-);
+const eitherOf = (flags: string, patterns: RegExp[]) =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), flags);
 
-// Spaces may group thousands (1 250,00) or follow a decimal mark (10. 20).
-const NUMBER =
-  /(?:(?<![\d.,])\d{1,3}(?: \d{3})+(?!\d|\.\d)|\d+|(?<![\p{L}\d.])(?=\.\d\d\b))(?:(?: ?[.,] ?(?=\d\d)|[.,':-])\d+)*/gu;
+const NOT_MONEY = eitherOf('gi', [
+  /\d{1,2}(?:[.,] ?\d{1,4})? ?%/, // a rate
+  /\b\d{1,4}([/-])\d{1,2}\1\d{2,4}|\b\d{1,2}\.\d{1,2}\.\d{2,4}/, // a date
+  /\b\d{1,2}:\d\d(?::\d\d| ?[ap]m?\b)|\d{1,2}[.:]\d\d ?uhr/, // a time
+  /[#*x]{3,20} ?\d{4}\b(?![.,]\d)|#\d{1,20}\b(?![.,]\d)/, // a card's or an order's number
+]);
+
+const NUMBER = eitherOf('gu', [
+  /(?<![\d.,])\d{1,3}(?: \d{3})+(?:[.,]\d\d)?(?![.,]?\d)/u, // 1 250,00
+  /(?<![\d.,])\d{1,3}(?: {1,2}000| \d\d|[.,] {2}\d\d) ?$/u, // a mark lost in a gap, ending the row
+  /(?<![\p{L}\d.])\.\d\d\b/u, // .75
+  /\d+(?:(?: ?[.,] ?(?=\d\d)|[.,':-])\d+)*/u, // 1,250.00, and 10. 20 or 9-76 as misread
+]);
+
+const LOOK_ALIKES: Record<string, string> = {
+  O: '0',
+  o: '0',
+  I: '1',
+  l: '1',
+  L: '1',
+  Z: '2',
+  S: '5',
+  G: '6',
+  B: '8',
+};
+const MISREAD_PRICE = eitherOf('g', [
+  /(?:\d[\dOo]{0,8}|(?<!EUR)O)[.,][\dOo][\dOoS]{1,2}\b/,
+  /(?<=\$)\d[\dOoIlLZSGB]{0,4}\.[\dOoIlLZSGB]{2}/,
+]);
 
 /** Keeps every character in its place, so that certainties still line up. */
 function moneyText(text: string): string {
   return text
-    .replace(/(?<=\d[.,][\dOo]?)[Oo]|[Oo](?=[.,] ?\d\d\b)|(?<=\d)[Oo](?=\d)/g, '0')
-    .replace(/(?<=\d[.,]\d)S\b/g, '5')
+    .replace(MISREAD_PRICE, (price) =>
+      price.replace(/[a-z]/gi, (mark) => LOOK_ALIKES[mark] ?? mark),
+    )
+    .replace(/(?<=\d)[.,:]--? ?$/, ',00')
     .replace(NOT_MONEY, (match) => ' '.repeat(match.length));
 }
 
+function guessesAt(digits: string, tail: number, decimals: number): string[] {
+  const asWhole = digits + '0'.repeat(decimals);
+  if (tail === 0) return [asWhole, digits];
+  if (tail < decimals) return [digits + '0'.repeat(decimals - tail)];
+  if (decimals === 0) return [digits.slice(0, -tail), digits + '0'.repeat(Math.max(3 - tail, 0))];
+  const withoutStrayDigit = digits.slice(0, -2) + digits.slice(-1);
+  return [digits.slice(0, decimals - tail), withoutStrayDigit, asWhole];
+}
+
 function read(number: string, decimals: number): Pick<Figure, 'value' | 'guesses'> {
-  const groups = number.split(/\D+/);
-  const digits = Number(groups.join(''));
+  const groups = (decimals === 0 ? number.replace(/(?<=\d{3})[.,]00$/, '') : number).split(/\D+/);
+  const digits = groups.join('');
   const tail = groups.length > 1 ? (groups.at(-1)?.length ?? 0) : 0;
   const isGrouped = groups.slice(1, -1).every(({ length }) => length === 3 || length === 2);
-  const hasOddMark = /[:-]/.test(number);
-  const withoutLast = (count: number) => Number(groups.join('').slice(0, -count));
-  const sure = (value: number) =>
-    hasOddMark ? { value: null, guesses: [value] } : { value, guesses: [] };
+  if (!isGrouped || digits.length > MAX_DIGITS) return { value: null, guesses: [] };
 
-  if (!isGrouped || groups.join('').length > MAX_DIGITS) return { value: null, guesses: [] };
-  if (tail === decimals || (decimals === 0 && tail === 3)) return sure(digits);
-  if (decimals === 0) {
-    return { value: null, guesses: [withoutLast(tail), digits * 10 ** Math.max(3 - tail, 0)] };
+  if (tail !== decimals && (decimals > 0 || tail !== 3)) {
+    return { value: null, guesses: [...new Set(guessesAt(digits, tail, decimals).map(Number))] };
   }
-  if (tail === 0) return { value: null, guesses: [digits * 10 ** decimals, digits] };
-  if (tail < decimals) return { value: null, guesses: [digits * 10 ** (decimals - tail)] };
-  return { value: null, guesses: [withoutLast(tail - decimals), digits * 10 ** decimals] };
+  return /[:-]|\d \d\d ?$/.test(number)
+    ? { value: null, guesses: [Number(digits)] }
+    : { value: Number(digits), guesses: [] };
 }
 
 export function figuresIn(row: Print, decimals: number): Figure[] {
   const text = moneyText(row.text);
   return [...text.matchAll(NUMBER)].map(({ 0: number, index: start }) => ({
-    ...read(number, decimals),
+    ...read(number.trim(), decimals),
     isNegative:
       /(?<!--)-[^\s\d]{0,3}$|(?<!\S)- [$€£]?$/.test(text.slice(0, start)) ||
-      /^-(?!-)/.test(text.slice(start + number.length)),
-    certainty: certaintyOfDigits(row, start, number.length),
+      /^-(?![-\w]{2}|-)/.test(text.slice(start + number.length)),
+    certainty: certaintyOfDigits({ ...row, text }, start, number.length),
     start,
   }));
 }

@@ -1,8 +1,8 @@
-import { COLUMN_GAP } from '../print';
+import { COLUMN_GAP, slicePrint, spelled } from '../print';
 import { COLUMNS } from '../vocabulary/headings';
 import { partsOf, signedValueOf } from './arithmetic';
 import { hasWords, type Line, valueOf } from './lines';
-import { isSum } from './roles';
+import { isPayment, isSum } from './roles';
 import { anyOf } from './wording';
 
 const COLUMN_HEADING = anyOf(COLUMNS);
@@ -15,7 +15,9 @@ export interface Item {
 /** The priced lines above the first sum: just those that add up to it, where some do. */
 function itemLines(lines: Line[]): Line[] {
   const priced = lines.filter((line) => valueOf(line) && line.role !== 'aside');
-  const end = priced.findIndex((line) => isSum(line) || line.role === 'tax');
+  const end = priced.findIndex(
+    (line) => isSum(line) || isPayment(line) || line.role === 'tax' || line.role === 'amount',
+  );
   const listed = end < 0 ? priced : priced.slice(0, end);
   const sum = priced.find(isSum)?.figure?.value ?? Infinity;
   const last = listed.at(-1);
@@ -30,12 +32,11 @@ function nameOn({ print, figures }: Line): string {
   const prices = figures.filter(
     ({ value, start }) => value !== null && !/\p{L}{3}/u.test(print.text.slice(start)),
   );
-  return print.text
-    .slice(0, prices[0]?.start)
+  return spelled(slicePrint(print, 0, prices[0]?.start))
     .split(COLUMN_GAP)
     .filter((column) => /\p{L}{2}/u.test(column))
     .join(' ')
-    .replace(/\d{6,}|[^\p{L}\d)%]+$/gu, '')
+    .replace(/\d{6,}|\([^)]*$|[^\p{L}\d)%]+$/gu, '')
     .replace(/^1 ?x? (?=\p{L})/iu, '')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,4 +1,4 @@
-import type { Print } from '../print';
+import { COLUMN_GAP, type Print, slicePrint } from '../print';
 import { type Figure, figuresIn } from './figures';
 import { isSum, type Role, roleOf } from './roles';
 import { wordingOf } from './wording';
@@ -27,13 +27,31 @@ export const pricesOf = (line: Line) => line.figures.flatMap(({ value }) => valu
 export const hasWords = ({ wording }: Line) =>
   /\p{L}{4}|\p{L}{3} \p{L}{2}|\p{Script=Han}{2}/u.test(wording);
 
+/** In a row of no special role, a number that words follow is a size, a code or an address. */
+const isInsideWords = ({ text }: Print, { start }: Figure) =>
+  /\p{L}{4}/u.test(text.slice(start).split(COLUMN_GAP, 1).join());
+
 function lineOf(print: Print, decimals: number): Line {
   const wording = wordingOf(print.text);
-  const figures = figuresIn(print, decimals);
+  const role = roleOf(wording);
+  const figures = figuresIn(print, decimals).filter(
+    (figure) => role !== 'plain' || !isInsideWords(print, figure),
+  );
   const figure =
     figures.findLast(({ value }) => value !== null) ??
     figures.findLast(({ guesses }) => guesses.length > 0);
-  return { print, wording, role: roleOf(wording), figures, figure: figure ?? null };
+  return { print, wording, role, figures, figure: figure ?? null };
+}
+
+/** Some rows say two things: "Total 12.00 incl. VAT 2.00". */
+function statementsIn(row: Print): Print[] {
+  for (const { index } of row.text.matchAll(/(?<=\d[.,]\d\d|\p{L}: ?\d{1,9};?) +(?=\p{L})/gu)) {
+    const rest = slicePrint(row, index);
+    if (/\d/.test(rest.text) && roleOf(wordingOf(rest.text)) !== 'plain') {
+      return [slicePrint(row, 0, index), ...statementsIn(rest)];
+    }
+  }
+  return [row];
 }
 
 /** A sum in large print often has its figure on a row of its own, below its label or above. */
@@ -52,4 +70,4 @@ function withStrayFigures(lines: Line[]): Line[] {
 }
 
 export const linesOf = (rows: Print[], decimals: number) =>
-  withStrayFigures(rows.map((row) => lineOf(row, decimals)));
+  withStrayFigures(rows.flatMap(statementsIn).map((row) => lineOf(row, decimals)));

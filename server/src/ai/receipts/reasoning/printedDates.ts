@@ -1,4 +1,5 @@
 import { type Day, daySchema } from '@tillnote/core/days';
+import { fold } from '@tillnote/core/text';
 import { distance } from 'fastest-levenshtein';
 import { certaintyOfDigits, type Print } from '../print';
 import { MONTHS } from '../vocabulary/calendar';
@@ -19,13 +20,16 @@ interface Shape {
 }
 
 // A time often follows with no space: 29.04.2009:48 is in 2020.
-const YEAR = String.raw`(20\d\d(?!:\d)|\d\d(?=\d\d?:\d\d|(?![\d]|:\d)))`;
+const YEAR = String.raw`(20\d\d(?!:\d)|\d\d(?=\d\d?:\d\d|(?!:?\d)))`;
+// Beside a month's name, a price is no year: "1 Mayo 10.25" is a sauce.
+const YEAR_AFTER_NAME = String.raw`(?!(?<=\d[.,])\d\d(?!\d))${YEAR}(?![.,'/] ?\d\d(?!:))`;
 const FULL_YEAR = String.raw`(20\d\d)`;
 const PART = String.raw`(\d\d?)`;
-const NAME = '([a-z0][a-z01]{1,8}[a-z]|[a-z]{2}1)';
+const NAME = '([a-z0][a-z01]{1,8}[a-z]|[a-z]{2}[189])';
 const MARK = ' ?[-/.,]{1,2} ?';
-const GAP = "[-/.,' ]{0,3}";
-const START = String.raw`(?:(?<!\d|\d[-/.])|(?<=:\d\d))`;
+const GAP = `[-/.,'’"* ]{0,3}`;
+const DAY_AND_NAME = String.raw`(?<![\d:])${PART}(?!  )(?:st|nd|rd|th| de)?${GAP}${NAME}(?: de)?${GAP}`;
+const START = String.raw`(?:(?<!\d|\d[-/.])|(?<=\d:\d\d))`;
 
 const shape = (source: string, orders: DateOrder[], clarity = 1): Shape => ({
   pattern: new RegExp(source, 'g'),
@@ -39,33 +43,35 @@ const SHAPES = [
   ...['/', '-', '[.,]'].map((mark) =>
     shape(`${START}${PART} ?${mark} ?${PART} ?${mark} ?${YEAR}`, ['dmy', 'mdy', 'ymd']),
   ),
-  shape(
-    `(?<![\\d:])${PART}(?:st|nd|rd|th| de)?${GAP}${NAME}(?: de)?${GAP}${YEAR}(?![,'] ?\\d\\d(?!:))`,
-    ['dmy'],
-  ),
-  shape(`(?<![a-z])${NAME}${GAP}${PART}(?:st|nd|rd|th)?${GAP}${YEAR}`, ['mdy']),
+  shape(`${DAY_AND_NAME}${FULL_YEAR}`, ['dmy']),
+  shape(`(?<![a-z])${NAME}${GAP}(\\d\\d|\\d(?!\\d))(?:st|nd|rd|th)?${GAP}${YEAR_AFTER_NAME}`, [
+    'mdy',
+  ]),
+  shape(`${DAY_AND_NAME}${YEAR_AFTER_NAME}`, ['dmy']),
   shape(`${PART}${MARK}${PART}${MARK}${FULL_YEAR}`, ['dmy', 'mdy'], 0.9),
   shape(`${START}${PART}/${PART}[17 ]${YEAR}`, ['dmy', 'mdy'], 0.6),
   shape(`${START}${PART}[17 ](\\d\\d)/${YEAR}`, ['dmy', 'mdy'], 0.6),
-  shape(`\\b${FULL_YEAR}(\\d\\d)(\\d\\d)`, ['ymd'], 0.4),
+  shape(`\\b${FULL_YEAR}(\\d\\d)(\\d\\d)(?=[ t]{0,2}[0-2]\\d:?[0-5]\\d)`, ['ymd'], 0.4),
 ];
 
-/** A month's number from its digits or its name, which may be cut short or have a letter wrong. */
-function monthNumberOf(text: string): number {
+/** A month's number from its digits or its name, which may be cut short. */
+function monthNumberOf(text: string, misreadLetters: number): number {
   if (/^\d+$/.test(text)) return Number(text);
-  const name = text.replaceAll('0', 'o').replaceAll('1', 'l');
+  const name = text.replaceAll('0', 'o').replaceAll('1', 'l').replaceAll('8', 'b');
   const monthsWhere = (fits: (names: string[]) => boolean) =>
     MONTHS.flatMap((names, index) => (fits(names) ? index + 1 : []));
   const exact = monthsWhere((names) => names.some((each) => each.startsWith(name)));
-  const near = monthsWhere(([english = '']) => distance(english.slice(0, name.length), name) === 1);
+  const near = monthsWhere(
+    ([english = '']) => distance(english.slice(0, name.length), name) <= misreadLetters,
+  );
   const [month = 0, ...rivals] = exact.length > 0 ? exact : near;
   return rivals.length > 0 ? 0 : month;
 }
 
-function dayFrom(parts: string[], order: DateOrder): Day | undefined {
+function dayFrom(parts: string[], order: DateOrder, misreadLetters: number): Day | undefined {
   const part = (letter: string) => parts[order.indexOf(letter)] ?? '';
   if (part('y').length < 2) return undefined;
-  const month = String(monthNumberOf(part('m'))).padStart(2, '0');
+  const month = String(monthNumberOf(part('m'), misreadLetters)).padStart(2, '0');
   return daySchema.safeParse(
     `${part('y').padStart(4, '20')}-${month}-${part('d').padStart(2, '0')}`,
   ).data;
@@ -73,7 +79,7 @@ function dayFrom(parts: string[], order: DateOrder): Day | undefined {
 
 export function datesIn(row: Print): PrintedDate[] {
   let text = row.text
-    .toLowerCase()
+    .replace(/\p{L}/gu, (letter) => fold(letter).charAt(0))
     .replace(/(?<![a-z])o(?=\d)|(?<=\d)o(?![a-z])/g, '0')
     .replace(/(?<=[\d/])[il](?=[\d/])/g, '1')
     .replace(/(?<=[\d/])b(?=[\d/])/g, '8');
@@ -82,7 +88,11 @@ export function datesIn(row: Print): PrintedDate[] {
   for (const { pattern, orders, clarity } of SHAPES) {
     for (const match of text.matchAll(pattern)) {
       const [whole, ...parts] = match;
-      const days = orders.map((order) => [order, dayFrom(parts, order)]).filter(([, day]) => day);
+      // "Hay" is May only where a full year or a time shows that this is a date.
+      const misreadLetters = /20\d\d|\d:\d\d/.test(text.slice(match.index)) ? 1 : 0;
+      const days = orders
+        .map((order) => [order, dayFrom(parts, order, misreadLetters)])
+        .filter(([, day]) => day);
       if (days.length === 0) continue;
       const certainty = certaintyOfDigits(row, match.index, whole.length);
       dates.push({

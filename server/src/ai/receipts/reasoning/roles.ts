@@ -18,6 +18,7 @@ const ROLES = [
   ['transfer', anyOf(labels.TRANSFER)],
   ['card', anyOf(labels.CARD)],
   ['cash', anyOf(labels.CASH)],
+  ['cash', new RegExp(`^(${labels.CASH_WHEN_ALONE.join('|')})$`)],
   ['paid', anyOf(labels.PAID)],
   ['total', TOTAL],
   ['amount', anyOf(labels.AMOUNT)],

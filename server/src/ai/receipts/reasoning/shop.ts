@@ -1,22 +1,22 @@
-import { COLUMN_GAP, legibilityOf } from '../print';
+import { legibilityOf, spelled } from '../print';
 import { GREETING, NOT_A_NAME } from '../vocabulary/headings';
-import type { Line } from './lines';
+import { type Line, valueOf } from './lines';
 import { anyOf } from './wording';
 
-const HEADING_ROWS = 6;
+const HEADING_ROWS = 5;
 const LEGIBLE = 0.85;
 const MAX_LENGTH = 60;
 const OTHER_HEADING = anyOf(NOT_A_NAME);
-const ADDRESS_OR_FIGURE = /^\d{2,}|\d{4}|\d[.,:/-]\d/;
+const ADDRESS_OR_DETAIL = /^\d{2,}|\d{4}|\d[.,/-]\d|:|, ?[A-Z]{2}\b/;
+const BRANCH_NUMBER = /# ?\d+|\(\d[^)]*\)|\d{6,} ?$/g;
 
 function nameOn({ print, wording }: Line): string {
   if (OTHER_HEADING.test(wording) || legibilityOf(print) < LEGIBLE) return '';
-  const name = print.text
+  const name = spelled(print)
     .replace(GREETING, '')
-    .replace(/# ?\d+|\(\d[^)]*\)/g, '')
-    .replaceAll(COLUMN_GAP, ' ')
+    .replace(BRANCH_NUMBER, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '');
-  return /\p{L}{3}|\p{Script=Han}{2}/u.test(name) && !ADDRESS_OR_FIGURE.test(name) ? name : '';
+  return /\p{L}{3}|\p{Script=Han}{2}/u.test(name) && !ADDRESS_OR_DETAIL.test(name) ? name : '';
 }
 
 const withoutShouting = (name: string) =>
@@ -24,6 +24,8 @@ const withoutShouting = (name: string) =>
 
 /** The first row that reads as a name, or nothing. */
 export function findShop(lines: Line[]): string {
-  const name = lines.slice(0, HEADING_ROWS).map(nameOn).find(Boolean) ?? '';
+  const top = lines.slice(0, HEADING_ROWS);
+  const firstPrice = top.findIndex((line) => valueOf(line) && /\d[.,]\d\d/.test(line.print.text));
+  const name = (firstPrice < 0 ? top : top.slice(0, firstPrice)).map(nameOn).find(Boolean) ?? '';
   return withoutShouting(name.replace(/ +/g, ' ')).slice(0, MAX_LENGTH);
 }

@@ -1,10 +1,9 @@
 import { parseAmount } from '@tillnote/core/money/parse';
 import { includedTax, TAX_RATE_DIGITS } from '@tillnote/core/money/tax';
-import { partsOf } from './arithmetic';
+import { partsOf, sumOf } from './arithmetic';
 import { type Line, pricesOf, readingsOf, valueOf } from './lines';
 import { isSum } from './roles';
 
-const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const isTax = (line: Line) => line.role === 'tax';
 const isAbout = (value: number, other: number) => Math.abs(value - other) <= 1;
 

@@ -1,6 +1,6 @@
 import { partsOf } from './arithmetic';
 import { type Line, readingsOf, valueOf } from './lines';
-import { isAdjustment, isTotal } from './roles';
+import { isAdjustment, isSum, isTotal } from './roles';
 import { evidenceForTotal } from './totalEvidence';
 import { tally } from './votes';
 
@@ -23,10 +23,11 @@ function stepsOnTheWay(lines: Line[]): number[] {
   return lines.flatMap((line, index) => {
     if (!isTotal(line) && line.role !== 'card') return [];
     return readingsOf(line).flatMap((value) => {
-      const [base, ...rest] = partsOf(value, lines.slice(0, index)) ?? [];
-      return base && rest.some(isAdjustment)
-        ? readingsOf(base).filter((step) => step !== value)
+      const parts = partsOf(value, lines.slice(0, index)) ?? [];
+      const sums = parts.some(isAdjustment)
+        ? parts.filter((part) => isSum(part) || part.role === 'amount')
         : [];
+      return sums.flatMap(readingsOf).filter((step) => step !== value);
     });
   });
 }
@@ -44,8 +45,9 @@ function tipBelow(value: number, lines: Line[]): Line[] {
 
 /** The total as it would be without its tip, or with one that it does not hold. */
 function tipChoices(value: number, lines: Line[]): number[] {
-  const index = lines.findLastIndex((line) => line.role === 'tip' && valueOf(line));
-  const tip = lines[index]?.figure?.value;
+  const index = lines.findLastIndex((line) => line.role === 'tip' && line.figure);
+  const tipLine = lines[index];
+  const [tip] = tipLine ? readingsOf(tipLine) : [];
   if (!tip) return [];
   const isInside = lines.slice(index + 1).some((line) => readingsOf(line).includes(value));
   return [isInside ? value - tip : value + tip];

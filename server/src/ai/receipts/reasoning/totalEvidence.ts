@@ -1,4 +1,4 @@
-import { partsOf, workedTotal } from './arithmetic';
+import { partsOf, signedValueOf, sumOf, workedTotal } from './arithmetic';
 import { type Line, pricesOf, readingsOf, valueOf } from './lines';
 import { isAddition, isAdjustment, isPayment, isSum, isTotal } from './roles';
 import { fading, type Vote } from './votes';
@@ -10,14 +10,16 @@ const WEIGHTS = {
   addsUp: 3,
   payment: 2.5,
   amount: 2,
-  workedOut: 1.5,
+  workedOut: 2.5,
   cashWithoutChange: 1,
-  lastSubtotal: 1,
+  largest: 1,
 };
 /** The share of its weight that evidence keeps when something speaks against it. */
 const DOUBTED = 0.3;
 
 type Evidence = (lines: Line[]) => Vote<number>[];
+
+const isOfBill = ({ role }: Line) => !['cash', 'paid', 'change', 'aside'].includes(role);
 
 function clarityOf(line: Line): number {
   return (line.figure?.certainty ?? 0) ** 2 * (valueOf(line) === null ? DOUBTED : 1);
@@ -26,15 +28,16 @@ function clarityOf(line: Line): number {
 const votesOf = (line: Line, weight: number) =>
   readingsOf(line).map((value) => ({ value, weight: weight * clarityOf(line) }));
 
-/** A lost digit, or a sign read as one, leaves a total far from its subtotal. */
+/** A lost digit, a sign read as one, or a slipped row leaves a total far from what is above it. */
 function isOutOfScale(value: number, above: Line[]): boolean {
-  const index = above.findLastIndex((line) => line.role === 'subtotal' && valueOf(line));
-  const subtotal = above[index]?.figure?.value;
-  if (!subtotal || partsOf(value, above)) return false;
-  const isReduced = above
-    .slice(index)
-    .some((line) => valueOf(line) && (line.role === 'discount' || line.figure?.isNegative));
-  return value > 3 * subtotal || (10 * value < 9 * subtotal && !isReduced);
+  const priced = above.filter((line) => valueOf(line) && isOfBill(line) && !isPayment(line));
+  const index = priced.findLastIndex(({ role }) => role === 'subtotal');
+  const [reference, ...rest] = priced.slice(index);
+  if (!reference || partsOf(value, above)) return false;
+  const size = valueOf(reference) ?? 0;
+  const isReduced = [reference, ...rest].some((line) => signedValueOf(line) < 0);
+  if (reference.role !== 'subtotal') return 2 * value < size && !isReduced;
+  return value > 3 * size || (10 * value < 9 * size && !isReduced);
 }
 
 /** "Total" is only a step on the way when a tax or a discount and then another total follow. */
@@ -54,66 +57,81 @@ const labelled: Evidence = (lines) =>
     }));
   });
 
-/** The largest figure of the bill, with nothing added below it, may be a total with no label. */
-function isLastWord(lines: Line[], index: number): boolean {
-  const isOfBill = (line: Line) => !['cash', 'paid', 'change', 'aside'].includes(line.role);
-  const [line, next] = lines.slice(index).filter((each) => each.role !== 'plain' || valueOf(each));
-  const largest = Math.max(...lines.filter(isOfBill).map((each) => valueOf(each) ?? 0));
-  return (
-    !!line &&
-    line === lines[index] &&
-    isOfBill(line) &&
-    valueOf(line) === largest &&
-    !(next && isAddition(next))
-  );
+/** The bill's largest figure may be a total that lost its label, unless more is to come below. */
+function lastWords(lines: Line[]): Line[] {
+  const told = lines.filter((line) => line.role !== 'plain' || valueOf(line));
+  const most = Math.max(...told.filter(isOfBill).map((line) => valueOf(line) ?? 0));
+  if (told.every(({ role }) => role === 'plain')) return [];
+  return told.filter((line, index) => {
+    const next = told[index + 1];
+    const isMoreToCome =
+      next && ((isAddition(next) && valueOf(next) !== 0) || (isTotal(next) && !valueOf(next)));
+    return isOfBill(line) && valueOf(line) === most && !isMoreToCome;
+  });
 }
 
 const addsUp: Evidence = (lines) =>
-  lines.flatMap((line, index) =>
-    isTotal(line) || isLastWord(lines, index)
-      ? readingsOf(line)
-          .filter((value) => partsOf(value, lines.slice(0, index)))
-          .map((value) => ({ value, weight: WEIGHTS.addsUp }))
-      : [],
+  [
+    ...new Set([...lines.filter(lines.some(isTotal) ? isTotal : isPayment), ...lastWords(lines)]),
+  ].flatMap((line) =>
+    readingsOf(line)
+      .filter((value) => partsOf(value, lines.slice(0, lines.indexOf(line))))
+      .map((value) => ({ value, weight: WEIGHTS.addsUp })),
   );
+
+/** A figure that we worked out counts in full only if the receipt also seems to print it. */
+function derivedVote(value: number, weight: number, lines: Line[]): Vote<number> {
+  const isPrinted = lines.some((line) => readingsOf(line).includes(value));
+  return { value, weight: isPrinted ? weight : weight / 2 };
+}
 
 const workedOut: Evidence = (lines) => {
   const worked = workedTotal(lines);
   if (!worked) return [];
-  return [
-    { value: worked.sum, weight: WEIGHTS.workedOut * Math.min(...worked.parts.map(clarityOf)) },
-  ];
+  const clarity = Math.min(...worked.parts.map(clarityOf));
+  return [derivedVote(worked.sum, WEIGHTS.workedOut * clarity, lines)];
 };
 
-const lastSubtotal: Evidence = (lines) =>
-  lines.flatMap((line, index) =>
-    !isTotal(line) && !isPayment(line) && isLastWord(lines, index)
-      ? votesOf(line, WEIGHTS.lastSubtotal)
-      : [],
+const largest: Evidence = (lines) =>
+  lastWords(lines)
+    .filter((line) => !isTotal(line) && !isPayment(line))
+    .flatMap((line) => votesOf(line, WEIGHTS.largest));
+
+const paidByCard: Evidence = (lines) =>
+  lines.flatMap((line) =>
+    line.role === 'card' || line.role === 'transfer' ? votesOf(line, WEIGHTS.payment) : [],
   );
 
-/** What was handed over, less the change. Several payments count together if that is a sum. */
-const paid: Evidence = (lines) => {
-  const changeLine = lines.find((line) => line.role === 'change' && line.figure);
-  const [change = 0] = changeLine ? readingsOf(changeLine) : [];
-  const payments = lines.filter((line) => isPayment(line) && valueOf(line));
+/** What was handed over, less the change. Whatever stands above the change was handed over. */
+const paidInCash: Evidence = (lines) => {
+  const priced = lines.filter(({ figure }) => figure);
+  const cash = priced.filter(({ role }) => role === 'cash' || role === 'paid');
+  const index = priced.findIndex(({ role }) => role === 'change');
+  const [change, above] = [priced[index], priced[index - 1]];
+  if (!change) return cash.flatMap((line) => votesOf(line, WEIGHTS.cashWithoutChange));
 
-  const together = payments.reduce((sum, line) => sum + (valueOf(line) ?? 0), -change);
-  if (payments.length > 1 && lines.filter(isSum).flatMap(pricesOf).includes(together)) {
-    return [{ value: together, weight: WEIGHTS.payment }];
-  }
-  return payments.flatMap((line) => {
-    if (line.role === 'card' || line.role === 'transfer') return votesOf(line, WEIGHTS.payment);
-    if (!changeLine) return votesOf(line, WEIGHTS.cashWithoutChange);
-    return votesOf(line, WEIGHTS.payment * (changeLine.figure?.certainty ?? 0)).map((vote) => ({
-      ...vote,
-      value: vote.value - change,
-    }));
-  });
+  const offered = above?.role === 'plain' ? [...cash, above] : cash;
+  const [given] = offered.toSorted((a, b) => (valueOf(b) ?? 0) - (valueOf(a) ?? 0));
+  if (!given) return [];
+  const [back = 0] = readingsOf(change);
+  return votesOf(given, WEIGHTS.payment * (back ? clarityOf(change) : 1)).map(({ value, weight }) =>
+    derivedVote(value - back, weight, lines),
+  );
+};
+
+/** Payments that make a printed sum between them speak for it, and not each for itself. */
+const paid: Evidence = (lines) => {
+  const payments = lines.filter(isPayment).flatMap((line) => valueOf(line) || []);
+  const change = lines.find(({ role }) => role === 'change')?.figure?.value ?? 0;
+  const together = sumOf(payments) - change;
+  const isSplit = payments.length > 1 && lines.filter(isSum).flatMap(pricesOf).includes(together);
+  return isSplit
+    ? [{ value: together, weight: WEIGHTS.payment }]
+    : [...paidByCard(lines), ...paidInCash(lines)];
 };
 
 /** Every reason that one reading of a receipt gives for believing a figure to be its total. */
 export const evidenceForTotal: Evidence = (lines) =>
-  [labelled, addsUp, workedOut, lastSubtotal, paid]
+  [labelled, addsUp, workedOut, largest, paid]
     .flatMap((evidence) => fading(evidence(lines)))
     .filter(({ value }) => value > 0);

@@ -23,7 +23,7 @@ function corrected(word: string): string {
 /** A row's words alone, in lower case, with the usual misreadings undone: "T0TAL:" is "total". */
 export function wordingOf(text: string): string {
   return fold(text)
-    .replace(/(?<=[a-z])[015!](?![\d.,])|[łø]/g, (mark) => LOOK_ALIKE_LETTERS[mark] ?? mark)
+    .replace(/(?<=[a-z])[015!](?=[a-z])|[łø]/g, (mark) => LOOK_ALIKE_LETTERS[mark] ?? mark)
     .replaceAll('total', ' total ')
     .split(/\P{L}+/u)
     .filter(Boolean)

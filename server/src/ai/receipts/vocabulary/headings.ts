@@ -34,3 +34,8 @@ export const DAY_REPORT = listOf(`
   tagesabschluss, tagesbericht, kassenabschluss, ticket z, rapport z, cloture de caisse,
   cierre de caja, informe z, corte de caja, fecho de caixa, chiusura giornaliera, dagafsluiting,
   z rapport, dagsrapport, raport dobowy, denni uzaverka, laporan penjualan, laporan harian, 日结`);
+
+/** A filling station names its fuel by a grade or a code, but prints one of these too. */
+export const FUEL = listOf(`
+  pump, price gal, fuel sale, fuel total, unlead, gasoline, diesel, petrol, saulennr, zapfsaule,
+  benzin, pompe, gazole, sans plomb, gasoleo, gasolina, surtidor, dizel, pertalite, 汽油, 柴油`);

@@ -37,7 +37,7 @@ export const TOTAL = listOf(`
   total, tot, ttl, tl, net amt, net amount, nett, bill amount, net sales, gross sales, fuel sale,
   takings, summe, gesamt, brutto, umsatz, ttc, totaal, summa, sum, i alt, yhteensa, samtals, suma,
   razem, celkem, celkom, spolu, ukupno, skupaj, osszesen, kokku, kopa, is viso, toplam, jumlah,
-  tagihan, tong cong, tong tien, 合计, 总计, 总额, 总金额, 总价, 合計, 總計, eynoao, zynoao, ynoao`);
+  tagihan, tong cong, tong tien, 合计, 总计, 总额, 总金额, 总价, 现价, 合計, 總計, eynoao, zynoao, ynoao`);
 
 /** Beside a word for total, these say that the tax named is inside it. */
 export const INCLUDING = listOf(`
@@ -72,9 +72,11 @@ export const CHANGE = listOf(`
   vratit, povrat, visszajaro, para ustu, baki, kembali, tien thua, 找零, 找回, pesta`);
 
 export const CASH = listOf(`
-  cash, bar eur, bar euro, bar chf, gegeben bar, geg bar, bargeld, barzahlung, especes, comptant,
+  cash, gegeben bar, geg bar, bargeld, barzahlung, especes, comptant,
   efectivo, dinheiro, numerario, contanti, contante, contant, kontant, kateinen, gotowka, hotovost,
   hotove, gotovina, novcanice, keszpenz, numerar, nakit, tunai, tien mat, 现金, metphta`);
+
+export const CASH_WHEN_ALONE = listOf('bar, bar eur, bar euro, bar chf');
 
 export const CARD = listOf(`
   card, cards, credit, debit, visa, mastercard, master, maestro, amex, american express, discover,
