@@ -46,7 +46,7 @@ export default defineConfig(
     ignores: TESTS,
     plugins: { 'import-x': importX },
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', 'app/tsconfig.json', 'app/tsconfig.web.json'] },
+      parserOptions: { project: ['tsconfig.json', 'app/tsconfig.json'] },
     },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
