@@ -1,6 +1,7 @@
 import type { BuiltInName } from '@tillnote/core/categories';
 import { noonOf, shiftDays, type Day } from '@tillnote/core/days';
 import type { EntrySource, EntryType, PaymentMethod } from '@tillnote/core/records';
+import { seededRandom } from './seededRandom';
 
 interface Habit {
   note: string;
@@ -49,8 +50,7 @@ const TRADE_BY_MONTH = [0.9, 0.9, 0.95, 1, 1.05, 1.1, 1.15, 1.1, 1, 1, 1, 1.2];
 
 /** A café's trade on each of the days up to today. The same days always give the same figures. */
 export function sampleTrade(today: Day, dayCount: number) {
-  let seed = 7;
-  const luck = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
+  const luck = seededRandom(7);
   const days = Array.from({ length: dayCount }, (_, index) =>
     shiftDays(today, index + 1 - dayCount),
   );
