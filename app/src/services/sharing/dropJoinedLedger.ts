@@ -1,0 +1,26 @@
+import { countOf } from '@tillnote/core/text';
+import { dropLedger } from '../../storage/ledgers';
+import type { Ledger } from '../../storage/schema';
+import { ensureLedger } from '../../storage/starterLedger';
+import { readLeftovers } from '../../storage/sync/leftovers';
+import { addSharingNews } from '../../storage/sync/news';
+import { staffTokenKey } from '../account/tokens';
+import { clearUnusedPhotos } from '../books/photoFiles';
+import type { Runtime } from '../runtime';
+
+/** Takes a joined ledger off the device, and keeps only the list of what had not been sent. */
+export async function dropJoinedLedger(runtime: Runtime, ledger: Ledger, why: 'removed' | 'left') {
+  await runtime.database.write(async (tx) => {
+    const leftovers = await readLeftovers(tx, ledger);
+    await dropLedger(tx, ledger.id);
+    await ensureLedger(tx, runtime.homeCurrency);
+    if (why === 'left' && !leftovers) return;
+    const unsent = leftovers
+      ? ` The owner may not have ${countOf(leftovers.lines.length, 'entry', 'entries')} of yours.`
+      : '';
+    const message = `You are no longer in ${ledger.name}.${unsent}`;
+    await addSharingNews(tx, { ledgerId: ledger.id, message, leftovers });
+  });
+  await clearUnusedPhotos(runtime);
+  await runtime.secrets.remove(staffTokenKey(ledger.id));
+}

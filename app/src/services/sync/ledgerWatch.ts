@@ -1,0 +1,54 @@
+import { followChanges, type SocketClass } from '../../backend/sync/liveLine';
+import type { Runtime } from '../runtime';
+import { stopSharing } from '../sharing/stopSharing';
+import { backoffMs, chore } from './chore';
+import { syncPhotos } from './photoSync';
+import { readLinked, withRemote } from './session';
+import { syncLedger } from './syncLedger';
+
+/** No notice tells of Pro lapsing or being renewed, so a device also asks now and then. */
+const CHECK_MS = 5 * 60_000;
+const READ_ONLY_CHECK_MS = 8000;
+
+export type LedgerWatch = ReturnType<typeof watchLedger>;
+
+/** Keeps one shared ledger in step with the server until it is stopped. */
+export function watchLedger(runtime: Runtime, ledgerId: string, Socket: SocketClass) {
+  const ending = new AbortController();
+
+  const photos = chore(async () => {
+    const linked = await readLinked(runtime, ledgerId);
+    await (linked?.link.isStopping ? stopSharing : syncPhotos)(runtime, ledgerId);
+  });
+
+  const records = chore(async () => {
+    await syncLedger(runtime, ledgerId);
+    photos.nudge();
+    return (await readLinked(runtime, ledgerId))?.ledger.readOnly ? READ_ONLY_CHECK_MS : CHECK_MS;
+  });
+
+  let silentLines = 0;
+  const line = chore(async () => {
+    const linked = await readLinked(runtime, ledgerId);
+    if (!linked) return;
+    await withRemote(runtime, linked, (remote) =>
+      followChanges(Socket, remote, ending.signal, () => {
+        silentLines = 0;
+        records.nudge();
+      }),
+    );
+    // Where a network lets no socket through, this is what brings the changes.
+    records.nudge();
+    return backoffMs(silentLines++);
+  });
+
+  return {
+    send: records.nudge,
+    wake: () => [records, line].forEach((each) => each.nudge()),
+    stop() {
+      const stopped = Promise.all([records, photos, line].map((each) => each.stop()));
+      ending.abort();
+      return stopped;
+    },
+  };
+}

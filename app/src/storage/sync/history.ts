@@ -1,0 +1,83 @@
+import type { EntryVersion } from '@tillnote/core/history';
+import type { RecordOf } from '@tillnote/core/records';
+import { ROLE_LABELS } from '@tillnote/core/roles';
+import { beats } from '@tillnote/core/syncRules';
+import { nameAmong } from '@tillnote/core/wire/sharing';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { v5 as derivedId } from 'uuid';
+import type { Reader } from '../database';
+import { findEntry } from '../entries';
+import type { Ledger } from '../schema';
+import { entryEdits } from './outbox';
+import { listMembers } from './roster';
+import { entryVersions } from './schema';
+
+function versionsOf(db: Reader, ledgerId: string, entryId?: string) {
+  const ofEntry = entryId ? eq(entryVersions.entryId, entryId) : undefined;
+  return db
+    .select()
+    .from(entryVersions)
+    .where(and(eq(entryVersions.ledgerId, ledgerId), ofEntry));
+}
+
+export const hasVersions = async (db: Reader, ledgerId: string, entryId?: string) =>
+  (await versionsOf(db, ledgerId, entryId).limit(1)).length > 0;
+
+function localVersion(
+  { currency, minorDigits }: Ledger,
+  entry: RecordOf<'entry'>,
+  editorName: string,
+  receivedAt: number | null,
+): EntryVersion {
+  const id = derivedId(String(entry.updatedAt), entry.id);
+  return {
+    id,
+    updatedAt: 0,
+    entryId: entry.id,
+    entry,
+    currency,
+    minorDigits,
+    editorName,
+    receivedAt,
+  };
+}
+
+/** The owner's own edits that the server has not heard of, each after what it was made on. */
+export async function unsentVersions(db: Reader, ledger: Ledger, entryIds?: string[]) {
+  const members = await listMembers(db, ledger.id);
+  return (await entryEdits(db, ledger.id, entryIds)).map(({ value, madeAt, madeOn }) => {
+    const entry = value as RecordOf<'entry'>;
+    const editorName = madeAt === null ? nameAmong(members, entry.authorUid) : ROLE_LABELS.owner;
+    return localVersion(ledger, entry, editorName, madeOn === null ? null : madeAt);
+  });
+}
+
+/** Every version of an entry that this device knows, oldest first. */
+export async function readEntryHistory(
+  db: Reader,
+  ledger: Ledger,
+  entryId: string,
+): Promise<EntryVersion[]> {
+  const sent = await versionsOf(db, ledger.id, entryId);
+  const rank = (a: EntryVersion, b: EntryVersion) => Number(beats('entry', a.entry, b.entry));
+  sent.sort((a, b) => rank(a, b) - rank(b, a) || b.updatedAt - a.updatedAt);
+  const stamps = new Set(sent.map(({ entry }) => entry.updatedAt));
+  const unsent = (await unsentVersions(db, ledger, [entryId])).filter(
+    ({ entry, receivedAt }) => receivedAt !== null || !stamps.has(entry.updatedAt),
+  );
+  const entry = await findEntry(db, { ledgerId: ledger.id, id: entryId });
+  if (!entry || unsent.length > 0 || stamps.has(entry.updatedAt)) return [...sent, ...unsent];
+
+  // Never changed, or last changed while the ledger was not shared.
+  const author = nameAmong(await listMembers(db, ledger.id), entry.authorUid);
+  return [...sent, localVersion(ledger, entry, author, null)];
+}
+
+/** By when the server heard of them, which no device's clock can move down the list. */
+export const latestChanges = (db: Reader, ledgerId: string, limit: number) =>
+  db
+    .select({ id: entryVersions.id, entryId: entryVersions.entryId })
+    .from(entryVersions)
+    .where(and(eq(entryVersions.ledgerId, ledgerId), isNotNull(entryVersions.receivedAt)))
+    .orderBy(desc(entryVersions.receivedAt), sql`rowid desc`)
+    .limit(limit);

@@ -1,0 +1,92 @@
+import { Refusal } from '@tillnote/core/refusal';
+import type { Role } from '@tillnote/core/roles';
+import { kindsFor, SYNC_KINDS } from '@tillnote/core/syncRules';
+import type { RemoteLedger } from '@tillnote/core/wire/sharing';
+import { eq } from 'drizzle-orm';
+import { upsertRows } from '../bulk';
+import type { Reader, Writer } from '../database';
+import { findLedger, UNSHARED } from '../ledgers';
+import { ledgers, type Ledger } from '../schema';
+import { unsentVersions } from './history';
+import { dropOutdatedNews } from './news';
+import { clearEdits } from './outbox';
+import { markPhotosUnsent } from './photoQueue';
+import { NOBODY, storeRoster } from './roster';
+import { setState } from './rows';
+import { syncLinks, type SyncLink } from './schema';
+import { addVersions } from './versions';
+
+/** A shared ledger, with where it stands with the server. */
+export interface Linked {
+  ledger: Ledger;
+  link: SyncLink;
+}
+
+const FROM_THE_START = { cursor: 0, head: null, mark: null };
+
+export const findLink = (db: Reader, ledgerId: string): Promise<SyncLink | undefined> =>
+  db.select().from(syncLinks).where(eq(syncLinks.ledgerId, ledgerId)).get();
+
+export async function findLinked(db: Reader, ledgerId: string): Promise<Linked | null> {
+  const ledger = await findLedger(db, ledgerId);
+  const link = ledger?.shared && (await findLink(db, ledgerId));
+  return link ? { ledger, link } : null;
+}
+
+export async function linkedOrRefuse(db: Reader, ledgerId: string) {
+  const linked = await findLinked(db, ledgerId);
+  if (!linked) throw new Refusal('That ledger is no longer shared.');
+  return linked;
+}
+
+/** Writes only what differs from `link`, since every write makes the open screens read again. */
+export async function updateLink(tx: Writer, link: SyncLink, changes: Partial<SyncLink>) {
+  if (JSON.stringify({ ...link, ...changes }) === JSON.stringify(link)) return;
+  await tx.update(syncLinks).set(changes).where(eq(syncLinks.ledgerId, link.ledgerId));
+}
+
+/** Changes what the ledger is to this device, which is no edit of the ledger. */
+export async function setStanding(tx: Writer, ledgerId: string, standing: Partial<Ledger>) {
+  await tx.update(ledgers).set(standing).where(eq(ledgers.id, ledgerId));
+}
+
+/** Trusts the server to hold nothing: pulls all again, and offers all that this member may send. */
+export async function startOver(tx: Writer, ledgerId: string, role: Role): Promise<void> {
+  await tx.update(syncLinks).set(FROM_THE_START).where(eq(syncLinks.ledgerId, ledgerId));
+  for (const kind of kindsFor(role, 'send'))
+    await setState(tx, ledgerId, kind, undefined, 'pending');
+  await markPhotosUnsent(tx, ledgerId);
+}
+
+/** Ties this device's copy of a ledger to the server's, or makes an empty copy to be filled. */
+export async function linkLedger(
+  tx: Writer,
+  { remoteId, ownerUid, settings }: RemoteLedger,
+  { uid: ownUid, role, ownerEmail }: { uid: string; role: Role; ownerEmail: string | null },
+): Promise<void> {
+  const ledgerId = settings.id;
+  const before = await findLedger(tx, ledgerId);
+  const standing = { shared: true, remoteId, ownerUid, ownUid, role, readOnly: false };
+  if (before) {
+    await setStanding(tx, ledgerId, standing);
+    await startOver(tx, ledgerId, role);
+  } else {
+    await tx
+      .insert(ledgers)
+      .values({ ...settings, ...standing, createdAt: tx.now, syncState: 'synced' });
+  }
+  const untroubled = { isHeld: false, isStopping: false, problem: null };
+  const link = { ledgerId, remoteId, ownerEmail, ...FROM_THE_START, ...untroubled };
+  await upsertRows(tx, syncLinks, [syncLinks.ledgerId], [link]);
+  await dropOutdatedNews(tx, ledgerId);
+}
+
+/** The owner's ledger goes back to being this device's alone, history and names included. */
+export async function unlinkLedger(tx: Writer, ledger: Ledger): Promise<void> {
+  await addVersions(tx, ledger, await unsentVersions(tx, ledger));
+  await clearEdits(tx, ledger.id);
+  for (const kind of SYNC_KINDS) await setState(tx, ledger.id, kind, undefined, 'local');
+  await setStanding(tx, ledger.id, UNSHARED);
+  await markPhotosUnsent(tx, ledger.id);
+  await storeRoster(tx, ledger.id, NOBODY);
+}

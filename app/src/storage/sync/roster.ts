@@ -1,0 +1,65 @@
+import type { Member, Roster } from '@tillnote/core/wire/sharing';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { upsertRows } from '../bulk';
+import type { Reader, Writer } from '../database';
+import { memberships, shareCodes } from './schema';
+
+const { ledgerId: ledgerColumn, ...MEMBER_FIELDS } = getTableColumns(memberships);
+
+export const NOBODY: Roster = { shareCode: null, members: [] };
+
+/** Former members too: their names stay on their entries. */
+export const listMembers = (db: Reader, ledgerId: string): Promise<Member[]> =>
+  db
+    .select(MEMBER_FIELDS)
+    .from(memberships)
+    .where(eq(ledgerColumn, ledgerId))
+    .orderBy(memberships.joinedAt, memberships.uid);
+
+function putMembers(tx: Writer, ledgerId: string, members: readonly Member[]) {
+  const rows = members.map((member) => ({ ...member, ledgerId }));
+  return upsertRows(tx, memberships, [ledgerColumn, memberships.uid], rows);
+}
+
+/** Without its date, a row cannot be mistaken for a membership that the owner has ended. */
+function asFormer(members: readonly Member[], except: readonly Member[]): Member[] {
+  const excepted = new Set(except.map(({ uid }) => uid));
+  return members
+    .filter(({ uid }) => !excepted.has(uid))
+    .map((each) => (each.active ? { ...each, active: false, joinedAt: 0 } : each));
+}
+
+/** Brings back the names on restored entries. Who is a member now is for the server to say. */
+export async function addMemberNames(tx: Writer, ledgerId: string, members: readonly Member[]) {
+  await putMembers(tx, ledgerId, asFormer(members, await listMembers(tx, ledgerId)));
+}
+
+export async function readRoster(db: Reader, ledgerId: string): Promise<Roster> {
+  const [shareCode = null] = await db
+    .select({ code: shareCodes.code, createdAt: shareCodes.createdAt })
+    .from(shareCodes)
+    .where(and(eq(shareCodes.ledgerId, ledgerId), eq(shareCodes.active, true)));
+  return { shareCode, members: await listMembers(db, ledgerId) };
+}
+
+export async function storeShareCode(tx: Writer, ledgerId: string, shareCode: Roster['shareCode']) {
+  if (shareCode) {
+    const row = { ...shareCode, ledgerId, active: true };
+    await upsertRows(tx, shareCodes, [shareCodes.ledgerId], [row]);
+  } else {
+    await tx.update(shareCodes).set({ active: false }).where(eq(shareCodes.ledgerId, ledgerId));
+  }
+}
+
+/** Writes only what differs, since every write makes the open screens read again. */
+export async function storeRoster(tx: Writer, ledgerId: string, { shareCode, members }: Roster) {
+  const before = await readRoster(tx, ledgerId);
+  const unchanged = new Set(before.members.map((member) => JSON.stringify(member)));
+  const all = [...members, ...asFormer(before.members, members)];
+  await putMembers(
+    tx,
+    ledgerId,
+    all.filter((member) => !unchanged.has(JSON.stringify(member))),
+  );
+  if (shareCode?.code !== before.shareCode?.code) await storeShareCode(tx, ledgerId, shareCode);
+}

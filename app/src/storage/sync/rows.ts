@@ -1,0 +1,60 @@
+import type { EntryVersion } from '@tillnote/core/history';
+import type { RecordOf } from '@tillnote/core/records';
+import { bareValue, type SyncKind, type SyncValue } from '@tillnote/core/syncRules';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../bulk';
+import type { Reader, Writer } from '../database';
+import { putRecords, RECORD_TABLES, type StoredKind } from '../records';
+import { ledgers, type SyncState } from '../schema';
+import { entryVersions } from './schema';
+import { putVersions } from './versions';
+
+// Sync treats a ledger's settings, its records and its history alike.
+
+export const SYNCED_TABLES = { ledger: ledgers, ...RECORD_TABLES, version: entryVersions };
+
+export type SyncedRow = SyncValue & { syncState: SyncState; syncError: string | null };
+
+// Spelt out, because SQLite uses a partial index only when it can see the value.
+export const IS_PENDING = sql`sync_state = 'pending'`;
+export const IS_REFUSED = sql`sync_state = 'error'`;
+
+export const hasIdAmong = (kind: SyncKind, ids: readonly string[]) =>
+  isAnyOf(SYNCED_TABLES[kind].id, ids);
+
+export const inLedger = (ledgerId: string, kind: SyncKind, where?: SQL) =>
+  and(eq(kind === 'ledger' ? ledgers.id : SYNCED_TABLES[kind].ledgerId, ledgerId), where);
+
+export const selectRows = (db: Reader, ledgerId: string, kind: SyncKind, where?: SQL, limit = -1) =>
+  db
+    .select()
+    .from(SYNCED_TABLES[kind])
+    .where(inLedger(ledgerId, kind, where))
+    .limit(limit) as Promise<SyncedRow[]>;
+
+export async function setState(
+  tx: Writer,
+  ledgerId: string,
+  kind: SyncKind,
+  where: SQL | undefined,
+  syncState: SyncState,
+  syncError: string | null = null,
+): Promise<void> {
+  await tx
+    .update(SYNCED_TABLES[kind])
+    .set({ syncState, syncError })
+    .where(inLedger(ledgerId, kind, where));
+}
+
+/** Stores values as the server holds them. */
+export async function putSynced(tx: Writer, ledgerId: string, kind: SyncKind, values: SyncValue[]) {
+  if (kind === 'version') return putVersions(tx, ledgerId, values as EntryVersion[], 'synced');
+  if (kind !== 'ledger')
+    return putRecords(tx, ledgerId, kind, values as RecordOf<StoredKind>[], 'synced');
+  for (const settings of values as RecordOf<'ledger'>[]) {
+    await tx
+      .update(ledgers)
+      .set({ ...bareValue(kind, settings), id: undefined, syncState: 'synced', syncError: null })
+      .where(inLedger(ledgerId, kind));
+  }
+}

@@ -1,0 +1,84 @@
+import { bareValue, kindsFor, SYNC_KINDS } from '@tillnote/core/syncRules';
+import { MAX_PUSH_CHANGES, type Change } from '@tillnote/core/wire/sync';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Reader, Writer } from '../database';
+import { RECORD_TABLES } from '../records';
+import { findLink, updateLink, type Linked } from './links';
+import { oldestEdits } from './outbox';
+import { inLedger, IS_PENDING, IS_REFUSED, selectRows, setState, SYNCED_TABLES } from './rows';
+
+/** Under the megabyte that a proxy takes by default. */
+const MAX_PUSH_CHARACTERS = 700_000;
+
+/** `position` is its place in the outbox, if it came from there. */
+export type Outgoing = Change & { position?: number };
+
+/** How many of the ledger's rows of every kind meet the condition, counting to `atMost` a kind. */
+export async function countRows(db: Reader, ledgerId: string, where: SQL, atMost = -1) {
+  const counts = SYNC_KINDS.map(
+    (kind) => sql`(select count(*) from (select 1 from ${SYNCED_TABLES[kind]}
+      where ${inLedger(ledgerId, kind, where)} limit ${atMost}))`,
+  );
+  const [row] = await db.values<[number]>(sql`select ${sql.join(counts, sql` + `)}`);
+  return row?.[0] ?? 0;
+}
+
+export const hasPending = async (db: Reader, ledgerId: string) =>
+  (await countRows(db, ledgerId, IS_PENDING, 1)) > 0;
+
+function fitToPush(changes: Outgoing[]): Outgoing[] {
+  let room = MAX_PUSH_CHARACTERS;
+  return changes.filter(({ value }) => {
+    const fits = room > 0;
+    if (fits) room -= JSON.stringify(value).length;
+    return fits;
+  });
+}
+
+export async function nextEdits(db: Reader, ledgerId: string): Promise<Outgoing[]> {
+  const rows = await oldestEdits(db, ledgerId, MAX_PUSH_CHANGES);
+  return fitToPush(
+    rows.map(({ position, kind, value, madeAt, madeOn }) => {
+      return { position, kind, value, edit: madeAt === null ? null : { madeAt, madeOn } };
+    }),
+  );
+}
+
+/** With the outbox empty, what is still pending was not edited here: it goes with its own stamp. */
+export async function nextCopies(db: Reader, { ledger }: Linked): Promise<Outgoing[]> {
+  if (!(await hasPending(db, ledger.id))) return [];
+  const copies: Outgoing[] = [];
+  for (const kind of kindsFor(ledger.role, 'send')) {
+    const rows = await selectRows(
+      db,
+      ledger.id,
+      kind,
+      IS_PENDING,
+      MAX_PUSH_CHANGES - copies.length,
+    );
+    copies.push(...rows.map((row) => ({ kind, value: bareValue(kind, row), edit: null })));
+  }
+  return fitToPush(copies);
+}
+
+/** The server refused the device as a whole. Its edits stay in the outbox. */
+export async function holdUnsent(tx: Writer, ledgerId: string, reason: string) {
+  const link = await findLink(tx, ledgerId);
+  if (!link || !(await hasPending(tx, ledgerId))) return;
+  for (const kind of SYNC_KINDS) await setState(tx, ledgerId, kind, IS_PENDING, 'error', reason);
+  await updateLink(tx, link, { isHeld: true });
+}
+
+export async function requeueRefused(tx: Writer, ledgerId: string): Promise<void> {
+  for (const kind of SYNC_KINDS) await setState(tx, ledgerId, kind, IS_REFUSED, 'pending');
+}
+
+/** Gives up what the server will not take. The next pull brings its own version, if it has one. */
+export async function discardRefused(tx: Writer, { ledger, link }: Linked): Promise<void> {
+  if (link.isHeld) return;
+  for (const kind of ['entry', 'dayClose', 'repeatRule'] as const) {
+    await tx.delete(RECORD_TABLES[kind]).where(inLedger(ledger.id, kind, IS_REFUSED));
+  }
+  for (const kind of SYNC_KINDS) await setState(tx, ledger.id, kind, IS_REFUSED, 'synced');
+  await updateLink(tx, link, { cursor: 0 });
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { ledgerSettingsSchema, momentSchema, nameSchema } from '../records';
+import { ROLE_LABELS, roleSchema } from '../roles';
+
+export const staffRoleSchema = roleSchema.exclude(['owner']);
+
+export const memberSchema = z.object({
+  uid: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  joinedAt: momentSchema,
+  active: z.boolean(),
+  /** Told to the owner only. */
+  lastActiveAt: momentSchema.nullable(),
+});
+
+/** Who is in a ledger, former members included, and how to get in. */
+export const rosterSchema = z.object({
+  /** Null for staff, and once the ledger is closed to them. */
+  shareCode: z.object({ code: z.string(), createdAt: momentSchema }).nullable(),
+  members: z.array(memberSchema),
+});
+
+const remoteLedgerSchema = z.object({
+  /** The server's id for the ledger. It is new each time that sharing is turned on. */
+  remoteId: z.uuid(),
+  ownerUid: z.string(),
+  settings: ledgerSettingsSchema,
+});
+
+export const shareRequestSchema = z.object({ settings: ledgerSettingsSchema });
+export const ownedLedgerSchema = remoteLedgerSchema.extend({ roster: rosterSchema });
+export const ownedLedgersSchema = z.object({ ledgers: z.array(ownedLedgerSchema) });
+
+export const joinRequestSchema = z.object({
+  code: z.string().max(64),
+  displayName: nameSchema,
+  /** A secret of the device. With it, someone who joins again is the member they were before. */
+  memberKey: z.uuid().optional(),
+});
+
+export const joinReplySchema = remoteLedgerSchema.extend({
+  token: z.string(),
+  uid: z.string(),
+  role: staffRoleSchema,
+});
+
+export type StaffRole = z.infer<typeof staffRoleSchema>;
+export type Member = z.infer<typeof memberSchema>;
+export type Roster = z.infer<typeof rosterSchema>;
+export type RemoteLedger = z.infer<typeof remoteLedgerSchema>;
+export type OwnedLedger = z.infer<typeof ownedLedgerSchema>;
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
+export type JoinReply = z.infer<typeof joinReplySchema>;
+
+/** An entry without an author is from before the ledger was shared, and so the owner's. */
+export function nameAmong(members: readonly Member[], uid: string | null): string {
+  if (uid === null) return ROLE_LABELS.owner;
+  return members.find((member) => member.uid === uid)?.displayName ?? 'Former member';
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { tidyCode } from '@tillnote/core/codes';
+import { MAX_NAME_LENGTH } from '@tillnote/core/limits';
+import { fold } from '@tillnote/core/text';
+import type { JoinReply, JoinRequest, Member } from '@tillnote/core/wire/sharing';
+import { v5 as derivedId } from 'uuid';
+import { issueToken } from '../accounts/tokens';
+import type { Db } from '../db/schema';
+import { ApiError } from '../http/apiError';
+import type { Services } from '../services';
+import { lockLedger } from './access';
+import { describeLedger } from './lifecycle';
+import { markWrite } from './marks';
+import { findByCode, listMembers } from './roster';
+import type { SharedLedger } from './tables';
+
+export const MAX_STAFF = 50;
+
+/** The same on any server, so that entries stay their author's after the server has lost them. */
+async function memberUid(db: Db, ledger: SharedLedger, { displayName, memberKey }: JoinRequest) {
+  if (!memberKey) return randomUUID();
+  const { email } = await db
+    .selectFrom('accounts')
+    .select('email')
+    .where('uid', '=', ledger.ownerUid)
+    .executeTakeFirstOrThrow();
+  return derivedId(JSON.stringify([email, ledger.localId, fold(displayName)]), memberKey);
+}
+
+/** Nobody may pass for another in the history, so a second Sam becomes "Sam (2)". */
+function distinctName(wanted: string, others: Member[]): string {
+  const taken = new Set(others.map(({ displayName }) => fold(displayName)));
+  let name = wanted;
+  for (let count = 2; taken.has(fold(name)); count++) {
+    const suffix = ` (${count})`;
+    name = wanted.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return name;
+}
+
+/** Gives the member's role: the one that they have, or Entry only. */
+async function admit(tx: Db, ledger: SharedLedger, uid: string, name: string, now: number) {
+  const members = await listMembers(tx, ledger);
+  const present = members.find((member) => member.uid === uid && member.active);
+  if (present && present.role !== 'owner') return present.role;
+  if (members.filter(({ active }) => active).length > MAX_STAFF) {
+    throw new ApiError('forbidden', `This ledger has its limit of ${MAX_STAFF} members.`);
+  }
+
+  const others = members.filter((member) => member.uid !== uid);
+  const membership = {
+    ledgerId: ledger.id,
+    ownerUid: ledger.ownerUid,
+    displayName: distinctName(name, others),
+    role: 'entry_only',
+    joinedAt: now,
+    active: 1,
+    lastActiveAt: now,
+  } as const;
+  await tx
+    .insertInto('memberships')
+    .values({ ...membership, uid })
+    .onConflict((conflict) => conflict.column('uid').doUpdateSet(membership))
+    .execute();
+  await tx.deleteFrom('tokens').where('holderId', '=', uid).execute();
+  await markWrite(tx, ledger);
+  return membership.role;
+}
+
+export function joinLedger(services: Services, request: JoinRequest): Promise<JoinReply> {
+  const { db, now } = services;
+  const code = tidyCode(request.code);
+  return db.transaction().execute(async (tx) => {
+    const found = await findByCode(tx, code);
+    if (found) await lockLedger(services, tx, found.id);
+    // The code may have been replaced while this waited for the lock.
+    const ledger = found && (await findByCode(tx, code));
+    if (!ledger) throw new ApiError('not_found', 'Code not found');
+
+    const uid = await memberUid(tx, ledger, request);
+    const role = await admit(tx, ledger, uid, request.displayName, now());
+    const token = await issueToken(tx, { kind: 'staff', holderId: uid }, now());
+    return { ...(await describeLedger(tx, ledger)), token, uid, role };
+  });
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { PLANS } from '@tillnote/core/limits';
+import type { RecordOf } from '@tillnote/core/records';
+import type { OwnedLedger, RemoteLedger } from '@tillnote/core/wire/sharing';
+import type { Db } from '../db/schema';
+import { DAY } from '../durations';
+import { ApiError } from '../http/apiError';
+import { hasPro } from '../pro/entitlements';
+import type { Services } from '../services';
+import { photoFolder } from '../sync/photos';
+import { applyPush } from '../sync/push';
+import { readSettings } from '../sync/records';
+import { accessTo, lockLedger, writeLedger, type MemberCaller } from './access';
+import { markWrite } from './marks';
+import { giveNewCode, rosterFor } from './roster';
+import type { SharedLedger } from './tables';
+
+export const ledgersOf = (db: Db, ownerUid: string) =>
+  db.selectFrom('ledgers').selectAll().where('ownerUid', '=', ownerUid).execute();
+
+export async function describeLedger(db: Db, ledger: SharedLedger): Promise<RemoteLedger> {
+  const { id: remoteId, ownerUid } = ledger;
+  return { remoteId, ownerUid, settings: await readSettings(db, ledger) };
+}
+
+export async function describeToOwner(db: Db, ledger: SharedLedger): Promise<OwnedLedger> {
+  return { ...(await describeLedger(db, ledger)), roster: await rosterFor(db, ledger, 'owner') };
+}
+
+async function createLedger(tx: Db, uid: string, value: RecordOf<'ledger'>, now: number) {
+  const blank = { code: null, codeCreatedAt: now, seq: 0, mark: '', createdAt: now };
+  const ledger = { ...blank, id: randomUUID(), ownerUid: uid, localId: value.id };
+  await tx.insertInto('ledgers').values(ledger).execute();
+  await applyPush(
+    tx,
+    { ledger, uid, role: 'owner', lastActiveAt: null },
+    { deviceNow: now, cursor: 0, changes: [{ kind: 'ledger', value, edit: null }] },
+    now,
+  );
+  return ledger;
+}
+
+/** Sharing a ledger that is shared already changes nothing. */
+export function shareLedger(services: Services, owner: MemberCaller, settings: RecordOf<'ledger'>) {
+  const { db, lock, now } = services;
+  return db.transaction().execute(async (tx) => {
+    await lock(tx, `account:${owner.uid}`);
+    if (!(await hasPro(tx, owner.uid, now()))) {
+      throw new ApiError('pro_required', 'Sharing a ledger needs Pro.');
+    }
+    const owned = await ledgersOf(tx, owner.uid);
+    const known = owned.find(({ localId }) => localId === settings.id);
+    if (!known && owned.length >= PLANS.pro.ledgers) {
+      throw new ApiError('forbidden', `You can share up to ${PLANS.pro.ledgers} ledgers.`);
+    }
+    const { id } = known ?? (await createLedger(tx, owner.uid, settings, now()));
+    await lockLedger(services, tx, id);
+    const { ledger } = await accessTo(tx, owner, id);
+    return describeToOwner(tx, ledger.code ? ledger : await giveNewCode(tx, ledger, now()));
+  });
+}
+
+export async function closeToStaff(tx: Db, ledger: SharedLedger) {
+  await tx
+    .updateTable('memberships')
+    .set({ active: 0 })
+    .where('ledgerId', '=', ledger.id)
+    .execute();
+  return markWrite(tx, ledger, { code: null });
+}
+
+/** Refuses unless the ledger is closed and the owner's cursor shows that they have all of it. */
+export async function forgetLedger(
+  services: Services,
+  owner: MemberCaller,
+  id: string,
+  cursor: number,
+) {
+  await writeLedger(services, owner, id, async (tx, { ledger }) => {
+    if (ledger.code || ledger.seq !== cursor) {
+      throw new ApiError('conflict', 'The ledger has just changed. Please try again.');
+    }
+    const nameless = { ownerUid: '', displayName: '', joinedAt: 0, lastActiveAt: null };
+    await tx.updateTable('memberships').set(nameless).where('ledgerId', '=', id).execute();
+    await tx.deleteFrom('ledgers').where('id', '=', id).execute();
+    await tx.insertInto('stoppedLedgers').values({ id, stoppedAt: services.now() }).execute();
+  });
+  await services.media.remove(photoFolder(id));
+}
+
+/** For a server that was killed between forgetting a ledger and removing its photos. */
+export async function removeForgottenPhotos({ db, media, now }: Services) {
+  const recent = db
+    .selectFrom('stoppedLedgers')
+    .select('id')
+    .where('stoppedAt', '>', now() - 7 * DAY);
+  for (const { id } of await recent.execute()) await media.remove(photoFolder(id));
+}

@@ -1,0 +1,109 @@
+import { authorOf, kindsFor } from '@tillnote/core/syncRules';
+import {
+  pullQuerySchema,
+  pullReplySchema,
+  pushReplySchema,
+  pushRequestSchema,
+  type PullReply,
+} from '@tillnote/core/wire/sync';
+import type { FastifyReply } from 'fastify';
+import type { Db } from '../db/schema';
+import { MINUTE } from '../durations';
+import type { Api } from '../http/api';
+import { callerOf } from '../http/callers';
+import type { Services } from '../services';
+import { accessTo, ledgerParams, MEMBERS, writeLedger, type Access } from '../sharing/access';
+import { refuseUnknownMark } from '../sharing/marks';
+import { changeMember, rosterFor } from '../sharing/roster';
+import type { Announce } from './notices';
+import { applyPush } from './push';
+import { isReadOnly, refuseIfReadOnly } from './readOnly';
+import { readSpan, type HeldRecord } from './records';
+
+const MAX_PUSH_BYTES = 4 * 2 ** 20;
+/** Every phone of a shop, or of a market on one wifi, shares an address. */
+const config = { callers: MEMBERS, perMinute: 6000 };
+const SEEN_BY_ALL = kindsFor('entry_only', 'receive').filter((kind) => kind !== 'entry');
+
+/** Undefined when the change concerns every member. */
+function authorsOf(written: HeldRecord[]): string[] | undefined {
+  if (written.some(({ kind }) => SEEN_BY_ALL.some((seen) => seen === kind))) return undefined;
+  return [...new Set(written.flatMap(({ value }) => authorOf(value) ?? []))];
+}
+
+async function noteActivity(db: Db, access: Access, now: number, atMostEveryMs: number) {
+  const { ledger, uid, lastActiveAt } = access;
+  if (lastActiveAt === null || now - lastActiveAt < atMostEveryMs) return;
+  await changeMember(db, ledger, uid, { lastActiveAt: now });
+}
+
+export function changeRoutes(api: Api, services: Services, announce: Announce) {
+  const { db, now } = services;
+
+  api.post(
+    '/v1/ledgers/:ledgerId/changes',
+    {
+      config: { ...config, maxJsonValues: 150_000 },
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: "Push a device's changes",
+        params: ledgerParams,
+        body: pushRequestSchema,
+        response: { 200: pushReplySchema },
+      },
+      serializerCompiler: () => JSON.stringify,
+    },
+    async (request) => {
+      const { ledgerId } = request.params;
+      const caller = callerOf(request, MEMBERS);
+      const { reply, written } = await writeLedger(
+        services,
+        caller,
+        ledgerId,
+        async (tx, access) => {
+          await refuseIfReadOnly(tx, access, now());
+          await noteActivity(tx, access, now(), MINUTE);
+          return applyPush(tx, access, request.body, now());
+        },
+      );
+      if (written.length > 0) {
+        announce({ ledgerId, authors: authorsOf(written), sender: caller.tokenHash });
+      }
+      return reply;
+    },
+  );
+
+  api.get(
+    '/v1/ledgers/:ledgerId/changes',
+    {
+      config,
+      schema: {
+        summary: 'Pull the changes after a cursor',
+        params: ledgerParams,
+        querystring: pullQuerySchema,
+        response: { 200: pullReplySchema },
+      },
+    },
+    async (request, reply) => {
+      const { cursor, span, mark } = request.query;
+      const access = await accessTo(db, callerOf(request, MEMBERS), request.params.ledgerId);
+      const { ledger, role } = access;
+      await refuseUnknownMark(db, ledger, mark);
+      await noteActivity(db, access, now(), 10 * MINUTE);
+
+      const page: Omit<PullReply, 'records'> = {
+        cursor: Math.min(cursor + span, ledger.seq),
+        head: ledger.seq,
+        mark: ledger.mark,
+        role,
+        readOnly: await isReadOnly(db, access, now()),
+        roster: await rosterFor(db, ledger, role),
+      };
+      const records = await readSpan(db, access, cursor, page.cursor);
+      return (reply as FastifyReply)
+        .type('application/json')
+        .header('cache-control', 'no-store')
+        .send(`{"records":${records},${JSON.stringify(page).slice(1)}`);
+    },
+  );
+}

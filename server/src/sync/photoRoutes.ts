@@ -1,0 +1,94 @@
+import { MAX_PHOTO_BYTES } from '@tillnote/core/limits';
+import { heldPhotoSchema, heldPhotosSchema, photoCheckSchema } from '@tillnote/core/wire/sync';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/apiError';
+import { uploadOf } from '../http/bodies';
+import { callerOf } from '../http/callers';
+import type { Services } from '../services';
+import { accessTo, ledgerParams, MEMBERS, writeLedger } from '../sharing/access';
+import type { Announce } from './notices';
+import { findPhotos, noteUpload, photoKey, refuseIfFull } from './photos';
+import { refuseIfReadOnly } from './readOnly';
+
+const config = { callers: MEMBERS, perMinute: 6000 };
+const params = ledgerParams.extend({ photoId: z.uuid() });
+
+const noSuchPhoto = () => new ApiError('not_found', 'The server does not have that photo.');
+
+function refuseEmpty({ size }: { size: number }) {
+  if (size === 0) throw new ApiError('invalid', 'That photo is empty.');
+}
+
+export function photoRoutes(api: Api, services: Services, announce: Announce) {
+  const { db, media, now } = services;
+
+  api.put(
+    '/v1/ledgers/:ledgerId/photos/:photoId',
+    {
+      config,
+      bodyLimit: MAX_PHOTO_BYTES,
+      schema: {
+        summary: 'Upload the photo of an entry that has been pushed',
+        description: 'A photo is never replaced: a second upload changes nothing.',
+        consumes: ['application/octet-stream'],
+        params,
+        response: { 200: heldPhotoSchema },
+      },
+    },
+    async (request) => {
+      const { ledgerId, photoId: id } = request.params;
+      const caller = callerOf(request, MEMBERS);
+      const access = await accessTo(db, caller, ledgerId);
+      await refuseIfReadOnly(db, access, now());
+      const [photo] = await findPhotos(db, access, [id]);
+      if (!photo) throw noSuchPhoto();
+
+      const remoteKey = photoKey(ledgerId, id);
+      if (photo.isUploaded) return { id, remoteKey };
+      await refuseIfFull(db, ledgerId);
+      const limits = { maxBytes: MAX_PHOTO_BYTES, accept: refuseEmpty };
+      const { size } = await media.write(remoteKey, uploadOf(request), limits);
+      await writeLedger(services, caller, ledgerId, (tx, { ledger }) =>
+        noteUpload(tx, ledger, id, size),
+      );
+      announce({ ledgerId, authors: [], sender: caller.tokenHash });
+      return { id, remoteKey };
+    },
+  );
+
+  api.get(
+    '/v1/ledgers/:ledgerId/photos/:photoId',
+    { config, schema: { summary: 'Download a photo', produces: ['image/jpeg'], params } },
+    async (request, reply) => {
+      const { ledgerId, photoId } = request.params;
+      const access = await accessTo(db, callerOf(request, MEMBERS), ledgerId);
+      const [photo] = await findPhotos(db, access, [photoId]);
+      const file = photo?.isUploaded && (await media.read(photoKey(ledgerId, photoId)));
+      if (!file) throw noSuchPhoto();
+      const headers = { 'content-length': file.size, 'cache-control': 'no-store' };
+      return reply.type('image/jpeg').headers(headers).send(file.stream);
+    },
+  );
+
+  api.post(
+    '/v1/ledgers/:ledgerId/photo-check',
+    {
+      config,
+      schema: {
+        summary: 'Ask which of these photos have been uploaded',
+        params: ledgerParams,
+        body: photoCheckSchema,
+        response: { 200: heldPhotosSchema },
+      },
+    },
+    async (request) => {
+      const { ledgerId } = request.params;
+      const access = await accessTo(db, callerOf(request, MEMBERS), ledgerId);
+      const uploaded = (await findPhotos(db, access, request.body.ids)).filter(
+        (each) => each.isUploaded,
+      );
+      return { photos: uploaded.map(({ id }) => ({ id, remoteKey: photoKey(ledgerId, id) })) };
+    },
+  );
+}

@@ -1,0 +1,65 @@
+import { can } from '@tillnote/core/roles';
+import type { Db } from '../db/schema';
+import { ApiError } from '../http/apiError';
+import type { Access } from '../sharing/access';
+import { markWrite } from '../sharing/marks';
+import type { SharedLedger } from '../sharing/tables';
+import type { HeldRecord } from './records';
+
+const MAX_LEDGER_PHOTO_GIB = 10;
+
+export const photoFolder = (ledgerId: string) => `photos/${ledgerId}`;
+export const photoKey = (ledgerId: string, id: string) => `${photoFolder(ledgerId)}/${id}`;
+
+/** Naming another's photo in one's own entry gives no right to it: the first claim stands. */
+export async function claimPhotos(tx: Db, ledgerId: string, records: HeldRecord[]): Promise<void> {
+  const claims = records.flatMap(({ value }) =>
+    'receiptPhotoId' in value && value.receiptPhotoId
+      ? { ledgerId, id: value.receiptPhotoId, authorUid: value.authorUid }
+      : [],
+  );
+  if (claims.length === 0) return;
+  await tx
+    .insertInto('photos')
+    .values(claims)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Those of the photos that the member may see, uploaded or not. */
+export async function findPhotos(db: Db, { ledger, role, uid }: Access, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom('photos')
+    .select(['id', 'sizeBytes'])
+    .where('ledgerId', '=', ledger.id)
+    .where('id', 'in', ids)
+    .$if(!can(role, 'seeOthersEntries'), (query) => query.where('authorUid', '=', uid))
+    .execute();
+  return rows.map(({ id, sizeBytes }) => ({ id, isUploaded: sizeBytes !== null }));
+}
+
+export async function refuseIfFull(db: Db, ledgerId: string): Promise<void> {
+  const { bytes } = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('bytes'))
+    .where('ledgerId', '=', ledgerId)
+    .executeTakeFirstOrThrow();
+  if ((bytes ?? 0) >= MAX_LEDGER_PHOTO_GIB * 2 ** 30) {
+    throw new ApiError(
+      'storage_full',
+      `A shared ledger has room for ${MAX_LEDGER_PHOTO_GIB} GB of photos.`,
+    );
+  }
+}
+
+/** Moves the sequence on, so that the ledger cannot be forgotten before the owner has looked. */
+export async function noteUpload(tx: Db, ledger: SharedLedger, id: string, sizeBytes: number) {
+  await tx
+    .updateTable('photos')
+    .set({ sizeBytes })
+    .where('ledgerId', '=', ledger.id)
+    .where('id', '=', id)
+    .execute();
+  await markWrite(tx, ledger, { seq: ledger.seq + 1 });
+}

@@ -1,0 +1,14 @@
+import type { Db } from '../db/schema';
+import { ApiError } from '../http/apiError';
+import { hasPro } from '../pro/entitlements';
+import type { Access } from '../sharing/access';
+
+/** Staff can only look while the owner's Pro has lapsed. The owner carries on. */
+export const isReadOnly = async (db: Db, { ledger, role }: Access, now: number) =>
+  role !== 'owner' && !(await hasPro(db, ledger.ownerUid, now));
+
+export async function refuseIfReadOnly(db: Db, access: Access, now: number): Promise<void> {
+  if (await isReadOnly(db, access, now)) {
+    throw new ApiError('read_only', 'This ledger is read-only until its owner renews Pro.');
+  }
+}
