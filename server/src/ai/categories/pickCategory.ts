@@ -14,7 +14,7 @@ export interface RankedCategory {
   score: number;
 }
 
-const TOPICS: Record<EntryType, Record<string, Topic>> = {
+export const TOPICS: Record<EntryType, Record<string, Topic>> = {
   income: INCOME_TOPICS,
   expense: EXPENSE_TOPICS,
 };

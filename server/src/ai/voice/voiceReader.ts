@@ -4,7 +4,8 @@ import type { AiContext } from '@tillnote/core/wire/ai';
 import type { VoiceResult } from '@tillnote/core/wire/voice';
 import { readSentence } from '../sentences/readSentence';
 import { loadAudioDecoder, SAMPLE_RATE } from './audioDecoder';
-import { beamSearch, PIECES } from './beamSearch';
+import { beamSearch } from './beamSearch';
+import { shopTalkOf } from './shopTalk';
 import { loadSpeechDetector } from './speechDetector';
 import { loadSpeechModel } from './speechModel';
 
@@ -15,22 +16,16 @@ export async function loadVoiceReader(modelsDir?: string) {
   const decode = await loadAudioDecoder();
   const findSpeech = await loadSpeechDetector(modelsDir);
   const listen = await loadSpeechModel(modelsDir);
-  const allowed = PIECES.flatMap((piece, token) => (/^[ a-z.,'?!-]*$/i.test(piece) ? [token] : []));
 
   return async (audio: Uint8Array, context: AiContext): Promise<VoiceResult> => {
     const speech = await findSpeech(await decode(audio));
     if (!speech) throw new Refusal(NO_SPEECH);
     const maxTokens = 8 + (7 * speech.length) / SAMPLE_RATE;
-    const [best] = await beamSearch(await listen(speech), {
-      width: 6,
-      maxTokens,
-      allowed,
-      bias: () => 0,
-    });
-    const drafts = best ? readSentence(best.text, context) : [];
+    const [best] = await beamSearch(await listen(speech), shopTalkOf(context), maxTokens);
+    const drafts = best ? readSentence(best.words, context) : [];
     if (!best || !drafts[0]) throw new Refusal(NO_SPEECH);
     const { type, amountMinor, category, date, note } = drafts[0];
     const amount = amountMinor === null ? null : toDecimalText(amountMinor, context.minorDigits);
-    return { type, amount, category, date, note, transcript: best.text, drafts };
+    return { type, amount, category, date, note, transcript: best.text.trim(), drafts };
   };
 }
