@@ -54,7 +54,9 @@ export async function startServer(settings: Settings, parts: ServerParts) {
 
   async function close() {
     clearInterval(cleaning);
-    await api.close();
+    // A connection that is busy now would otherwise be kept alive for over a minute.
+    const hangingUp = setInterval(() => api.server.closeIdleConnections(), 50);
+    await api.close().finally(() => clearInterval(hangingUp));
     services.readers.close();
     await services.db.destroy();
   }

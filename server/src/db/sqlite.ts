@@ -41,7 +41,13 @@ export function sqliteDialect(file: string): Dialect {
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => sqlite.prepare(sql),
   });
-  const database = { prepare: (sql: string) => statements.memo(sql), close: () => sqlite.close() };
+  const database = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
 
   return {
     createDriver: () => new ImmediateDriver({ database }),

@@ -11,6 +11,8 @@ const describeRoute: SwaggerTransform = (input) => {
   const { callers = 'anyone' } = config;
   const schema = {
     ...input.schema,
+    // The WebSocket plugin hides its routes.
+    hide: input.schema?.hide && !input.route.websocket,
     response: { ...(input.schema?.response ?? {}), default: errorReplySchema },
     security: callers === 'anyone' ? [] : [{ token: [] }],
     'x-callers': callers,

@@ -1,19 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { TSX_OPTIONS } from '../../../dev/aiWorker';
 import type { Environment } from '../settings';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-const DEV_SERVER = [
-  process.execPath,
-  ...TSX_OPTIONS,
-  fileURLToPath(new URL('../../../dev/server.ts', import.meta.url)),
-];
-
 /** A server in a process of its own, which a test may kill. */
-export async function startServerProcess(env: Environment, [program = '', ...args] = DEV_SERVER) {
+export async function startServerProcess(env: Environment, [program = '', ...args]: string[]) {
   const child = spawn(program, args, {
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
