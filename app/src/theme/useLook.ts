@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { lookFrom, type Look } from './look';
 import { PALETTES, type Palette } from './palettes';
 import { usePreferences } from './preferences';
@@ -14,13 +15,18 @@ function oncePer<Key extends object, Value>(make: (key: Key) => Value) {
 
 const lookOf = oncePer<Palette, Look>(lookFrom);
 
-export function useLook(): Look {
-  const system = useColorScheme();
-  const paletteId = usePreferences(({ appearance, darkPalette, lightPalette }) =>
-    (appearance === 'system' ? system : appearance) === 'light' ? lightPalette : darkPalette,
-  );
-  return lookOf(PALETTES[paletteId]);
+function currentLook(): Look {
+  const { appearance, darkPalette, lightPalette } = usePreferences.getState();
+  const shade = appearance === 'system' ? Appearance.getColorScheme() : appearance;
+  return lookOf(PALETTES[shade === 'light' ? lightPalette : darkPalette]);
 }
+
+// One store for the whole app, so that every component changes look in the same frame.
+export const useLook = create(currentLook);
+
+const refreshLook = () => useLook.setState(currentLook(), true);
+usePreferences.subscribe(refreshLook);
+Appearance.addChangeListener(refreshLook);
 
 /** Makes a hook that gives a file's styles in the current look. */
 export function stylesFor<Styles extends StyleSheet.NamedStyles<Styles>>(
