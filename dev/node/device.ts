@@ -6,18 +6,14 @@ import type { FileStore, SecretStore } from '../../app/src/device/ports';
 import { openRuntime, type Runtime } from '../../app/src/services/runtime';
 import { openNodeSqlite } from './sqlite';
 
-function memoryStore<Value>() {
-  const values = new Map<string, Value>();
-  return {
-    get: async (key: string) => values.get(key) ?? null,
-    set: async (key: string, value: Value) => void values.set(key, value),
-    remove: async (key: string) => void values.delete(key),
-  };
-}
-
 function memoryFiles(): FileStore {
-  const { get, set, remove } = memoryStore<Uint8Array>();
-  return { exists: async (name) => !!(await get(name)), read: get, write: set, remove };
+  const files = new Map<string, Uint8Array>();
+  return {
+    exists: async (name) => files.has(name),
+    read: async (name) => files.get(name) ?? null,
+    write: async (name, bytes) => void files.set(name, bytes),
+    remove: async (name) => void files.delete(name),
+  };
 }
 
 function folderFiles(folder: string): FileStore {
@@ -34,10 +30,16 @@ function folderFiles(folder: string): FileStore {
   };
 }
 
+const secretsIn = (files: FileStore): SecretStore => ({
+  get: (key) => files.read(key).then((bytes) => bytes && Buffer.from(bytes).toString()),
+  set: (key, value) => files.write(key, Buffer.from(value)),
+  remove: files.remove,
+});
+
 const noServer = () => Promise.reject(new Error('This device was opened without a server.'));
 
 export interface DeviceOptions extends Partial<Omit<Runtime, 'database'>> {
-  /** Where the database and photos go. Without it they stay in memory. */
+  /** Where the database, photos and secrets go. Without it they stay in memory. */
   folder?: string;
   apiUrl?: string;
 }
@@ -48,7 +50,7 @@ export function openDevice({ folder, apiUrl, ...parts }: DeviceOptions = {}): Pr
   return openRuntime(openNodeSqlite(folder ? path.join(folder, 'tillnote.db') : ':memory:'), {
     api: apiUrl ? createApi(apiUrl, { proxy: false }) : createApi('', { adapter: noServer }),
     files: folder ? folderFiles(folder) : memoryFiles(),
-    secrets: memoryStore<string>() satisfies SecretStore,
+    secrets: secretsIn(folder ? folderFiles(path.join(folder, 'secrets')) : memoryFiles()),
     clock: Date,
     billing: null,
     locale: 'en-GB',
