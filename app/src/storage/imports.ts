@@ -1,20 +1,25 @@
 import type { DayRange } from '@tillnote/core/days';
-import { and, between, count, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { isAnyOf } from './bulk';
 import type { Reader, Writer } from './database';
-import { stateAfterEdit } from './records';
-import { entries, type Ledger } from './schema';
+import { findRecords, stateAfterEdit } from './records';
+import { entries, type Entry, type Ledger } from './schema';
 import { storedValue } from './storedValue';
 
 // An import is nothing but the entries that carry its id, so it syncs and restores with them.
 
-export const importedFileNames = (ledgerId: string) =>
-  storedValue(`importedFileNames.${ledgerId}`, z.record(z.string(), z.string()), {});
+const noteSchema = z.object({
+  id: z.string(),
+  fileName: z.string(),
+  leftOutIds: z.array(z.string()),
+});
+
+/** What only the importing device knows of each import. */
+export const importNotes = (ledgerId: string) =>
+  storedValue(`importNotes.${ledgerId}`, z.array(noteSchema), []);
 
 export interface PastImport extends DayRange {
   id: string;
-  /** Known only on the device that imported it. */
   fileName?: string;
   count: number;
   importedAt: number;
@@ -36,22 +41,19 @@ export async function listImports(db: Reader, ledgerId: string): Promise<PastImp
     )
     .groupBy(entries.importId)
     .orderBy(desc(importedAt));
-  const names = await importedFileNames(ledgerId).read(db);
-  return imports.map((each) => ({ ...each, fileName: names[each.id] }));
+  const notes = await importNotes(ledgerId).read(db);
+  return imports.map((each) => ({
+    ...each,
+    fileName: notes.find(({ id }) => id === each.id)?.fileName,
+  }));
 }
 
 /** An entry deleted by hand still counts, so it stays deleted. One that was undone may come again. */
 export async function takenIds(db: Reader, ledgerId: string, ids: string[]): Promise<Set<string>> {
-  const wasNotUndone = or(
-    eq(entries.deleted, false),
-    isNotNull(entries.importId),
-    ne(entries.source, 'import'),
-  );
-  const rows = await db
-    .select({ id: entries.id })
-    .from(entries)
-    .where(and(eq(entries.ledgerId, ledgerId), isAnyOf(entries.id, ids), wasNotUndone));
-  return new Set(rows.map(({ id }) => id));
+  const found = [...(await findRecords(db, ledgerId, 'entry', ids)).values()];
+  const wasUndone = ({ deleted, source, importId }: Entry) =>
+    deleted && source === 'import' && !importId;
+  return new Set(found.filter((entry) => !wasUndone(entry)).map(({ id }) => id));
 }
 
 export function entriesBetween(db: Reader, ledgerId: string, { from, to }: DayRange) {

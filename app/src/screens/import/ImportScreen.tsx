@@ -53,7 +53,7 @@ export function ImportScreen() {
         preview={step.preview}
         savedShare={savedShare}
         onAnswer={(id, value) => answer(step.file, id, value)}
-        onImport={(rows) => save(step.file, rows)}
+        onImport={(rows, unticked) => save(step.file, rows, unticked)}
         onCancel={cancel}
       />
     );

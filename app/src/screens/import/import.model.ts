@@ -33,7 +33,10 @@ export interface Choices {
   categories: ReadonlyMap<Payee, string>;
 }
 
-export const NO_CHOICES: Choices = { leftOut: new Set(), categories: new Map() };
+export const firstChoices = ({ untickedBefore }: Preview): Choices => ({
+  leftOut: new Set(untickedBefore),
+  categories: new Map(),
+});
 
 /** Banks add a date or a reference to each payment, so words with digits do not tell payees apart. */
 const withoutReferences = (payee: string) =>

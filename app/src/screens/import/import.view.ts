@@ -29,7 +29,7 @@ const rows = (count: number, one: string, many: string) =>
   countOf(count, `row ${one}`, `rows ${many}`);
 
 export function warningsOf(preview: Preview, payees: Payee[], choices: Choices): Warning[] {
-  const { candidates, alreadyIn, leftOut, hasTypedIncome } = preview;
+  const { candidates, alreadyIn, leftOut, hasTypedIncome, untickedBefore } = preview;
   const unreadable = leftOut.filter(({ isUnreadable }) => isUnreadable).length;
   const lookAlikes = keptOf([...preview.lookAlikes.keys()], choices);
   const banked = hasTypedIncome ? keptOf(bankedSalesOf(payees), choices) : [];
@@ -61,6 +61,10 @@ export function warningsOf(preview: Preview, payees: Payee[], choices: Choices):
   }
   if (alreadyIn > 0) {
     const message = `${rows(alreadyIn, 'is', 'are')} in this ledger already and will not be added again.`;
+    warnings.push({ tone: 'muted', message });
+  }
+  if (untickedBefore.length > 0) {
+    const message = `${rows(untickedBefore.length, 'was', 'were')} left out last time. Tick any that you want now.`;
     warnings.push({ tone: 'muted', message });
   }
   return warnings;

@@ -46,12 +46,13 @@ export function useImport() {
     read(async () => ({ ...file, answers: { ...file.answers, [questionId]: value } })),
   );
 
-  const saving = useTask(async ({ name }: OpenFile, rows: Candidate[]) => {
+  const saving = useTask(async ({ name }: OpenFile, rows: Candidate[], unticked: Candidate[]) => {
     setSavedShare(0);
     await saveImport(runtime, {
       ledgerId: ledger.id,
       fileName: name,
       rows,
+      unticked,
       onProgress: setSavedShare,
     });
     setStep({ kind: 'done', count: rows.length });

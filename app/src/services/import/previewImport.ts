@@ -3,8 +3,9 @@ import { toDecimalText } from '@tillnote/core/money/format';
 import { fold } from '@tillnote/core/text';
 import { parse as idBytes, v5 as derivedId } from 'uuid';
 import { readCategoryBook } from '../../storage/categoryBook';
-import { entriesBetween, takenIds } from '../../storage/imports';
+import { entriesBetween, importNotes, takenIds } from '../../storage/imports';
 import type { Ledger } from '../../storage/schema';
+import { readShopMemory } from '../capture/shopMemory';
 import { todayOn, type Runtime } from '../runtime';
 import { batchesOf, breathe } from './batches';
 import { LOOK_ALIKE_DAYS, pairLookAlikes } from './lookAlikes';
@@ -20,6 +21,8 @@ export interface Preview extends Omit<Statement, 'entries'> {
   /** The rows that the ledger does not have yet. */
   candidates: Candidate[];
   alreadyIn: number;
+  /** Those that the owner left out of an earlier import. */
+  untickedBefore: Candidate[];
   /** With the day of the entry that each resembles. */
   lookAlikes: Map<Candidate, Day>;
   /** Whether income was recorded in the app on the file's days. */
@@ -47,10 +50,15 @@ function idMaker({ id, minorDigits }: Ledger) {
 
 async function compareWithLedger({ database }: Runtime, ledger: Ledger, entries: ReadEntry[]) {
   const idOf = idMaker(ledger);
+  const recall = await database.read((db) => readShopMemory(db, ledger.id));
+  const categoryOf = ({ category, type, payee }: ReadEntry) => {
+    const usual = category ? null : recall(type, payee);
+    return usual && usual.likeness !== 'word' ? usual.category.name : category;
+  };
   const candidates: Candidate[] = [];
   const matched = new Set<string>();
   for (const batch of batchesOf(entries)) {
-    const rows = batch.map((entry) => ({ ...entry, id: idOf(entry) }));
+    const rows = batch.map((entry) => ({ ...entry, id: idOf(entry), category: categoryOf(entry) }));
     const idsOf = ({ id, exportedId }: Candidate) => (exportedId ? [id, exportedId] : [id]);
     const taken = await database.read((db) => takenIds(db, ledger.id, rows.flatMap(idsOf)));
     taken.forEach((id) => matched.add(id));
@@ -64,8 +72,11 @@ async function compareWithLedger({ database }: Runtime, ledger: Ledger, entries:
   };
   const near = around ? await database.read((db) => entriesBetween(db, ledger.id, around)) : [];
   const others = near.filter(({ id }) => !matched.has(id));
+  const notes = await database.read(importNotes(ledger.id).read);
+  const unticked = new Set(notes.flatMap(({ leftOutIds }) => leftOutIds));
   return {
     candidates,
+    untickedBefore: candidates.filter(({ id }) => unticked.has(id)),
     alreadyIn: entries.length - candidates.length,
     lookAlikes: pairLookAlikes(candidates, others),
     hasTypedIncome: others.some(({ type, source }) => type === 'income' && source !== 'import'),

@@ -6,7 +6,7 @@ import { removeCategory } from '../../storage/categories';
 import { readCategoryBook, type CategoryBook } from '../../storage/categoryBook';
 import { newEntry } from '../../storage/entries';
 import { categoryScope } from '../../storage/entryFilter';
-import { deleteImported, importedFileNames, takenIds } from '../../storage/imports';
+import { deleteImported, importNotes, takenIds } from '../../storage/imports';
 import { ledgerToChange } from '../../storage/ledgers';
 import { editRecords } from '../../storage/records';
 import { totalsOf } from '../../storage/totals';
@@ -18,6 +18,8 @@ interface Import {
   ledgerId: string;
   fileName: string;
   rows: Candidate[];
+  /** Remembered, so that the same file does not offer them again. */
+  unticked?: Candidate[];
   onProgress?(share: number): void;
 }
 
@@ -63,7 +65,7 @@ function categoriser(book: CategoryBook, importId: string) {
 /** Stores all the rows or none. Returns the import's id. */
 export function saveImport(
   { database }: Runtime,
-  { ledgerId, fileName, rows, onProgress }: Import,
+  { ledgerId, fileName, rows, unticked = [], onProgress }: Import,
 ) {
   return database.write(async (tx) => {
     const ledger = await ledgerToChange(tx, ledgerId, 'import');
@@ -91,8 +93,9 @@ export function saveImport(
       onProgress?.((index + 1) / batches.length);
     }
     await editRecords(tx, ledger, 'category', categories.added);
-    const names = importedFileNames(ledgerId);
-    await names.write(tx, { ...(await names.read(tx)), [importId]: fileName });
+    const notes = importNotes(ledgerId);
+    const note = { id: importId, fileName, leftOutIds: unticked.map(({ id }) => id) };
+    await notes.write(tx, [...(await notes.read(tx)), note]);
     return importId;
   });
 }
@@ -101,6 +104,10 @@ export function saveImport(
 export function undoImport({ database }: Runtime, ledgerId: string, importId: string) {
   return database.write(async (tx) => {
     await deleteImported(tx, await ledgerToChange(tx, ledgerId, 'import'), importId);
+    const notes = importNotes(ledgerId);
+    const otherNotes = (await notes.read(tx)).filter(({ id }) => id !== importId);
+    await notes.write(tx, otherNotes);
+
     const book = await readCategoryBook(tx, ledgerId);
     for (const category of book.live) {
       if (category.id !== derivedId(categoryKey(category.type, category.name), importId)) continue;

@@ -12,6 +12,7 @@ import { aiAction, aiConsent } from '../ai/aiAction';
 import { readCategoryDays } from '../ask/categoryDays';
 import { readStanding } from '../plan/standing';
 import { todayOn, type Runtime } from '../runtime';
+import { syncLedger } from '../sync/syncLedger';
 
 interface Week {
   weekStart: Day;
@@ -61,8 +62,15 @@ export async function readSummaryState(
 /** Makes the ledger's summary if one is due and nothing holds it back. */
 export async function makeDueSummary(runtime: Runtime, ledger: Ledger): Promise<void> {
   const { database, api } = runtime;
-  const state = await database.read((db) => readSummaryState(db, runtime, ledger.id));
-  if (state.kind !== 'due' || state.waitsFor) return;
+  const readDue = async (db: Reader) => {
+    const state = await readSummaryState(db, runtime, ledger.id);
+    return state.kind === 'due' && !state.waitsFor ? state : undefined;
+  };
+  if (!(await database.read(readDue))) return;
+  // Staff may have recorded part of the week on other phones.
+  await syncLedger(runtime, ledger.id);
+  const state = await database.read(readDue);
+  if (!state) return;
 
   const { weekStart, aggregates, fingerprint } = state;
   const key = { ledgerId: ledger.id, weekStart };

@@ -35,7 +35,8 @@ export type Intent =
   | 'trend';
 
 export type Grouping = TimeUnit | 'weekday' | 'category' | 'entry';
-export type Order = 'most' | 'least' | 'best' | 'worst';
+export const ORDERS = ['best', 'most', 'worst', 'least'] as const;
+export type Order = (typeof ORDERS)[number];
 
 /** A question as it was understood. An empty list means that it named none. */
 export interface Query {

@@ -10,23 +10,21 @@ import { Segments } from '../../../components/forms/Segments';
 import { Page } from '../../../components/layout/Page';
 import { PAGE_PADDING } from '../../../components/layout/PageBody';
 import { Row, Stack } from '../../../components/layout/Stack';
-import { Sheet } from '../../../components/overlays/Sheet';
 import { useLedger } from '../../../context/ledgers';
-import { useCategoryBook } from '../../../hooks/useCategoryBook';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useMoney } from '../../../hooks/useMoney';
 import { rangeOf, type Candidate, type Preview } from '../../../services/import/previewImport';
-import { CategoryChips } from '../../shared/CategoryChips';
 import { TotalCards } from '../../shared/TotalCards';
 import {
-  NO_CHOICES,
+  firstChoices,
   payeesOf,
   rowsToImport,
   totalsOfRows,
-  withCategory,
   withRows,
   type Payee,
 } from '../import.model';
-import { categoryLabel, listsOf, warningsOf, type ListName, type Warning } from '../import.view';
+import { listsOf, warningsOf, type ListName, type Warning } from '../import.view';
+import { PayeeCategorySheet } from './PayeeCategorySheet';
 import { PreviewItem } from './PreviewItem';
 import { ReadingChoices } from './ReadingChoices';
 
@@ -36,7 +34,7 @@ interface Props {
   /** From 0 to 1 while the entries are being stored. */
   savedShare?: number;
   onAnswer(questionId: string, value: string): void;
-  onImport(rows: Candidate[]): void;
+  onImport(rows: Candidate[], unticked: Candidate[]): void;
   onCancel(): void;
 }
 
@@ -50,10 +48,11 @@ export function PreviewPage({
 }: Props) {
   const ledger = useLedger();
   const money = useMoney(ledger);
-  const book = useCategoryBook(ledger.id).data;
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const [untouched] = useState(() => firstChoices(preview));
+  const [choices, setChoices] = useState(untouched);
   const [listName, setListName] = useState<ListName>();
   const [categorising, setCategorising] = useState<Payee>();
+  useLeaveGuard(choices !== untouched && savedShare === undefined);
 
   const payees = useMemo(() => payeesOf(preview.candidates), [preview]);
   const lists = useMemo(() => listsOf(preview, payees), [preview, payees]);
@@ -109,7 +108,7 @@ export function PreviewPage({
         <Button
           label={`Import ${countOf(rows.length, 'entry', 'entries')}`}
           disabled={rows.length === 0}
-          onPress={() => onImport(rows)}
+          onPress={() => onImport(rows, [...choices.leftOut])}
           style={{ flexGrow: 4 }}
         />
       </Row>
@@ -137,21 +136,13 @@ export function PreviewPage({
           />
         )}
       />
-      {categorising && book && (
-        <Sheet
-          title="Category"
-          subtitle={categorising.name}
+      {categorising && (
+        <PayeeCategorySheet
+          payee={categorising}
+          choices={choices}
+          onChange={setChoices}
           onClose={() => setCategorising(undefined)}
-        >
-          <CategoryChips
-            categories={book.ofType(categorising.type)}
-            chosenId={book.named(categorising.type, categoryLabel(categorising, choices))?.id}
-            onChoose={({ name }) => {
-              setChoices(withCategory(choices, categorising, name));
-              setCategorising(undefined);
-            }}
-          />
-        </Sheet>
+        />
       )}
     </Page>
   );

@@ -129,10 +129,10 @@ export function sheetOf(all: Row[]): Sheet {
   if (rows.length === 0) throw new Refusal('That file has no rows under its headings.');
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
 
-  const headings = header?.cells ?? [];
+  const headings = header?.cells.map((cell) => cell.trim()) ?? [];
   const width = Math.max(headings.length, mostCommon(rows.map(({ cells }) => cells.length)) ?? 0);
   const columns = Array.from({ length: width }, (_, index) =>
-    describe(index, headings[index]?.trim() ?? '', rows),
+    describe(index, headings[index] ?? '', rows),
   );
   return {
     titles: all.slice(0, -rows.length),

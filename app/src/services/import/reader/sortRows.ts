@@ -102,8 +102,8 @@ export function sortRows(sheet: Sheet, money: Column[], amountAt: AmountAt, read
     const problem = amounts.find((each) => each.problem)?.problem;
     const reject = (reason: string, isUnreadable?: boolean) =>
       !leftOut.push(leaveOut(row, reason, isUnreadable));
-    if (!(sheet.isOwnExport && isDated) && isTotal(row, isDated))
-      return reject('A total or a balance.', false);
+    const mayBeTotal = !isTitle && !(sheet.isOwnExport && isDated);
+    if (mayBeTotal && isTotal(row, isDated)) return reject('A total or a balance.', false);
     if (isTitle || sheet.overflows(row))
       return reject('Its columns do not line up with the others.');
     if (problem) return reject(problem.message);

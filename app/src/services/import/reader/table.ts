@@ -17,8 +17,9 @@ export const TOP_ROWS = 60;
 const MAX_COLUMNS = 200;
 /** A spreadsheet can save all of its million rows, most of them empty. */
 const MAX_LINES = 2 ** 20;
+const MAX_ROW_LENGTH = 100_000;
 const TOP_LENGTH = 50_000;
-const SEPARATORS = [',', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
 
 const tooBig = (limit: string) =>
   new Refusal(`A file can have up to ${limit}. Split it and import each part.`);
@@ -32,22 +33,29 @@ export function checkFileSize(sizeBytes: number): void {
 export const looksLikeEntry = (cells: string[]) =>
   cells.some((cell) => isDate(cell)) && cells.some((cell) => isNumber(cell) && !isDate(cell));
 
+const makesSense = (cells: string[]) =>
+  !cells.some((cell) => cell.startsWith(' "')) &&
+  (looksLikeEntry(cells) || cells.some((cell) => HEADINGS.date.is(plain(cell))));
+
 /** Decimal commas and title rows mislead a count of separators, so each is tried for sense. */
-function separatorOf(text: string): string {
+function separatorOf(text: string, newline: '\n' | '\r'): string {
   const sense = (delimiter: string) =>
-    Papa.parse<string[]>(text.slice(0, TOP_LENGTH), { delimiter, preview: TOP_ROWS })
-      .data.filter(({ length }) => length > 1 && length <= MAX_COLUMNS)
-      .map((cells) => looksLikeEntry(cells) || cells.some((cell) => HEADINGS.date.is(plain(cell))))
-      .reduce((score, makesSense) => score + (makesSense ? TOP_ROWS : 1), 0);
+    Papa.parse<string[]>(text.slice(0, TOP_LENGTH), { delimiter, newline, preview: TOP_ROWS })
+      .data.filter(({ length }) => length > 1)
+      .reduce((score, cells) => score + (makesSense(cells) ? TOP_ROWS : 1), 0);
   return bestOf(SEPARATORS, sense) ?? ',';
 }
 
-/** One kind of line end and no space before an opening quote. Quoted text is left as it is. */
-function tidy(text: string, separator: string): string {
-  const quotedOrLineEnd = new RegExp(`(^|[${separator}]) *((?:"[^"]*")+)|\\r\\n?`, 'gm');
-  return text.replace(quotedOrLineEnd, (_, lead = '', field?: string) =>
-    field ? lead + field : '\n',
-  );
+const rowTooLong = () => new Refusal('That file has a row too long to be part of a statement.');
+
+/** Refuses a file that is no table before it is cut into millions of cells. */
+function checkLines(text: string, newline: string): void {
+  for (let start = 0, count = 0; start < text.length; count++) {
+    const next = text.indexOf(newline, start) + 1 || text.length;
+    if (next - start > MAX_ROW_LENGTH) throw rowTooLong();
+    if (count > MAX_LINES) throw tooManyRows();
+    start = next;
+  }
 }
 
 /** The rows of a CSV file that have anything in them. */
@@ -59,20 +67,24 @@ export function readTable(bytes: Uint8Array): Row[] {
       'That is a workbook, ZIP or PDF, not a CSV file. Save it as CSV and try again.',
     );
   }
-  const delimiter = separatorOf(text);
+  // The \r of a Windows line end is trimmed with its cell, so mixed line ends read too.
+  const newline = text.includes('\n') ? '\n' : '\r';
+  checkLines(text, newline);
   const rows: Row[] = [];
   let number = 0;
-  Papa.parse<string[]>(tidy(text, delimiter), {
-    delimiter,
-    newline: '\n',
+  Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text, newline),
+    newline,
     fastMode: false,
     step({ data: cells, errors }) {
       number++;
-      if (number > MAX_LINES + 1 || rows.length > MAX_IMPORT_ROWS + TOP_ROWS) throw tooManyRows();
-      if (errors.length > 0 && cells.some((cell) => cell.includes('\n'))) {
+      if (rows.length > MAX_IMPORT_ROWS + TOP_ROWS) throw tooManyRows();
+      if (errors.length > 0 && cells.some((cell) => cell.includes(newline))) {
         throw new Refusal(`Row ${number} opens a quotation mark (") that is never closed.`);
       }
-      if (cells.slice(MAX_COLUMNS).some(Boolean)) throw tooBig(`${MAX_COLUMNS} columns`);
+      if (cells.some(({ length }) => length > MAX_ROW_LENGTH)) throw rowTooLong();
+      if (cells.slice(MAX_COLUMNS).some((cell) => cell.trim()))
+        throw tooBig(`${MAX_COLUMNS} columns`);
       if (cells.some((cell) => cell.trim()))
         rows.push({ number, cells: cells.slice(0, MAX_COLUMNS) });
     },

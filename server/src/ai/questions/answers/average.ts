@@ -20,6 +20,7 @@ import {
   type Answer,
   type Desk,
 } from './answer';
+import { figureOf, groupsOf } from './groups';
 
 /** What a total is divided by, and the days that it is taken over. */
 interface Divisor {
@@ -68,8 +69,13 @@ export function average(query: Query, desk: Desk): Answer {
   const { amountMinor } = books.total(scope);
   const each = divided(amountMinor, count);
   const over = countOf(Math.round(count * 10) / 10, noun, noun === 'entry' ? 'entries' : undefined);
+  const months = noun === 'month' && count <= MONTHS_IN.year ? groupsOf(scope, noun, desk) : [];
   return {
     text: `On average you ${say.deed(scope.subject, each)} per ${noun} ${say.during(scope)}. That is ${say.money(amountMinor)} over ${over}.`,
-    figures: [{ label: `Average per ${noun}`, amountMinor: each }, say.figure(scope, amountMinor)],
+    figures: [
+      { label: `Average per ${noun}`, amountMinor: each },
+      say.figure(scope, amountMinor),
+      ...months.map((month) => figureOf(month, 'month')),
+    ],
   };
 }

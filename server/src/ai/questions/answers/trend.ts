@@ -9,8 +9,8 @@ import {
 } from '../periods/period';
 import type { Query, Scope } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
-import { subjectName } from '../wording';
-import { isTimeUnit, soleScope, whileTrading, type Answer, type Desk } from './answer';
+import { sentences, subjectName } from '../wording';
+import { divided, isTimeUnit, soleScope, whileTrading, type Answer, type Desk } from './answer';
 
 const USUAL_STEPS = 6;
 const MOST_STEPS = 62;
@@ -38,12 +38,20 @@ function stepsOf({ period }: Scope, unit: TimeUnit, { books }: Desk): Period[] {
   return steps;
 }
 
-function directionOf(amounts: number[]): string {
+/** Halves are steadier to judge by than the first and last figures alone. */
+function averagesOfHalves(amounts: number[]) {
   const half = Math.floor(amounts.length / 2);
-  const sum = (some: number[]) => some.reduce((all, each) => all + each, 0);
-  const [earlier, later] = [sum(amounts.slice(0, half)), sum(amounts.slice(-half))];
-  if (Math.abs(later - earlier) <= Math.abs(earlier) * STEADY_SHARE) return 'steady';
-  return later > earlier ? 'upward' : 'downward';
+  const mean = (some: number[]) =>
+    divided(
+      some.reduce((sum, each) => sum + each),
+      half,
+    );
+  return { earlier: mean(amounts.slice(0, half)), later: mean(amounts.slice(-half)) };
+}
+
+function directionOf(earlier: number, later: number): string {
+  if (Math.abs(later - earlier) <= Math.abs(earlier) * STEADY_SHARE) return 'held steady';
+  return later > earlier ? 'went up' : 'went down';
 }
 
 export function trend(query: Query, desk: Desk): Answer {
@@ -63,9 +71,13 @@ export function trend(query: Query, desk: Desk): Answer {
     ]);
   }
   const when = say.during({ ...scope, period: { from: first.period.from, to: last.period.to } });
-  const direction = directionOf(steps.map(({ amountMinor }) => amountMinor));
+  const { earlier, later } = averagesOfHalves(steps.map(({ amountMinor }) => amountMinor));
   return {
-    text: `The trend in ${subjectName(scope.subject)} was ${direction} overall ${when}. The first ${unit} came to ${say.money(first.amountMinor)} and the last to ${say.money(last.amountMinor)}: ${say.change(last.amountMinor, first.amountMinor)}.`,
+    text: sentences(
+      `On the whole, ${subjectName(scope.subject)} ${directionOf(earlier, later)} ${when}:`,
+      `${say.money(earlier)} a ${unit} in the first half, ${say.money(later)} in the second.`,
+      `The last ${unit} was ${say.change(last.amountMinor, first.amountMinor)} on the first.`,
+    ),
     figures: [
       { label: `Change, first ${unit} to last`, amountMinor: last.amountMinor - first.amountMinor },
       ...steps.map(({ label, amountMinor }) => ({ label, amountMinor })),

@@ -36,6 +36,8 @@ import {
 } from './rule';
 
 const LEAP_CYCLE = 4;
+/** "More than 2000" is a sum of money. */
+const OLDEST_BARE_YEAR = 20;
 const ANY_WEEKDAY = `(?:(?:${WEEKDAYS.join('|')}) (?:plus |the )?)?`;
 const UP_TO = '(?:to|and|until|till|through) (?:the )?';
 
@@ -127,7 +129,7 @@ export const readNamedPeriod = readerOf<Clock, Period>([
   [`${WEEKDAY} (?:of )?(last|this) week`, ([name, which], c) => weekdayOfWeek(name, which, c)],
   [`(last|this) weeks? (?:on )?${WEEKDAY}`, ([which, name], c) => weekdayOfWeek(name, which, c)],
   [
-    `(?:this|current) (?:calendar )?${UNIT}|${UNIT}(?= to date| so far)`,
+    `(?:this|current|all|whole(?! \\w+ of)|entire(?! \\w+ of)) (?:calendar |whole |entire )?${UNIT}(?<!all \\w+s)(?! 20\\d\\d)|${UNIT}(?= to date| so far)`,
     ([unit, bare], { today }) => unitAround(today, unitNamed(unit ?? bare)),
   ],
   [
@@ -170,6 +172,10 @@ export const readNamedPeriod = readerOf<Clock, Period>([
   ],
   [`last ${WEEKDAY}s?`, ([name], { today }) => oneDay(latestWeekday(name, shiftDays(today, -1)))],
   [`(?:this (?:past )?)?${WEEKDAY}`, ([name], { today }) => oneDay(latestWeekday(name, today))],
-  [`(?:(?:calendar )?year )?${YEAR}(?: s)?`, ([year]) => yearOf(`${year}-01-01`)],
+  [
+    `(?:(?:calendar )?year )?${YEAR}(?: s)?`,
+    ([year], { today }) =>
+      yearNumber(today) - Number(year) > OLDEST_BARE_YEAR ? null : yearOf(`${year}-01-01`),
+  ],
   [NTH, ([day], clock) => dayOfLatestMonth(numberOf(day), clock)],
 ]);

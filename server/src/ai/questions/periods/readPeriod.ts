@@ -39,7 +39,7 @@ const readYear = readerOf<Clock, number>([
 
 /** A named period with its year: "March 2026", "Q2 last year", "last March". */
 function readDated(text: string, clock: Clock): Reading {
-  const [lead = '', which] = /^(last|this) /.exec(text) ?? [];
+  const [lead = '', which] = /^(last|previous|this) /.exec(text) ?? [];
   const direct = readNamedPeriod(text, clock);
   const named = direct ?? readNamedPeriod(text.slice(lead.length), clock);
   if (!named?.value.yearless) return direct;
@@ -48,7 +48,7 @@ function readDated(text: string, clock: Clock): Reading {
   const year = readYear(rest, clock);
   if (year) return { value: inYear(value, year.value), rest: year.rest };
   if (direct) return direct;
-  const stillRunning = which === 'last' && value.to >= clock.today;
+  const stillRunning = which !== 'this' && value.to >= clock.today;
   return { value: shiftPeriod(value, stillRunning ? -1 : 0, 'year'), rest };
 }
 
@@ -82,7 +82,7 @@ const readNarrowing = readerOf<null, Narrow>([
         endingOn(to, numberOf(count), unitNamed(unit)),
   ],
   [
-    `${NTH} ${UNIT} (?:of|in)`,
+    `${NTH} (?:${UNIT} )?(?:of|in)`,
     ([nth, name]) =>
       (period) => {
         const unit = unitNamed(name);
@@ -115,11 +115,12 @@ const readCurrent = readerOf<Clock, Period>([
 
 /** A period, or a part of one: "the first half of last year". */
 function readPart(text: string, clock: Clock): Reading {
+  const dated = readDated(text, clock);
   const narrowing = readNarrowing(text, null);
   const whole =
     narrowing && (readDated(narrowing.rest, clock) ?? readCurrent(narrowing.rest, clock));
   const part = whole && narrowing.value(whole.value);
-  return part ? { value: part, rest: whole.rest } : readDated(text, clock);
+  return part && whole.rest !== dated?.rest ? { value: part, rest: whole.rest } : dated;
 }
 
 /** One end of a span, which may be "the start of March" or "the end of the year". */
@@ -142,6 +143,8 @@ function spanOf(first: Period, last: Period): Period {
     end = inYear(last, yearNumber(first.from));
     if (end.to < first.from) end = shiftPeriod(end, 1, 'year');
   }
+  // "Monday to Friday", asked on a Wednesday, is last week's.
+  if (start.from > end.to && unitOf(start) === 'day') start = shiftPeriod(start, -1, 'week');
   if (start.from > end.to) throw new Unanswerable('That period ends before it starts.');
   const yearless = first.yearless && last.yearless;
   return { from: start.from, to: end.to, ends: [start, end], yearless };

@@ -1,6 +1,6 @@
 import { listOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
-import type { Category, Query } from '../query';
+import { ORDERS, type Category, type Query } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
 import { COMMANDS } from '../vocabulary/outOfScope';
 import { namesSubject } from './subjects';
@@ -58,8 +58,7 @@ function asksTwice(terms: Term[]): boolean {
       mentions(terms.slice(0, at), 'asking'),
   );
   const addsSomething = (term: Term) =>
-    term.period ??
-    (namesSubject(term) || hasCue(term, 'most', 'least', 'best', 'worst', 'average'));
+    term.period ?? (namesSubject(term) || hasCue(term, ...ORDERS, 'average'));
   return second >= 0 && terms.slice(second).some(addsSomething);
 }
 
@@ -72,6 +71,17 @@ function pairsSubjectsWithPeriods(terms: Term[], { subjects }: Query): boolean {
   return named.length > 1 && /S+P+S+P|P+S+P+S/.test(shape);
 }
 
+/** Two periods with nothing to join them are one that was not understood. */
+const hasUnjoinedPeriods = (terms: Term[], { intent, periods }: Query) =>
+  intent === 'total' &&
+  periods.length > 1 &&
+  terms.filter(({ period }) => period).length > 1 &&
+  !mentions(terms, 'and', 'or');
+
+/** Profit has had the wages taken off already. */
+const takesOffTwice = (terms: Term[], { subjects }: Query) =>
+  mentions(terms, 'minus') && subjects.length > 1 && subjects[0]?.measure === 'profit';
+
 /** "How many staff" counts people, not the entries under Wages. */
 const countsThings = (terms: Term[]) =>
   !mentions(terms, 'entry') && terms.some(({ isPart }) => isPart !== undefined);
@@ -81,7 +91,9 @@ export function checkNothingDropped(terms: Term[], query: Query): void {
   const { intent, top, place } = query;
   if (
     pairsSubjectsWithPeriods(terms, query) ||
-    (intent !== 'total' && asksTwice(terms)) ||
+    hasUnjoinedPeriods(terms, query) ||
+    takesOffTwice(terms, query) ||
+    (intent !== 'total' && query.subjects.length < 2 && asksTwice(terms)) ||
     (intent !== 'rank' && (top || place || mentions(terms, 'when'))) ||
     (intent === 'count' && countsThings(terms))
   ) {

@@ -1,80 +1,114 @@
 import { ALL_TIME } from '@tillnote/core/days';
 import { weekdayOf } from '../periods/period';
+import { ORDERS } from '../query';
 import { TIME_UNITS, WEEKDAYS } from '../vocabulary/calendar';
 import { namesSubject } from './subjects';
 import { hasCue, mentions, says, type Term } from './terms';
 
-type Rereading = (term: Term, at: number, terms: Term[]) => Term | Term[] | false | undefined;
+/** Gives what stands in a term's place, or nothing to leave it as it is. */
+type Rereading = (term: Term, at: number, terms: Term[]) => Term | Term[] | undefined;
 
 const textOf = (term: Term | undefined) => term?.words.join(' ').replace(/^the /, '') ?? '';
-const isBareWeekday = (term: Term) => [...WEEKDAYS, 'weekend'].includes(textOf(term));
-const RANKS = ['most', 'least', 'best', 'worst'] as const;
+const isOneOf = (term: Term | undefined, ...texts: string[]) => texts.includes(textOf(term));
+const isBareWeekday = (term: Term) => isOneOf(term, ...WEEKDAYS, 'weekend');
+const namesCategory = (terms: Term[]) => terms.some(({ categories }) => categories);
 
-const REREADINGS: Rereading[] = [
-  // "A typical Saturday" is every Saturday, not the last one.
-  (term, _, terms) => {
-    const hasOtherPeriod = terms.some((each) => each.period && !isBareWeekday(each));
-    const isComparing = mentions(terms, 'versus', 'comparative');
-    const isHabit =
-      mentions(terms, 'average', 'habit', 'per') ||
-      (isComparing
-        ? mentions(terms, 'present') && !hasOtherPeriod && !says(terms, 'did')
-        : hasOtherPeriod);
-    if (!term.period || !isBareWeekday(term) || !isHabit) return false;
-    const weekdays = [...new Set([term.period.from, term.period.to].map(weekdayOf))];
-    return { words: term.words, weekdays };
-  },
+/** "A typical Saturday" is every Saturday, not the last one. */
+const everySuchWeekday: Rereading = (term, _, terms) => {
+  if (!term.period || !isBareWeekday(term)) return;
+  const hasOtherPeriod = terms.some((each) => each.period && !isBareWeekday(each));
+  const isGeneral = mentions(terms, 'versus', 'comparative')
+    ? mentions(terms, 'present') && !hasOtherPeriod && !says(terms, 'did')
+    : hasOtherPeriod;
+  if (!isGeneral && !mentions(terms, 'average', 'habit', 'per')) return;
+  const { from, to } = term.period;
+  return { words: term.words, weekdays: [...new Set([from, to].map(weekdayOf))] };
+};
 
-  // "My best month so far" looks at every month, not at this one.
-  (term, _, terms) => {
-    const unit = TIME_UNITS.find((each) => term.words[0]?.startsWith(each));
-    if (!term.period || !unit || !/so far|to date/.test(textOf(term))) return false;
-    return (
-      mentions(terms, ...RANKS) && [
-        { words: [unit], cues: [unit] },
-        { ...term, period: ALL_TIME },
-      ]
-    );
-  },
+/** "My best month so far" looks at every month, not at this one. */
+const bestSoFar: Rereading = (term, _, terms) => {
+  const unit = TIME_UNITS.find((each) => term.words[0]?.startsWith(each));
+  if (!unit || !/so far|to date/.test(textOf(term)) || !mentions(terms, ...ORDERS)) return;
+  return [
+    { words: [unit], cues: [unit] },
+    { ...term, period: ALL_TIME },
+  ];
+};
 
-  // "My average sale" and "my biggest sale" are about single entries.
-  (term, at, terms) =>
-    ['sale', 'purchase', 'tip', 'payment'].includes(textOf(term)) &&
-    hasCue(terms[at - 1], 'average', ...RANKS) &&
-    !mentions(terms, ...TIME_UNITS) && [term, { words: [], cues: ['entry'] }],
+/** "My average sale" and "my biggest sale" are about single entries. */
+const singleEntry: Rereading = (term, at, terms) => {
+  if (!isOneOf(term, 'sale', 'purchase', 'tip', 'payment') || mentions(terms, ...TIME_UNITS))
+    return;
+  if (hasCue(terms[at - 1], 'average', ...ORDERS)) return [term, { words: [], cues: ['entry'] }];
+};
 
-  // In "compare rent with wages", the small word is what parts the sides.
-  (term, at, terms) =>
-    ['to', 'with'].includes(textOf(term)) &&
-    mentions(terms.slice(0, at), 'versus') &&
-    terms.slice(0, at).some(namesSubject) &&
-    terms.slice(at).some(namesSubject) && { ...term, cues: ['versus'] },
+/** In "compare rent with wages", the small word is what parts the sides. */
+const comparedWith: Rereading = (term, at, terms) => {
+  if (!isOneOf(term, 'to', 'with')) return;
+  const [before, after] = [terms.slice(0, at), terms.slice(at)];
+  if (mentions(before, 'versus') && before.some(namesSubject) && after.some(namesSubject)) {
+    return { ...term, cues: ['versus'] };
+  }
+};
 
-  // "Am I up this month?", with nothing to be up on, asks for the profit.
-  (term, _, terms) =>
-    ['up', 'down'].includes(textOf(term)) &&
-    says(terms, 'i', 'we') &&
-    !terms.some(namesSubject) &&
-    !mentions(terms, 'versus', 'yearOnYear', 'earning', 'making', 'paying') &&
-    !says(terms, 'from', 'since') && { ...term, cues: ['profit'] },
+/** "Am I up this month?", with nothing to be up on, asks for the profit. */
+const upOrDown: Rereading = (term, _, terms) => {
+  if (!isOneOf(term, 'up', 'down') || !says(terms, 'i', 'we')) return;
+  const hasSubject = terms.some(namesSubject) || mentions(terms, 'earning', 'making', 'paying');
+  const hasBaseline = mentions(terms, 'versus', 'yearOnYear') || says(terms, 'from', 'since');
+  if (!hasSubject && !hasBaseline) return { ...term, cues: ['profit'] };
+};
 
-  // "What I made after expenses" is profit, and "profit after expenses" says it twice.
-  (term, at, terms) => {
-    const start = terms.findIndex((each) => hasCue(each, 'minus'));
-    const end = terms.findIndex(
-      (each, index) =>
-        index > start && (!hasCue(each, 'filler', 'paying') || textOf(each) === 'everything'),
-    );
-    const takesAllCosts = hasCue(terms[end], 'expense') || textOf(terms[end]) === 'everything';
-    if (start < 0 || !takesAllCosts || terms.some(({ categories }) => categories)) return false;
-    return at >= start && at <= end && { ...term, cues: ['profit'] };
-  },
+/** "Was May my best month?" and "is rent my biggest cost?" are answered by ranking them all. */
+const guessedWinner: Rereading = (term, _, terms) => {
+  if (!isOneOf(terms[0], 'is', 'was', 'are', 'were') || mentions(terms, 'or')) return;
+  const first = terms.find((each) => each.period ?? each.categories ?? hasCue(each, ...ORDERS));
+  if (term !== first || term.cues || !mentions(terms, ...ORDERS)) return;
+  return { words: term.words, cues: term.categories?.map(({ type }) => type) ?? [] };
+};
+
+/** "Have I ever made a loss?" is not answered by one total. */
+const anyLoss: Rereading = (term, _, terms) => {
+  if (!hasCue(term, 'loss') || mentions(terms, 'per', 'average', ...ORDERS)) return;
+  if (says(terms, 'ever') || mentions(terms, 'month')) {
+    return { ...term, cues: ['profit', 'breakdown', 'month'] };
+  }
+};
+
+/** "Income including tips" is all of the income. */
+const includedAnyway: Rereading = (term, at, terms) => {
+  if (!term.categories) return;
+  const including = terms.findIndex((each) => isOneOf(each, 'including', 'incl', 'inc'));
+  if (including >= 0 && at > including && !namesCategory(terms.slice(0, including))) return [];
+};
+
+/** "What I made after expenses" is profit, and "profit after expenses" says it twice. */
+const afterAllCosts: Rereading = (term, at, terms) => {
+  const start = terms.findIndex((each) => hasCue(each, 'minus'));
+  if (start < 0 || at < start || namesCategory(terms)) return;
+  const isAllCosts = (each?: Term) => hasCue(each, 'expense') || isOneOf(each, 'everything');
+  const end = terms.findIndex(
+    (each, index) => index > start && (isAllCosts(each) || !hasCue(each, 'filler', 'paying')),
+  );
+  if (at <= end && isAllCosts(terms[end])) return { ...term, cues: ['profit'] };
+};
+
+const REREADINGS = [
+  everySuchWeekday,
+  bestSoFar,
+  singleEntry,
+  comparedWith,
+  upOrDown,
+  guessedWinner,
+  anyLoss,
+  includedAnyway,
+  afterAllCosts,
 ];
 
 /** Settles the terms whose meaning rests on the rest of the question. */
 export function inContext(terms: Term[]): Term[] {
   return REREADINGS.reduce(
-    (current, reread) => current.flatMap((term, at) => reread(term, at, current) || term),
+    (current, reread) => current.flatMap((term, at) => reread(term, at, current) ?? term),
     terms,
   );
 }

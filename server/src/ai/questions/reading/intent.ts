@@ -1,6 +1,6 @@
 import { ALL_TIME, dayCount } from '@tillnote/core/days';
 import { naturalUnit, unitOf, wholeMonthsIn, type Period } from '../periods/period';
-import type { Grouping, Intent, Order, Query } from '../query';
+import { ORDERS, type Grouping, type Intent, type Order, type Query } from '../query';
 import { tooTangled } from '../unanswerable';
 import { TIME_UNITS } from '../vocabulary/calendar';
 import type { Cue } from '../vocabulary/cues';
@@ -37,7 +37,7 @@ export function intentOf(
 ): Intent | undefined {
   const has = (...cues: Cue[]) => mentions(terms, ...cues);
   const hasSides = [subjects, periods, weekdays].some(({ length }) => length > 1);
-  const ranks = has('most', 'least', 'best', 'worst');
+  const ranks = has(...ORDERS);
   const moves = has('rise', 'fall', 'change');
   const compares = has('versus', 'comparative', 'minus', 'yearOnYear');
   const averages = has('average', 'habit');
@@ -62,7 +62,10 @@ export function intentOf(
   if (moves && !compares && !hasSides && isLongRun(periods[0])) return 'trend';
   if (moves || compares) return onlyIf(!(averages || has('per')) || weekdays.length > 1, 'compare');
   if (has('breakdown')) return onlyIf(!averages || has('weekday'), 'breakdown');
-  if (averages || has('per')) return has('weekday') ? 'breakdown' : 'average';
+  // "My annual income for 2026" is that year's total.
+  const [period] = periods;
+  const isOneUnit = TIME_UNITS.some((unit) => has(unit) && period && unitOf(period) === unit);
+  if (averages || (has('per') && !isOneUnit)) return has('weekday') ? 'breakdown' : 'average';
   return has('where') || asksWhatOn(terms) ? 'rank' : undefined;
 }
 
@@ -73,7 +76,7 @@ export function groupingOf(terms: Term[], period: Period = ALL_TIME): Grouping |
   const [grouping, another] = GROUPINGS.filter((each) => mentions(terms, each));
   if (another && !(grouping === 'weekday' && another === 'day')) throw tooTangled();
   if (!grouping && mentions(terms, 'when')) return naturalUnit(period);
-  if (grouping !== 'day' || !mentions(terms, 'most', 'least', 'best', 'worst')) return grouping;
+  if (grouping !== 'day' || !mentions(terms, ...ORDERS)) return grouping;
 
   // "Which day is busiest?" is about every week; "which day was busiest?" is about one date.
   const isDated = terms.some((term) => term.period ?? term.top) || mentions(terms, 'per');
@@ -84,9 +87,7 @@ export function groupingOf(terms: Term[], period: Period = ALL_TIME): Grouping |
 }
 
 export function ordersOf(terms: Term[]): Order[] {
-  const orders = (['best', 'most', 'worst', 'least'] as const).filter((each) =>
-    mentions(terms, each),
-  );
+  const orders = ORDERS.filter((each) => mentions(terms, each));
   // "Top 3 best days" and "top 3 worst days" name one order, not two.
   const named = mentions(terms, 'and')
     ? orders

@@ -1,6 +1,7 @@
 import { STARTER_CATEGORIES } from '@tillnote/core/categories';
 import { stemOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
+import { EVERYDAY_WORDS } from '../vocabulary/shorthand';
 
 const SHORTEST_MENDED = 4;
 const LONG_WORD = 6;
@@ -26,12 +27,17 @@ function isSmallSlip(typed: string, known: string): boolean {
 }
 
 function hasStrayLetter(typed: string, known: string): boolean {
-  if (typed.length < LONG_WORD) return false;
+  if (typed.length < LONG_WORD - Number(EVERYDAY_WORDS.includes(known))) return false;
   const shortened = withOneDropped(known);
   const isNear = (each: string, at: number) =>
     typed.length >= VERY_LONG_WORD ? shortened.includes(each) : shortened[at] === each;
   return withOneDropped(typed).some((each, at) => each === known || isNear(each, at));
 }
+
+const soundsLike = (typed: string, known: string) =>
+  EVERYDAY_WORDS.includes(known) &&
+  Math.abs(typed.length - known.length) <= 1 &&
+  (consonantsOf(typed) === consonantsOf(known) || known.startsWith(typed));
 
 /** The known words that a misspelt one was meant to be. The name of a real thing is left alone. */
 export function mendSpelling(word: string, known: readonly string[]): string[] {
@@ -42,7 +48,7 @@ export function mendSpelling(word: string, known: readonly string[]): string[] {
   if (rankCategories(word, STARTER_CATEGORIES).length > 0) return [word];
 
   const near = alike.filter(({ length }) => Math.abs(length - word.length) <= 2);
-  for (const isSlip of [isSmallSlip, hasStrayLetter]) {
+  for (const isSlip of [isSmallSlip, hasStrayLetter, soundsLike]) {
     const meant = near.find((each) => isSlip(word, each) || isSlip(stem, stemOf(each)));
     if (meant) return [meant];
   }

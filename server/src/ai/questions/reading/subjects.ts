@@ -41,7 +41,10 @@ function checkSide(category: Category, clause: Term[]): void {
     `How much did I ${type === 'income' ? 'take in' : 'spend on'} ${name} this year?`,
   ];
   if (mentions(clause, 'profit')) {
-    throw new Unanswerable(`I can give the whole shop's profit, but not ${name}'s.`, wouldWork);
+    throw new Unanswerable(
+      `I can give the whole shop's profit, but not that of ${name} alone.`,
+      wouldWork,
+    );
   }
   if ((typeImplied(clause) ?? type) !== type) {
     const side = type === 'income' ? 'money coming in' : 'money going out';

@@ -17,19 +17,17 @@ import { SHORTHAND } from '../vocabulary/shorthand';
 import { ALIASES } from './categoryNames';
 import { mendSpelling } from './spelling';
 
-const KNOWN_WORDS = [
-  ...new Set(
-    [
-      ...MONTHS,
-      ...WEEKDAYS,
-      PERIOD_WORDS,
-      ...Object.values(CUES),
-      ...Object.keys({ ...SEASONS, ...CARDINALS, ...ORDINALS }),
-      ...Object.values(OUT_OF_SCOPE),
-      ...ALIASES.map(([phrase]) => phrase),
-    ].flatMap(wordsOf),
-  ),
-];
+const KNOWN_WORDS = new Set(
+  [
+    ...MONTHS,
+    ...WEEKDAYS,
+    PERIOD_WORDS,
+    ...Object.values(CUES),
+    ...Object.keys({ ...SEASONS, ...CARDINALS, ...ORDINALS }),
+    ...Object.values(OUT_OF_SCOPE),
+    ...ALIASES.map(([phrase]) => phrase),
+  ].flatMap(wordsOf),
+);
 
 const MONTH_START = MONTHS.map((month) => month.slice(0, 3)).join('|');
 const RANGE_DASH = new RegExp(
@@ -57,6 +55,7 @@ function spellOut(question: string, locale: string): string {
     .replace(RANGE_DASH, ' to ')
     .replace(/\b(last|this|in the|during the) fall\b/g, '$1 autumn')
     .replace(/\b(more|less|better|worse|higher|lower) then\b/g, '$1 than')
+    .replace(/[£$€¥₹] ?\d[\d,.]*/g, ' given amount ')
     .replace(/%/g, ' percent ')
     .replace(/\+|,(?! ?\d)/g, ' plus ');
 }
@@ -64,9 +63,10 @@ function spellOut(question: string, locale: string): string {
 /** The question as plain words, with abbreviations written out and slips of the thumb mended. */
 export function plainWords(question: string, { locale, categories }: AiContext): string[] {
   const ownWords = categories.flatMap(({ name }) => wordsOf(name));
-  const known = [...ownWords, ...KNOWN_WORDS];
   return wordsOf(spellOut(question, locale)).flatMap((word) => {
     if (ownWords.includes(word)) return word;
-    return SHORTHAND.get(word)?.split(' ') ?? mendSpelling(word, known);
+    const inFull = SHORTHAND.get(word);
+    if (inFull) return inFull.split(' ');
+    return KNOWN_WORDS.has(word) ? word : mendSpelling(word, [...ownWords, ...KNOWN_WORDS]);
   });
 }

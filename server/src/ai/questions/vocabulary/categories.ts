@@ -20,7 +20,9 @@ export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
 
 /** Beside the shared vocabulary's names: what makes up much of a category, if not all of it. */
 export const LARGE_PARTS: Partial<Record<BuiltInName, string>> = {
-  Stock: 'on goods, cost of goods, cost of goods sold, cogs, suppliers, restocking, wholesaler',
+  Stock:
+    'on goods, cost of goods, cost of goods sold, cogs, food costs, suppliers, restocking, wholesaler',
+  Supplies: 'cleaning supplies',
   Utilities: 'lighting, lights',
   Transport: 'getting around, delivery, van, vehicle',
   Repairs: 'fixing things, equipment repairs',

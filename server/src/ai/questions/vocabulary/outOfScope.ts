@@ -13,7 +13,7 @@ export const OUT_OF_SCOPE: Record<string, string> = {
   'I can give you figures from your books, but not reasons or advice.': `why, should, afford, advice,
     advise, recommend, suggest, how can, how could, how do i, how do we, how to, can i, can we,
     could i, could we, what if, too, enough, worth it, to increase, to improve, to grow, save,
-    any tips for, any tips on, some tips, whats a good, what is a good, meaning, define, explain`,
+    any tips for, any tips on, some tips, whats a good, what is a good, meaning, define, explain, any good`,
 
   'Your books show what was paid and received, not what is owed. For tax, ask your accountant.': `owe,
     owed, owing, due, debt, unpaid, outstanding, overdue, have to pay, need to pay, deductible,
@@ -21,7 +21,10 @@ export const OUT_OF_SCOPE: Record<string, string> = {
 
   'I only see totals by category and day, not people, products or single entries. Search All records for those.': `who,
     whos, whom, customer, client, product, item, seller, selling, dish, single, receipt, invoice,
-    which supplier, which employee, which staff, staff member, member of staff`,
+    which supplier, which employee, which staff, staff member, member of staff, given amount, fixed costs, fixed expenses`,
+
+  'I am here for questions about your income, expenses and profit.':
+    'are you, do you like, your name',
 
   'Your books keep the day of an entry, but not the time.': `hour, hourly, what time, time of day,
     morning, afternoon, evening, lunchtime, oclock`,

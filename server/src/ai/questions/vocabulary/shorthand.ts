@@ -13,9 +13,17 @@ export const SHORTHAND = new Map(Object.entries({
   wtd: 'this week to date', qtd: 'this quarter to date', thru: 'through', til: 'until',
   avg: 'average', ave: 'average', tot: 'total', amt: 'amount', pct: 'percent', diff: 'difference',
   rev: 'revenue', exp: 'expenses', exps: 'expenses', elec: 'electricity', biz: 'business',
-  stok: 'stock', rnt: 'rent', payed: 'paid', mad: 'made', mak: 'make', sails: 'sales',
+  stok: 'stock', rnt: 'rent', payed: 'paid', mad: 'made', mak: 'make', tak: 'take',
+  ern: 'earn', sails: 'sales',
   prophet: 'profit', loose: 'lose', hw: 'how', hwo: 'how', howd: 'how did',
   mch: 'much', wat: 'what', wht: 'what', wot: 'what', wats: 'whats', whatd: 'what did',
   whatve: 'what have', whatre: 'what are', wich: 'which', teh: 'the', waz: 'was', u: 'you',
   r: 'are', n: 'and', pls: 'please', plz: 'please', thx: 'thanks', abt: 'about', gimme: 'give me',
 }));
+
+/** So common in questions that anything near one is taken for it. */
+// prettier-ignore
+export const EVERYDAY_WORDS = [
+  'much', 'which', 'last', 'today', 'week', 'month', 'year', 'total', 'spend', 'spent', 'income',
+  'profit', 'sales', 'wages', 'rent', 'stock', 'average',
+];

@@ -1,0 +1,224 @@
+import { STARTER_CATEGORIES } from '@tillnote/core/categories';
+import { daySchema } from '@tillnote/core/days';
+import { amountSchema, signedAmount } from '@tillnote/core/records';
+import { Refusal } from '@tillnote/core/refusal';
+import fc from 'fast-check';
+import { readStatement } from './readStatement';
+import { MAX_IMPORT_ROWS, readTable } from './table';
+
+const SETTING = {
+  today: '2026-12-31',
+  locale: 'en-GB',
+  currency: 'GBP',
+  minorDigits: 2,
+  categories: STARTER_CATEGORIES,
+};
+const HEAD = 'Date,Details,Amount\n';
+
+const read = (file, answers, setting) =>
+  readStatement(readTable(new Uint8Array(Buffer.from(file))), { ...SETTING, ...setting }, answers);
+const amountsOf = (...args) => read(...args).entries.map(signedAmount);
+const datesOf = (...args) => read(...args).entries.map(({ date }) => date);
+
+test.each([
+  '-1234.50',
+  '(£1,234.50)',
+  '1.234,50-',
+  '−1 234,5',
+  '1234.50 DR',
+  '£-1234.5',
+  '-1.2345E+03',
+  '-1234.4999999999998',
+])('%s is 1,234.50 going out', (cell) =>
+  expect(amountsOf(`${HEAD}2026-03-04,Tea,"${cell}"`)).toEqual([-123450]),
+);
+
+test.each([
+  '4/3/26',
+  '04.03.2026',
+  '2026/3/4',
+  '20260304',
+  '4-Mar-26',
+  'Wednesday, March 4th, 2026',
+  '4. März 2026',
+  '2026-03-04T23:30:00-08:00',
+  '46085',
+])('%s is 4 March 2026', (cell) =>
+  expect(datesOf(`${HEAD}"${cell}",Tea,-1`)).toEqual(['2026-03-04']),
+);
+
+test('text is the same in UTF-8, UTF-16 and Windows-1252', () => {
+  const file = `${HEAD}2026-03-04,Café’s,-£1`;
+  const utf16 = () => Buffer.from(`\ufeff${file}`, 'utf16le');
+  for (const bytes of [
+    file,
+    utf16(),
+    utf16().swap16(),
+    Buffer.from(file.replace('’', '\x92'), 'latin1'),
+  ]) {
+    expect(read(bytes).entries).toMatchObject([{ note: 'Café’s', amountMinor: 100 }]);
+  }
+});
+
+test('each row that cannot be read is listed with its number and the reason', () => {
+  const rows = [
+    '2026-03-04,Tea,-1.00',
+    '',
+    '2026-02-30,Tea,2.00',
+    '2026-03-05,Tea,n/a',
+    '2026-03-05,Tea,1,234.00',
+    '2026-03-05,Tea,1.005',
+    '2026-03-05,Tea,€4.00',
+    ',Tea,7.00',
+    '2026-03-06;Tea;8.00',
+  ];
+  const { entries, leftOut } = read(HEAD + rows.join('\n'));
+  expect(entries).toHaveLength(1);
+  expect(leftOut.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
+    '4 “2026-02-30” is not a date.',
+    '5 “n/a” is not an amount.',
+    '6 Its columns do not line up with the others.',
+    '7 “1.005”: This currency has at most 2 decimals.',
+    '8 It is in €, not GBP.',
+    '9 It has no date.',
+    '10 Its columns do not line up with the others.',
+  ]);
+});
+
+test('a payee called Total stays, and a row that is the total does not', () => {
+  expect(
+    amountsOf(`${HEAD}1/3/26,Tea,-1\n2/3/26,Tea,-2\n3/3/26,Total,-40\n3/3/26,Total,-43`),
+  ).toEqual([-100, -200, -4000]);
+});
+
+test('a negative expense is money back', () => {
+  expect(
+    amountsOf('Date,Type,Amount\n1/3/26,Expense,5\n2/3/26,Expense,6\n3/3/26,Expense,-2'),
+  ).toEqual([-500, -600, 200]);
+});
+
+test('a book in an Income part and an Expenses part takes its sides from them', () => {
+  expect(amountsOf(`Income\n${HEAD}1/3/26,Stall,9\nExpenses\n${HEAD}1/3/26,Tea,2`)).toEqual([
+    900, -200,
+  ]);
+});
+
+test('an amount before tax has its tax added', () => {
+  expect(read('Date,Net,VAT\n1/3/26,-10.00,-2.00').entries).toMatchObject([
+    { amountMinor: 1200, taxMinor: 200 },
+  ]);
+});
+
+describe('the order of day and month', () => {
+  const file = `${HEAD}01/02/2026,Tea,-1`;
+
+  test('the locale breaks a tie, and the owner can overrule it', () => {
+    expect(datesOf(file)).toEqual(['2026-02-01']);
+    expect(datesOf(file, { dateOrder: 'mdy' })).toEqual(['2026-01-02']);
+  });
+
+  test('a locale that writes the year first cannot break it', () => {
+    expect(read(file, {}, { locale: 'sv-SE' }).question.text).toBe('Which day is “01/02/2026”?');
+  });
+
+  test('rows that are only in order one way outweigh the locale', () => {
+    const days = ['01/05', '01/09', '02/03', '02/11', '03/02', '03/10'];
+    expect(datesOf(HEAD + days.map((day) => `${day}/2026,Tea,-1`).join('\n'))[0]).toBe(
+      '2026-01-05',
+    );
+  });
+});
+
+test.each([
+  [
+    'amounts without a side',
+    `${HEAD}${'1/3/26,Tea,2\n'.repeat(4)}`,
+    'expense',
+    { type: 'expense' },
+  ],
+  ['dates without a year', `${HEAD}3 Nov,Tea,-2`, '2025', { date: '2025-11-03' }],
+  [
+    'rows without a date',
+    `${HEAD}13/3/26,Tea,-2\n${',Milk,-7\n'.repeat(3)}`,
+    'above',
+    { date: '2026-03-13', note: 'Milk' },
+  ],
+  [
+    'a column of fees',
+    'Date,Gross,Fee\n13/3/26,-50,-1',
+    'add',
+    { amountMinor: 100, category: 'Bank fees' },
+  ],
+  ['another currency', `${HEAD}13/3/26,Tea,-$2`, 'same', { amountMinor: 200 }],
+])('a file with %s is read once the owner has answered', (_, file, answer, lastEntry) => {
+  const { question } = read(file);
+  expect(read(file, { [question.id]: answer }).entries.at(-1)).toMatchObject(lastEntry);
+});
+
+test.each([
+  ['is empty', ' \n,,\n'],
+  ['not a CSV file', 'PK\x03\x04workbook'],
+  ['No column of dates', 'Item,Amount\nTea,2'],
+  ['Row 2 opens a quotation mark', `${HEAD}1/3/26,"Tea,-2\n2/3/26,Milk,-3\n`],
+  ['a price and a quantity', 'Date,Qty,Price\n1/3/26,3,2.50'],
+  ['up to 200,000 rows', HEAD + '1/3/26,,1\n'.repeat(MAX_IMPORT_ROWS + 1)],
+  ['up to 50 MB', Buffer.alloc(50 * 2 ** 20 + 1)],
+])('a file is refused with "%s"', (reason, file) => {
+  expect(() => read(file)).toThrow(reason);
+});
+
+test('any jumble of cells gives sound entries, a question or a refusal', () => {
+  const heading = fc.constantFrom(
+    'Date',
+    'Amount',
+    'In',
+    'Out',
+    'Balance',
+    'Type',
+    'VAT',
+    'Net',
+    'Fee',
+    '',
+  );
+  const date = fc.constantFrom('2026-03-04', '1/2/26', '13/1/2026', '1/13/2026', '3 Nov', '');
+  const cell = fc.oneof(
+    fc.constantFrom(
+      '',
+      '-',
+      '"',
+      ';',
+      'Total',
+      'DR',
+      'Income',
+      '1.234',
+      '(5,00)',
+      '9e99',
+      '1e-99',
+      '€3',
+    ),
+    fc.integer().map((minor) => String(minor / 100)),
+    fc.string({ unit: 'binary', maxLength: 5 }),
+  );
+  const row = fc.tuple(date, fc.array(cell, { minLength: 1, maxLength: 3 }));
+  fc.assert(
+    fc.property(fc.array(heading, { maxLength: 4 }), fc.array(row), (head, rows) => {
+      const file = [head, ...rows].join('\n');
+      const answers = {};
+      let result;
+      try {
+        while ((result = read(file, answers)).question) {
+          expect(answers).not.toHaveProperty([result.question.id]);
+          answers[result.question.id] = result.question.choices[0].value;
+        }
+      } catch (error) {
+        if (error instanceof Refusal) return;
+        throw error;
+      }
+      for (const entry of result.entries) {
+        amountSchema.parse(entry.amountMinor);
+        daySchema.parse(entry.date);
+      }
+    }),
+    { seed: 5, numRuns: 600 },
+  );
+});

@@ -1,0 +1,158 @@
+import { signedAmount } from '@tillnote/core/records';
+import fc from 'fast-check';
+import { addCategory } from '../../storage/categories';
+import { setEntryDeleted } from '../../storage/entries';
+import { listEntries } from '../../storage/entryList';
+import { listImports } from '../../storage/imports';
+import { openShop } from '../../storage/testing/shop';
+import { BYTE_ORDER_MARK, csvDialectOf, csvLines } from '../export/csv';
+import { recordCells, RECORDS_COLUMNS } from '../export/recordsCsv';
+import { previewImport } from './previewImport';
+import { readTable } from './reader/table';
+import { saveImport, undoImport } from './saveImport';
+
+const MARCH = `Date,Details,Category,Amount
+2026-03-02,Dairy 0412,Stock,-12.50
+2026-03-02,Dairy 0412,Stock,-12.50
+2026-03-09,Spring fair,Fairs,300.00
+`;
+
+async function open(options) {
+  const shop = await openShop(options);
+  const { runtime, ledger, ledgerId } = shop;
+  const preview = (file) =>
+    previewImport(runtime, ledger, readTable(new Uint8Array(Buffer.from(file))));
+  const save = (rows) => saveImport(runtime, { ledgerId, fileName: 'march.csv', rows });
+  const entries = () =>
+    shop.read((db) => listEntries(db, { ledgerId }, { limit: 100, oldestFirst: true }));
+  return {
+    ...shop,
+    preview,
+    save,
+    entries,
+    bringIn: async (file) => save((await preview(file)).candidates),
+    amounts: async () => (await entries()).map(signedAmount),
+    imports: () => shop.read((db) => listImports(db, ledgerId)),
+  };
+}
+
+test('two identical rows both stay, and the same file again adds nothing', async () => {
+  const shop = await open();
+  const { candidates } = await shop.preview(MARCH);
+  await shop.save(candidates);
+  await shop.save(candidates);
+  expect(await shop.preview(MARCH.replaceAll(',', ';'))).toMatchObject({
+    candidates: [],
+    alreadyIn: 3,
+  });
+  expect(await shop.amounts()).toEqual([-1250, -1250, 30000]);
+  expect(await shop.imports()).toMatchObject([
+    { fileName: 'march.csv', count: 3, to: '2026-03-09' },
+  ]);
+});
+
+test('a longer statement adds only its new rows, filed as their payee was before', async () => {
+  const shop = await open();
+  await shop.bringIn(MARCH);
+  const { candidates, lookAlikes } = await shop.preview(`${MARCH}2026-03-03,DAIRY 0977,,-12.50`);
+  expect(candidates).toMatchObject([{ date: '2026-03-03', category: 'Stock' }]);
+  expect(lookAlikes.size).toBe(0);
+});
+
+test('an entry deleted or edited by hand is not brought back by the same file', async () => {
+  const shop = await open();
+  await shop.bringIn(MARCH);
+  const [first, second] = await shop.entries();
+  await shop.write((tx) => setEntryDeleted(tx, first, true));
+  await shop.add({ ...second, amountMinor: 999 });
+  await shop.bringIn(MARCH);
+  expect(await shop.amounts()).toEqual([-999, 30000]);
+});
+
+test('undoing removes its entries and new categories and nothing else, and it can come again', async () => {
+  const shop = await open();
+  await shop.add({ amountMinor: 700 });
+  await undoImport(shop.runtime, shop.ledgerId, await shop.bringIn(MARCH));
+  expect([await shop.amounts(), await shop.imports()]).toEqual([[-700], []]);
+  expect((await shop.book()).named('income', 'Fairs')).toBeUndefined();
+  await shop.bringIn(MARCH);
+  expect(await shop.amounts()).toHaveLength(4);
+});
+
+test('a failure late in an import leaves nothing of it', async () => {
+  const shop = await open();
+  const { candidates } = await shop.preview(MARCH + '2026-03-10,Tea,,-1\n'.repeat(2500));
+  await expect(
+    shop.save(candidates.with(-1, { ...candidates.at(-1), amountMinor: 0 })),
+  ).rejects.toThrow();
+  expect(await shop.entries()).toEqual([]);
+});
+
+test('a typed entry is matched to one row only, a few days either way', async () => {
+  const shop = await open();
+  await shop.add({ amountMinor: 1250, date: '2026-02-27' });
+  await shop.add({ amountMinor: 30000, date: '2026-03-09' });
+  await shop.add({ amountMinor: 30000, date: '2026-03-02', type: 'income' });
+  const { lookAlikes } = await shop.preview(MARCH);
+  expect([...lookAlikes].map(([{ row }, day]) => [row, day])).toEqual([[2, '2026-02-27']]);
+});
+
+test.each([
+  ['en-GB', 'GBP'],
+  ['de-DE', 'KWD'],
+  ['de-CH', 'JPY'],
+])(
+  'records.csv written in %s for %s comes back unchanged, and adds nothing to its own ledger',
+  async (locale, homeCurrency) => {
+    const [source, target] = [await open({ homeCurrency }), await open({ homeCurrency })];
+    await source.write((tx) => addCategory(tx, source.ledgerId, 'expense', '=2+2'));
+    const notes = [
+      '=1+1',
+      '-5 off',
+      "'tis",
+      ' 007 ',
+      '',
+      'Opening balance',
+      '12" boxes, "red"; large\r\npaid cash',
+      'καφές ☕',
+      ...fc.sample(fc.string({ unit: 'grapheme' }), { seed: 1, numRuns: 20 }),
+    ];
+    for (const [at, note] of notes.entries()) {
+      const items = [
+        { name: 'Beans: 1|2', amountMinor: -200 },
+        { name: 'Milk', amountMinor: null },
+      ];
+      const details =
+        at % 2
+          ? { type: 'income' }
+          : { category: '=2+2', paymentMethod: 'card', taxMinor: at, items };
+      await source.add({ note, amountMinor: 1005 + at, date: `${2000 + at}-03-04`, ...details });
+    }
+    const contentOf = async (shop) => {
+      const book = await shop.book();
+      return (await shop.entries()).map((entry) => {
+        const { date, type, amountMinor, note, taxMinor, paymentMethod, items } = entry;
+        return {
+          date,
+          type,
+          amountMinor,
+          note,
+          taxMinor,
+          paymentMethod,
+          items,
+          category: book.of(entry).name,
+        };
+      });
+    };
+    const style = { ...source.ledger, ...csvDialectOf(locale) };
+    const book = await source.book();
+    const rows = (await source.entries()).map((entry) =>
+      recordCells(entry, { category: book.of(entry).name, receipt: '' }, style),
+    );
+    const file = BYTE_ORDER_MARK + csvLines([RECORDS_COLUMNS, ...rows], style.delimiter);
+
+    await target.bringIn(file);
+    expect(await contentOf(target)).toEqual(await contentOf(source));
+    for (const shop of [source, target]) expect((await shop.preview(file)).candidates).toEqual([]);
+  },
+);

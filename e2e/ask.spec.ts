@@ -1,0 +1,55 @@
+import { button, field, heading, openTab, shown, typeEntry } from './support/steps';
+import { expect, openApp, test } from './support/test';
+
+const lastAnswer = (page) => page.getByRole('group', { name: 'Answer' }).last();
+
+async function ask(page, question) {
+  await field(page, 'Question').fill(question);
+  await button(page, 'Send').click();
+}
+
+test('an owner asks about the books, follows up, and meets each limit on the way', async ({
+  page,
+  context,
+}) => {
+  const sent = [];
+  page.on('request', (request) => request.url().endsWith('/ai/ask') && sent.push(request));
+  await openApp(page);
+  await typeEntry(page, { type: 'Income', amount: '45' });
+  await typeEntry(page, { amount: '12.50', category: 'Stock' });
+  await openTab(page, 'Ask AI');
+
+  await test.step('nothing is sent, or lost, without consent', async () => {
+    await ask(page, 'what is my profit today?');
+    await button(page, 'Not now').click();
+    await expect(button(page, 'Not now')).toBeHidden();
+    await expect(field(page, 'Question')).toHaveValue('what is my profit today?');
+    expect(sent).toEqual([]);
+  });
+
+  await test.step('answers cite their figures, and a declined question is free', async () => {
+    await button(page, 'Send').click();
+    await button(page, 'Allow').click();
+    await expect(lastAnswer(page)).toContainText(/profit of £32.50.*Income.*£45.00.*£12.50/);
+    await ask(page, 'who is my best customer?');
+    await expect(lastAnswer(page)).toContainText('did not use an AI action');
+    await ask(page, 'and yesterday?');
+    await expect(lastAnswer(page)).toContainText('profit of £0.00');
+    await expect(shown(page, '28 of 30 AI actions left')).toBeVisible();
+  });
+
+  await test.step('offline, the question waits to be tried again', async () => {
+    await context.setOffline(true);
+    await ask(page, 'stock this month');
+    await expect(page.getByRole('alert')).toContainText('Needs internet');
+    await context.setOffline(false);
+    await button(page, 'Try again').click();
+    await expect(lastAnswer(page)).toContainText('£12.50 on Stock');
+  });
+
+  await test.step('a quota used up elsewhere opens the Paywall', async () => {
+    for (let used = 3; used < 30; used++) await page.request.fetch(sent[0]);
+    await ask(page, 'income today');
+    await expect(heading(page, /AI actions are used up/)).toBeVisible();
+  });
+});

@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import * as imports from './imports';
+import { contextOf } from './kind';
+import * as questions from './questions';
+
+function missesOf(name, kind) {
+  const resolve = (file) => path.join(__dirname, 'cases', name, file);
+  const runCase = kind.load();
+  return readFileSync(resolve('cases.jsonl'), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line))
+    .map((fields) => runCase({ fields, context: contextOf(fields), resolve }))
+    .map(({ label, verdicts }) => `${Object.values(verdicts)}: ${label}`)
+    .filter((line) => !line.startsWith('right'));
+}
+
+test('every sample question is answered or declined rightly, but for four known misses', () => {
+  expect(missesOf('questions', questions)).toEqual([
+    'blank: how much cash did the business generate in june',
+    'blank: which day is normally dead',
+    'wrong: What does profit mean?',
+    'blank: What takes the biggest bite out of my income?',
+  ]);
+});
+
+test('every sample file is read rightly, or asked about where it must be', () => {
+  expect(missesOf('imports', imports)).toEqual([]);
+});

@@ -1,0 +1,120 @@
+import { askQuestion } from '../app/src/services/ask/askQuestion';
+import { aiConsent } from '../app/src/services/ai/aiAction';
+import { readStanding, storedUsage } from '../app/src/services/plan/standing';
+import { makeDueSummary, readSummaryState } from '../app/src/services/summary/weeklySummary';
+import { STARTERS } from '../app/src/screens/ask/ask.model';
+import { addCategory, removeCategory } from '../app/src/storage/categories';
+import { setEntryDeleted } from '../app/src/storage/entries';
+import { openShop } from '../app/src/storage/testing/shop';
+import { startTestServer } from '../server/src/testing/testServer';
+
+let server, now;
+const setClock = (moment) => (now = new Date(moment).getTime());
+
+beforeAll(async () => {
+  setClock('2026-10-21T12:00');
+  server = await startTestServer({ now: () => now });
+});
+afterAll(() => server.close());
+beforeEach(() => void setClock('2026-10-21T12:00'));
+
+async function open({ consent = true } = {}) {
+  const shop = await openShop({ apiUrl: server.url, clock: { now: () => now } });
+  const { runtime, ledger, read } = shop;
+  await shop.write((tx) => aiConsent.write(tx, consent));
+  return {
+    ...shop,
+    calls: jest.spyOn(runtime.api, 'call').mock.calls,
+    ask: (question, earlier) => askQuestion(runtime, ledger, question, earlier),
+    used: async () => (await read((db) => readStanding(db, now))).usage.used,
+    state: () => read((db) => readSummaryState(db, runtime, ledger.id)),
+    summarise: () => makeDueSummary(runtime, ledger),
+  };
+}
+
+describe('Ask AI', () => {
+  test('a question sends no note or entry, and only an answered one costs an action', async () => {
+    const shop = await open();
+    const { id } = await shop.add({ amountMinor: 1250, note: 'Private matter' });
+    expect((await shop.ask('what did I spend today?')).figures[0].amountMinor).toBe(1250);
+    expect((await shop.ask('who is my best customer?')).declined).toBe(true);
+    expect(await shop.used()).toBe(1);
+    expect(JSON.stringify(shop.calls.map(([, , call]) => call))).not.toMatch(
+      new RegExp(`Private|${id}`),
+    );
+  });
+
+  test("a removed category's entries count under its successor", async () => {
+    const { ledgerId, ...shop } = await open();
+    const id = await shop.write((tx) => addCategory(tx, ledgerId, 'expense', 'Packaging'));
+    await shop.add({ category: 'Packaging', amountMinor: 3000 });
+    const { categoryId } = await shop.add({ category: 'Stock', amountMinor: 7000 });
+    await shop.write((tx) => removeCategory(tx, { ledgerId, id }, categoryId));
+    expect((await shop.ask('biggest expense')).figures).toEqual([
+      { label: 'Stock', amountMinor: 10000 },
+    ]);
+  });
+
+  test('every suggested question can be answered', async () => {
+    const shop = await open();
+    for (const date of ['2026-06-01', '2026-09-10', '2026-10-20']) {
+      await shop.add({ date });
+      await shop.add({ date, type: 'income' });
+    }
+    for (const question of STARTERS)
+      expect(await shop.ask(question)).toMatchObject({ declined: false });
+  });
+});
+
+describe('the weekly summary', () => {
+  test('it is due from Monday midnight, and is made once', async () => {
+    const shop = await open();
+    await shop.add({ type: 'income', amountMinor: 4500 });
+    setClock('2026-10-25T23:59');
+    await shop.summarise();
+    expect([await shop.state(), shop.calls]).toEqual([{ kind: 'none' }, []]);
+
+    setClock('2026-10-26T00:00');
+    await shop.summarise();
+    await shop.summarise();
+    expect(await shop.state()).toEqual({
+      kind: 'ready',
+      weekStart: '2026-10-19',
+      text: expect.stringContaining('£45.00'),
+    });
+    expect(shop.calls.filter(([route]) => route.endsWith('summary'))).toHaveLength(1);
+  });
+
+  test('a change to the week hides it until it is made again, at no further cost', async () => {
+    const shop = await open();
+    await shop.add({ date: '2026-10-14', amountMinor: 500 });
+    await shop.summarise();
+    await shop.add({ date: '2026-10-18', amountMinor: 700 });
+    expect((await shop.state()).kind).toBe('due');
+    await shop.summarise();
+    expect((await shop.state()).text).toContain('spent £12.00');
+    expect(await shop.used()).toBe(1);
+  });
+
+  test('an empty week leaves the summary before it, until that week is emptied too', async () => {
+    const shop = await open();
+    const entry = await shop.add({ date: '2026-10-14' });
+    await shop.summarise();
+    setClock('2026-10-27T09:00');
+    expect(await shop.state()).toMatchObject({ kind: 'ready', weekStart: '2026-10-12' });
+    await shop.write((tx) => setEntryDeleted(tx, entry, true));
+    expect(await shop.state()).toEqual({ kind: 'none' });
+  });
+
+  test('without consent, or with no actions left, it waits and sends nothing', async () => {
+    const shop = await open({ consent: false });
+    await shop.add({ date: '2026-10-14' });
+    await shop.summarise();
+    expect((await shop.state()).waitsFor).toBe('consent');
+
+    await shop.write((tx) => aiConsent.write(tx, true));
+    await shop.write((tx) => storedUsage().write(tx, { monthKey: '2026-10', used: 30, limit: 30 }));
+    await shop.summarise();
+    expect([(await shop.state()).waitsFor, shop.calls]).toEqual(['quota', []]);
+  });
+});
