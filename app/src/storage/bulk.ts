@@ -10,24 +10,42 @@ const ROWS_A_STATEMENT = 2000;
 export const isAnyOf = (column: SQLiteColumn, values: readonly string[]): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
-/** Inserts the rows, and overwrites those whose key is taken. */
-export async function upsertRows<Table extends SQLiteTable>(
+const namesOf = (columns: SQLiteColumn[]) => columns.map(({ name }) => name).join();
+
+function upsertStatement(table: SQLiteTable, key: SQLiteColumn[], rows: unknown[][]): SQL {
+  const columns = Object.values(getTableColumns(table));
+  const changes = columns
+    .filter((column) => !key.includes(column))
+    .map(({ name }) => `${name} = excluded.${name}`);
+  const insert = `insert into ${getTableName(table)} (${namesOf(columns)})
+    select ${columns.map((_, index) => `cells ->> '$[${index}]'`).join()}`;
+  const onConflict = `on conflict (${namesOf(key)}) do update set ${changes.join()}`;
+  // The offset keeps the inner query apart, so that a row is parsed once and not once a column.
+  const parsed = sql`select jsonb(value) as cells from json_each(${JSON.stringify(rows)}) limit -1 offset 0`;
+  return sql`${sql.raw(insert)} from (${parsed}) where true ${sql.raw(onConflict)}`;
+}
+
+type RowOf<Table extends SQLiteTable> = Table['$inferSelect'];
+
+/** Inserts the rows, and overwrites those whose key is taken. `derived` fills further fields. */
+export async function upsertRows<
+  Table extends SQLiteTable,
+  Row extends Omit<RowOf<Table>, Derived>,
+  Derived extends string = never,
+>(
   tx: Writer,
   table: Table,
   key: SQLiteColumn[],
-  rows: readonly Table['$inferSelect'][],
+  rows: readonly Row[],
+  derived?: Record<Derived, (row: Row) => unknown>,
 ): Promise<void> {
-  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const insert = `insert into ${getTableName(table)} (${columns.map(([, { name }]) => name).join()})
-    select ${columns.map((_, index) => `value ->> ${index}`).join()}`;
-  const changes = columns
-    .filter(([, column]) => !key.includes(column))
-    .map(([, { name }]) => `${name} = excluded.${name}`);
-  const onConflict = `on conflict (${key.map(({ name }) => name).join()}) do update set ${changes.join()}`;
-
+  const cells = Object.keys(getTableColumns(table)).map(
+    (field) => derived?.[field as Derived] ?? ((row: Row) => row[field as keyof Row]),
+  );
   for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_A_STATEMENT);
-    const json = JSON.stringify(batch.map((row) => columns.map(([field]) => row[field])));
-    await tx.run(sql`${sql.raw(insert)} from json_each(${json}) where true ${sql.raw(onConflict)}`);
+    const batch = rows
+      .slice(start, start + ROWS_A_STATEMENT)
+      .map((row) => cells.map((cellOf) => cellOf(row)));
+    await tx.run(upsertStatement(table, key, batch));
   }
 }

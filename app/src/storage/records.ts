@@ -76,14 +76,12 @@ export function putRecords<Kind extends StoredKind>(
   syncState: SyncState,
 ): Promise<void> {
   const table = RECORD_TABLES[kind as StoredKind];
-  const rows = values.map((value: RecordOf<StoredKind>) => ({
-    ...value,
-    ledgerId,
-    syncState,
-    syncError: null,
-    searchText: searchTextOf(value),
-  }));
-  return upsertRows(tx, table, [table.ledgerId, table.id], rows);
+  return upsertRows(tx, table, [table.ledgerId, table.id], values as RecordOf<StoredKind>[], {
+    ledgerId: () => ledgerId,
+    syncState: () => syncState,
+    syncError: () => null,
+    searchText: searchTextOf,
+  });
 }
 
 /** Stores the user's own changes: stamped, and waiting to be sent if the ledger is shared. */
