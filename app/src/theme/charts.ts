@@ -4,13 +4,17 @@ import type { Look } from './look';
 
 // Neighbours differ in lightness as well as hue, and each stands out from every theme's card.
 const SERIES = {
-  dark: ['#fb923c', '#60a5fa', '#fde047', '#a78bfa', '#5eead4', '#f472b6', '#a3e635'],
-  light: ['#dd6b0d', '#1d4ed8', '#a98307', '#6d28d9', '#0d9488', '#be185d', '#5a9410'],
+  dark: ['#fb923c', '#60a5fa', '#5eead4', '#a78bfa', '#fde047', '#f472b6', '#a3e635'],
+  light: ['#e2740f', '#3b6fe0', '#14a096', '#7c4de0', '#b88a08', '#d13b7c', '#5f9c14'],
 };
 
 /** The colour of a chart's nth part. The small ones at the end share a grey. */
 export const seriesColour = (look: Look, index: number) =>
   SERIES[look.isDark ? 'dark' : 'light'][index] ?? look.muted;
+
+/** On a light card the green and red of text are too heavy for a whole bar. */
+export const barColours = (look: Look) =>
+  look.isDark ? { up: look.good, down: look.bad } : { up: '#12a374', down: '#e96363' };
 
 export const chartTheme = (look: Look): CartesianChartTheme => ({
   background: look.card,

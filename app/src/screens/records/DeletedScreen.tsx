@@ -29,7 +29,7 @@ function DeletedEntries({ book }: { book: CategoryBook }) {
       whenEmpty={
         <MessageCard
           icon={Trash}
-          title="Nothing has been deleted"
+          title="No deleted entries"
           message="An entry that is deleted waits here, and can be brought back."
         />
       }

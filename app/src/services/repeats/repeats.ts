@@ -39,7 +39,7 @@ export function scheduleProblems(schedule: Schedule, today: Day, isEdit: boolean
         : undefined,
     endDate: runsOn(schedule, schedule.startDate)
       ? undefined
-      : `That is before the ${isEdit ? 'next' : 'first'} entry.`,
+      : `The last day is before the ${isEdit ? 'next' : 'first'} entry.`,
   };
 }
 

@@ -3,7 +3,7 @@ import type { MoneyStyle } from '@tillnote/core/money/format';
 import type { EntryType } from '@tillnote/core/records';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart, type BarChartSelectEvent } from 'react-native-chart-kit/v2';
-import { chartTheme } from '../../../theme/charts';
+import { barColours, chartTheme } from '../../../theme/charts';
 import { COLUMN_WIDTH, space } from '../../../theme/look';
 import { useLook } from '../../../theme/useLook';
 import type { Bar, BarUnit } from '../bars.model';
@@ -50,11 +50,11 @@ export function Bars({ bars, unit, measure, money, onOpen }: Props) {
         data={bars.map((bar) => toPoint(bar, measure))}
         xKey="day"
         series={[
-          { yKey: 'up', color: look.good },
-          { yKey: 'down', color: look.bad },
+          { yKey: 'up', color: barColours(look).up },
+          { yKey: 'down', color: barColours(look).down },
         ]}
         mode="stacked"
-        yDomain={{ includeZero: true, nice: true }}
+        yDomain={{ includeZero: true }}
         formatXLabel={(day) => axisDay(String(day), unit, bars.length, money.locale)}
         formatYLabel={(amountMinor) => axisAmount(amountMinor, money)}
         width={width}

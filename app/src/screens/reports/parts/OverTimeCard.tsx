@@ -7,6 +7,7 @@ import { Button } from '../../../components/common/Button';
 import { Text } from '../../../components/common/Text';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useNavigator } from '../../../navigation/routes';
+import { barColours } from '../../../theme/charts';
 import { space } from '../../../theme/look';
 import { useLook } from '../../../theme/useLook';
 import { barUnitFor } from '../bars.model';
@@ -34,7 +35,7 @@ function Key({ colour, label }: { colour: string; label: string }) {
 }
 
 export function OverTimeCard({ report, money }: { report: Report; money: MoneyStyle }) {
-  const look = useLook();
+  const colours = barColours(useLook());
   const navigation = useNavigator();
   const [measure, setMeasure] = useState<Measure>('flow');
   const [showsFigures, setShowsFigures] = useState(false);
@@ -54,8 +55,8 @@ export function OverTimeCard({ report, money }: { report: Report; money: MoneySt
       <Bars {...{ bars, unit, measure, money }} onOpen={open} />
       <Row spread wrap gap="none" style={{ marginVertical: -space.sm }}>
         <Row aria-hidden wrap style={{ flexShrink: 1 }}>
-          <Key colour={look.good} label={MEASURES[measure].up} />
-          <Key colour={look.bad} label={MEASURES[measure].down} />
+          <Key colour={colours.up} label={MEASURES[measure].up} />
+          <Key colour={colours.down} label={MEASURES[measure].down} />
         </Row>
         <Button
           kind="link"

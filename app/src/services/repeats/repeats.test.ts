@@ -1,0 +1,163 @@
+import { noonOf } from '@tillnote/core/days';
+import { v4 as newId } from 'uuid';
+import { removeCategory } from '../../storage/categories';
+import { saveEntry, setEntryDeleted } from '../../storage/entries';
+import { listEntries } from '../../storage/entryList';
+import { setLedgerTaxRate } from '../../storage/salesTax';
+import { ledgers } from '../../storage/schema';
+import { openShop } from '../../storage/testing/shop';
+import { catchUpRepeats, saveRule, stopRule } from './repeats';
+
+const RULE_ID = newId();
+
+async function shopOn(firstDay) {
+  let today = firstDay;
+  const shop = await openShop({ clock: { now: () => noonOf(today).getTime() } });
+  const { runtime, ledgerId } = shop;
+  const category = (await shop.book()).named('expense', 'Rent');
+  const rent = {
+    id: RULE_ID,
+    type: 'expense',
+    amountMinor: 1200,
+    categoryId: category.id,
+    note: '',
+    paymentMethod: null,
+    every: 'month',
+    startDate: firstDay,
+    endDate: null,
+  };
+  const entries = () =>
+    shop.read((db) => listEntries(db, { ledgerId }, { limit: 999, oldestFirst: true }));
+  return {
+    ...shop,
+    category,
+    entries,
+    each: async (field) => (await entries()).map((entry) => entry[field]),
+    save: (changes) => saveRule(runtime, ledgerId, { ...rent, ...changes }),
+    sleepUntil: (day) => void (today = day),
+    openOn(day) {
+      today = day;
+      return catchUpRepeats(runtime);
+    },
+  };
+}
+
+test('missed months catch up, and the 31st falls on a short month’s last day', async () => {
+  const shop = await shopOn('2027-12-31');
+  await shop.save();
+  await shop.openOn('2028-05-30');
+  await shop.openOn('2028-05-30');
+  expect(await shop.each('date')).toEqual([
+    '2027-12-31',
+    '2028-01-31',
+    '2028-02-29',
+    '2028-03-31',
+    '2028-04-30',
+  ]);
+});
+
+test('a weekly rule makes nothing before its start or after its last day', async () => {
+  const shop = await shopOn('2027-03-01');
+  expect(await shop.save({ every: 'week', startDate: '2027-03-19', endDate: '2027-04-02' })).toBe(
+    0,
+  );
+  await shop.openOn('2027-06-01');
+  expect(await shop.each('date')).toEqual(['2027-03-19', '2027-03-26', '2027-04-02']);
+});
+
+test('a rule that starts years ago says how many entries it made', async () => {
+  const shop = await shopOn('2027-01-07');
+  expect(await shop.save({ every: 'week', startDate: '2024-01-04' })).toBe(158);
+  expect(await shop.entries()).toHaveLength(158);
+});
+
+test('a deleted entry stays deleted, and a moved one is not made again', async () => {
+  const shop = await shopOn('2027-02-01');
+  await shop.save({ startDate: '2027-01-01' });
+  const [january, february] = await shop.entries();
+  await shop.write((tx) => saveEntry(tx, shop.ledgerId, { ...january, date: '2027-01-03' }));
+  await shop.write((tx) => setEntryDeleted(tx, february, true));
+  await shop.openOn('2027-02-02');
+  await shop.openOn('2027-03-01');
+  expect(await shop.each('date')).toEqual(['2027-01-03', '2027-03-01']);
+});
+
+test('two phones make the same entries, older than any edit', async () => {
+  const [one, other] = [await shopOn('2027-01-01'), await shopOn('2027-03-09')];
+  await one.save();
+  await one.openOn('2027-03-01');
+  await other.save({ startDate: '2027-01-01' });
+  expect(await other.each('id')).toEqual(await one.each('id'));
+  expect(await other.each('updatedAt')).toEqual([0, 0, 0]);
+});
+
+test('a new amount leaves the past alone, even entries that were due and not yet made', async () => {
+  const shop = await shopOn('2027-01-01');
+  await shop.save();
+  shop.sleepUntil('2027-02-10');
+  await shop.save({ amountMinor: 1500, startDate: '2027-03-01' });
+  await shop.openOn('2027-03-01');
+  expect(await shop.each('amountMinor')).toEqual([1200, 1200, 1500]);
+});
+
+test('a new day or rhythm doubles nothing in the past', async () => {
+  const shop = await shopOn('2027-02-10');
+  await shop.save({ startDate: '2027-01-01' });
+  await expect(shop.save({ startDate: '2027-01-05' })).rejects.toThrow('today or a later day');
+  await shop.save({ every: 'week', startDate: '2027-03-01' });
+  await shop.openOn('2027-03-08');
+  expect(await shop.each('date')).toEqual(['2027-01-01', '2027-02-01', '2027-03-01', '2027-03-08']);
+});
+
+test('a rule for the 31st that is edited in February keeps its day', async () => {
+  const shop = await shopOn('2027-02-10');
+  await shop.save({ startDate: '2026-12-31' });
+  await shop.save({ amountMinor: 1400, startDate: '2027-02-28' });
+  await shop.save({ amountMinor: 1500, startDate: '2027-02-28' });
+  await shop.openOn('2027-03-31');
+  expect(await shop.each('date')).toEqual(['2026-12-31', '2027-01-31', '2027-02-28', '2027-03-31']);
+  expect(await shop.each('amountMinor')).toEqual([1200, 1200, 1500, 1500]);
+});
+
+test('an ended rule that is taken up again does not fill the gap', async () => {
+  const shop = await shopOn('2027-04-10');
+  await shop.save({ startDate: '2027-01-01', endDate: '2027-01-31' });
+  await shop.save({ startDate: '2027-05-01' });
+  await shop.openOn('2027-05-01');
+  expect(await shop.each('date')).toEqual(['2027-01-01', '2027-05-01']);
+});
+
+test('a stopped rule keeps its entries and makes no more', async () => {
+  const shop = await shopOn('2027-01-01');
+  await shop.save();
+  await stopRule(shop.runtime, shop.ledgerId, RULE_ID);
+  await shop.openOn('2027-06-01');
+  expect(await shop.each('date')).toEqual(['2027-01-01']);
+});
+
+test('each entry takes the tax rate and the category of the day that it is made', async () => {
+  const shop = await shopOn('2027-01-01');
+  await shop.save();
+  const office = (await shop.book()).named('expense', 'Office');
+  await shop.write((tx) => setLedgerTaxRate(tx, shop.ledgerId, 20_000));
+  await shop.write((tx) => removeCategory(tx, shop.category, office.id));
+  await shop.openOn('2027-02-01');
+  expect(await shop.entries()).toMatchObject([
+    { taxMinor: null, source: 'repeat' },
+    { taxMinor: 200, categoryId: office.id },
+  ]);
+});
+
+test('a member’s phone holds the rules but makes no entries from them', async () => {
+  const shop = await shopOn('2027-01-01');
+  await shop.save({ startDate: '2027-02-01' });
+  await shop.write((tx) => tx.update(ledgers).set({ role: 'full' }));
+  await shop.openOn('2027-03-01');
+  expect(await shop.entries()).toEqual([]);
+  await expect(shop.save({ startDate: '2027-04-01' })).rejects.toThrow('Ask the owner');
+});
+
+test('a rule cannot end before it starts', async () => {
+  const shop = await shopOn('2027-01-07');
+  await expect(shop.save({ endDate: '2027-01-06' })).rejects.toThrow('before the first entry');
+});
