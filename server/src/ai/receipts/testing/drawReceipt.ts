@@ -29,7 +29,9 @@ async function drawRow(row: string, index: number): Promise<OverlayOptions[]> {
   const overlays = [];
   for (const [column, words] of columns.entries()) {
     const text = words.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-    const { data, info } = await sharp({ text: { text, font: 'Inter 26', fontfile: FONT_FILE } })
+    const { data, info } = await sharp({
+      text: { text, font: 'Inter 26', fontfile: FONT_FILE, rgba: true },
+    })
       .png()
       .toBuffer({ resolveWithObject: true });
     const across = columns.length > 1 ? column / (columns.length - 1) : 0.5;
