@@ -76,12 +76,18 @@ export function putRecords<Kind extends StoredKind>(
   syncState: SyncState,
 ): Promise<void> {
   const table = RECORD_TABLES[kind as StoredKind];
-  return upsertRows(tx, table, [table.ledgerId, table.id], values as RecordOf<StoredKind>[], {
-    ledgerId: () => ledgerId,
-    syncState: () => syncState,
-    syncError: () => null,
-    searchText: searchTextOf,
-  });
+  return upsertRows(
+    tx,
+    table,
+    [table.ledgerId, table.id],
+    values as readonly RecordOf<StoredKind>[],
+    {
+      ledgerId: () => ledgerId,
+      syncState: () => syncState,
+      syncError: () => null,
+      searchText: searchTextOf,
+    },
+  );
 }
 
 /** Stores the user's own changes: stamped, and waiting to be sent if the ledger is shared. */
@@ -92,7 +98,7 @@ export async function editRecords<Kind extends StoredKind>(
   values: readonly (Omit<RecordOf<Kind>, 'updatedAt'> & { id: string })[],
 ): Promise<void> {
   const ids = values.map(({ id }) => id);
-  const previous = await findRecords(tx, ledger.id, kind, ids);
+  const previous = await findRecords<StoredKind>(tx, ledger.id, kind, ids);
   const stamped = values.map(
     (value) =>
       ({ ...value, updatedAt: nextStamp(tx.now, previous.get(value.id)) }) as RecordOf<Kind>,
