@@ -1,4 +1,5 @@
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { buildApp, sourcesOf } from './appBuild.mjs';
 import { modelLicences, packageLicences } from './licences.mjs';
 import { bundleForNode } from './nodeBundle.mjs';
@@ -13,14 +14,14 @@ const RUNTIME_PLATFORMS = ['linux/x64', 'linux/arm64', `${process.platform}/${pr
 const inDist = (...parts) => fromRoot('dist', ...parts);
 
 /** The weights' own packages install only with overrides, which npm ignores in a dependency. */
-async function copyModels() {
+async function copyModels(folder) {
   const { tsImport } = await import('tsx/esm/api');
   const { MODEL_FILES, modelPath } = await tsImport(
     '../../server/src/ai/models.ts',
     import.meta.url,
   );
-  for (const name of Object.keys(MODEL_FILES)) cpSync(modelPath(name), inDist('models', name));
-  writeFileSync(inDist('models/LICENCES.txt'), modelLicences(MODEL_FILES));
+  for (const name of Object.keys(MODEL_FILES)) cpSync(modelPath(name), join(folder, name));
+  writeFileSync(join(folder, 'LICENCES.txt'), modelLicences(MODEL_FILES));
 }
 
 /** As a dependency, ONNX Runtime would download GPU libraries, and fail to install without them. */
@@ -34,6 +35,12 @@ function copyRuntime() {
   }
 }
 
+/** The command, its AI worker and the models. Returns the files that were bundled. */
+export async function buildServer(folder) {
+  await copyModels(join(folder, 'models'));
+  return bundleForNode(PROGRAMS, folder);
+}
+
 /** Fills dist/ with all that the package holds. */
 export async function buildPackage() {
   const web = await buildApp('web', 'release');
@@ -41,8 +48,7 @@ export async function buildPackage() {
   rmSync(inDist(), { recursive: true, force: true });
   mkdirSync(inDist());
   cpSync(web, inDist('web'), { recursive: true, filter: (path) => !path.endsWith('.map') });
-  const serverSources = await bundleForNode(PROGRAMS, inDist());
-  await copyModels();
+  const serverSources = await buildServer(inDist());
   copyRuntime();
   const included = [...serverSources, ...sourcesOf(web), ...RUNTIME_PACKAGES];
   writeFileSync(inDist('LICENCES.txt'), packageLicences(included));
