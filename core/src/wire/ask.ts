@@ -6,7 +6,7 @@ import { aiUsageSchema } from './account';
 import { aiContextSchema } from './ai';
 
 export const MAX_QUESTION_LENGTH = 300;
-export const MAX_EARLIER_QUESTIONS = 20;
+export const MAX_EARLIER_QUESTIONS = 12;
 
 const MAX_YEARS = 50;
 const MAX_DETAIL_DAYS = 100;

@@ -45,21 +45,21 @@ export class Books {
   readonly detail: DayRange;
   /** From the first entry to today. */
   readonly lifetime: DayRange;
-  /** The days that have an entry. */
-  private readonly openDays: Day[];
+  /** The days that have an entry, each with its day of the week. */
+  private readonly openDays: Map<Day, number>;
 
   constructor(
     private readonly aggregates: Aggregates,
     readonly today: Day,
   ) {
     const { income, expense } = aggregates.days;
-    this.openDays = [...new Set([...income, ...expense].map(([day]) => day))];
+    this.openDays = new Map([...income, ...expense].map(([day]) => [day, weekdayOf(day)]));
     this.detail = detailRange(today);
-    this.lifetime = { from: this.openDays.reduce(earlierOf, today), to: today };
+    this.lifetime = { from: [...this.openDays.keys()].reduce(earlierOf, today), to: today };
   }
 
   get isEmpty(): boolean {
-    return this.openDays.length === 0;
+    return this.openDays.size === 0;
   }
 
   /** The categories that have entries. */
@@ -74,9 +74,11 @@ export class Books {
   }
 
   countOpenDays({ period, weekdays }: Omit<Scope, 'subject'>): number {
-    return this.openDays.filter(
-      (day) => isWithin(day, period) && (weekdays?.includes(weekdayOf(day)) ?? true),
-    ).length;
+    let count = 0;
+    this.openDays.forEach((weekday, day) => {
+      if ((weekdays?.includes(weekday) ?? true) && isWithin(day, period)) count++;
+    });
+    return count;
   }
 
   /** The days, weeks or months that have entries, in order, cut to the scope's period. */
@@ -112,7 +114,7 @@ export class Books {
         const rows = [...included, ...rowsOf(except, type).map(takenOut)];
         return measure === 'profit' && type === 'expense' ? rows.map(negated) : rows;
       })
-      .filter(([day]) => weekdays?.includes(weekdayOf(day)) ?? true);
+      .filter(([day]) => weekdays?.includes(this.openDays.get(day) ?? -1) ?? true);
   }
 
   /** A whole month comes as one row on its first day, unless its days are needed. */

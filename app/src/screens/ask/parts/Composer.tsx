@@ -23,7 +23,7 @@ export function Composer({ chat: { typed, setTyped, ask, isBusy, pending } }: { 
           <TextField
             label="Question"
             hideLabel
-            placeholder="Ask a question"
+            placeholder="Your question"
             enterKeyHint="send"
             maxLength={MAX_QUESTION_LENGTH}
             value={typed}

@@ -3,7 +3,7 @@ import { Refusal } from '@tillnote/core/refusal';
 import { balanceMoves, type AmountAt } from './balance';
 import { isHeaded, type Column, type Sheet } from './columns';
 import { quoted } from './question';
-import type { Reading } from './statement';
+import type { Reading, Row } from './statement';
 import { HEADINGS } from './vocabulary/headings';
 import { plain } from './vocabulary/wordList';
 
@@ -20,7 +20,9 @@ export interface Money {
 }
 
 const ROWS_TO_JUDGE = 200;
-const MOST_UNNAMED_COLUMNS = 12;
+const MOST_COLUMNS_TRIED = 12;
+
+const isPriced = ({ sample }: Column) => sample.some((cell) => /\D/.test(cell));
 
 const nameOf = ({ title, index, sample }: Column) =>
   `${title ? quoted(title) : `column ${index + 1}`} (such as ${quoted(sample[0] ?? '')})`;
@@ -50,63 +52,68 @@ function askAbout(column: Column, { ask }: Reading): MoneyColumn[] {
   return [holds === 'both' ? column : { ...column, type: holds }];
 }
 
+/** The likeliest first. A figure before tax or fees comes last. */
+const amountAmong = (columns: Column[]) =>
+  (['gross', 'amount', 'payment', 'total', 'price', 'net'] as const)
+    .flatMap((name) => columns.filter((column) => isHeaded(column, name)))
+    .sort((a, b) => Number(isHeaded(a, 'net')) - Number(isHeaded(b, 'net')))[0];
+
+/** "Total sales" beside "Cash sales" and "Card sales" would count them twice. */
+function withoutSums(columns: MoneyColumn[]): MoneyColumn[] {
+  const parts = columns.filter((each) => !/\btotal/.test(each.heading) && !isHeaded(each, 'net'));
+  return parts.length > 0 ? parts : columns.slice(0, 1);
+}
+
 /** By their headings: one amount, money in beside money out, or a column for each category. */
 function namedColumns(numbers: Column[], reading: Reading): MoneyColumn[] {
   const sided = numbers.map((column) => withSide(column, reading));
-  const has = (type: EntryType) => sided.some((column) => column.type === type);
-  const paid = sided.find((column) => !column.type && isHeaded(column, 'payment'));
-  if (paid && has('income') && !has('expense')) paid.type = 'expense';
+  const on = (type?: EntryType) => sided.filter((column) => column.type === type);
+  const paid = on().find((column) => isHeaded(column, 'payment'));
+  if (paid && on('income').length > 0 && on('expense').length === 0) paid.type = 'expense';
 
-  const unsided = sided.filter(({ type, holds }) => !type && holds === 'numbers');
-  const amount = (['gross', 'amount', 'payment', 'total', 'price', 'net'] as const)
-    .flatMap((name) => unsided.filter((column) => isHeaded(column, name)))
-    .sort((a, b) => Number(isHeaded(a, 'net')) - Number(isHeaded(b, 'net')))[0];
-  const sides = ENTRY_TYPES.flatMap((type) => {
-    const all = sided.filter((column) => column.type === type);
-    const parts = all.filter(
-      (column) => !/\btotal/.test(column.heading) && !isHeaded(column, 'net'),
-    );
-    return parts.length > 0 ? parts : all.slice(0, 1);
-  });
-  const isPair = has('income') && has('expense');
-  if (sides.length === 0 || (!isPair && amount && !isHeaded(amount, 'total', 'net')))
-    return amount ? [amount] : [];
-  if (isPair && sides.every(({ type, category }) => type === 'income' || !category)) return sides;
+  const unsided = on().filter(({ holds }) => holds === 'numbers');
+  const amount = amountAmong(unsided);
+  const sides = ENTRY_TYPES.flatMap((type) => withoutSums(on(type)));
+  const hasBothSides = ENTRY_TYPES.every((type) => on(type).length > 0);
+  const amountLeads = !hasBothSides && amount && !isHeaded(amount, 'total', 'net');
+  if (sides.length === 0 || amountLeads) return amount ? [amount] : [];
 
-  const unknown = unsided.filter((column) => !isHeaded(column, 'total', 'net'));
+  // Beside both sides, a column of whole numbers is taken for numbering.
+  const unknown = unsided.filter(
+    (column) =>
+      !isHeaded(column, 'amount', 'total', 'net') &&
+      (!hasBothSides || isPriced(column) || !sides.some(isPriced)),
+  );
   return [...sides, ...unknown.flatMap((column) => askAbout(column, reading))];
 }
 
 /** With no headings to go by: decimals tell money from numbering, and a balance tells the sides. */
 function unnamedColumns(
   numbers: Column[],
-  sheet: Sheet,
+  moves: Map<Row, number> | undefined,
   amountAt: AmountAt,
   reading: Reading,
-  named?: Column,
-): Money {
-  const rows = sheet.rows.slice(0, ROWS_TO_JUDGE);
-  const priced = numbers.filter(({ sample }) => sample.some((cell) => /\D/.test(cell)));
-  const candidates = (priced.length > 0 ? priced : numbers).slice(0, MOST_UNNAMED_COLUMNS);
-  const others = (column?: Column) => candidates.filter((each) => each !== column);
-  const balance =
-    named ?? candidates.find((column) => balanceMoves(rows, column, others(column), amountAt));
-  const amounts = others(balance);
-  if (amounts.length < 2) return { columns: amounts, balance };
+): MoneyColumn[] {
+  const amounts = numbers.some(isPriced) ? numbers.filter(isPriced) : numbers;
+  if (amounts.length < 2) return amounts;
 
-  const moves = [...((balance && balanceMoves(rows, balance, amounts, amountAt)) ?? [])];
-  const columns = amounts.flatMap((column): MoneyColumn[] => {
-    const own = moves.filter(
-      ([row, move]) => Math.abs(amountAt(row, column).signedMinor) === Math.abs(move),
-    );
-    const isAlone = own.every(([row]) =>
-      amounts.every((each) => each === column || !amountAt(row, each).signedMinor),
-    );
+  return amounts.flatMap((column): MoneyColumn[] => {
+    const standsAlone = (row: Row) =>
+      amounts.every((each) => (each === column) === (amountAt(row, each).signedMinor !== 0));
+    const own = [...(moves ?? [])].filter(([row]) => standsAlone(row));
     const [sign, otherSign] = new Set(own.map(([, move]) => Math.sign(move)));
-    if (!sign || otherSign || !isAlone) return askAbout(column, reading);
+    if (!sign || otherSign) return askAbout(column, reading);
     return [{ ...column, type: sign > 0 ? 'income' : 'expense' }];
   });
-  return { columns, balance };
+}
+
+function checkNotUnitPrices(columns: Column[], sheet: Sheet): void {
+  const isUnitPrice = (column: Column) => isHeaded(column, 'price') && !isHeaded(column, 'total');
+  const multiplies = (column: Column) =>
+    isHeaded(column, 'quantity') && column.sample.some((cell) => cell !== '1');
+  if (columns.some(isUnitPrice) && sheet.columns.some(multiplies)) {
+    throw new Refusal('That file has a price and a quantity but no total. Add a Total column.');
+  }
 }
 
 function feeColumns(fee: Column | undefined, { ask }: Reading): MoneyColumn[] {
@@ -134,22 +141,23 @@ export function moneyOf(sheet: Sheet, amountAt: AmountAt, reading: Reading): Mon
   const fee = numeric.find(({ heading }) => HEADINGS.fee.is(heading));
   const numbers = numeric.filter((column) => ![...balances, ...taxes, fee].includes(column));
 
-  const named = namedColumns(numbers, reading);
-  const filled = numbers.filter(({ holds }) => holds === 'numbers');
-  const { columns, balance } = named.some(({ holds }) => holds === 'numbers')
-    ? { columns: named, balance: balances[0] }
-    : unnamedColumns(filled, sheet, amountAt, reading, balances[0]);
+  const filled = numbers.filter(({ holds }) => holds === 'numbers').slice(0, MOST_COLUMNS_TRIED);
+  const besides = (columns: Column[], one?: Column) => columns.filter((each) => each !== one);
+  const movesOf = (column: Column) =>
+    balanceMoves(sheet.rows.slice(0, ROWS_TO_JUDGE), column, besides(filled, column), amountAt);
+  // A balance can be headed anything, even "In hand". Its arithmetic gives it away.
+  const balance =
+    balances[0] ??
+    filled.find((column) => !isHeaded(column, 'amount', 'gross', 'net') && movesOf(column));
+
+  const named = namedColumns(besides(numbers, balance), reading);
+  const columns = named.some(({ holds }) => holds === 'numbers')
+    ? named
+    : unnamedColumns(besides(filled, balance), balance && movesOf(balance), amountAt, reading);
   if (columns.length === 0) {
     if (fee) return { columns: [fee] };
     throw new Refusal('No column of amounts was found. Each row needs a date and an amount.');
   }
-  const isMultiplied = (column: Column) =>
-    isHeaded(column, 'quantity') && column.sample.some((cell) => cell !== '1');
-  if (
-    columns.some((column) => isHeaded(column, 'price') && !isHeaded(column, 'total')) &&
-    sheet.columns.some(isMultiplied)
-  ) {
-    throw new Refusal('That file has a price and a quantity but no total. Add a Total column.');
-  }
+  checkNotUnitPrices(columns, sheet);
   return { columns: [...columns, ...feeColumns(fee, reading)], balance, tax: taxes[0] };
 }

@@ -7,11 +7,13 @@ import { readDates } from './dates';
 import { quoted } from './question';
 import { cellAt, type LeftOutRow, type Reading, type Row } from './statement';
 import { looksLikeEntry } from './table';
-import { BALANCE_LINES, NEVER_PAID, TOTAL_WORDS } from './vocabulary/cells';
+import { totalSpotter } from './totalRows';
+import { NEVER_PAID } from './vocabulary/cells';
 import { plain } from './vocabulary/wordList';
 
 const FEWEST_DITTO_DATES = 3;
 const MOST_SHOWN = 200;
+const MISALIGNED = 'Its columns do not line up with the others.';
 
 export const leaveOut = (
   { number, cells }: Row,
@@ -27,26 +29,32 @@ export const leaveOut = (
   isUnreadable,
 });
 
-/** A dated "Total" may be a petrol station or a day's takings, so there the sum must prove it. */
-function totalSpotter(money: Column[], amountAt: AmountAt) {
-  const sums = money.map((column) => ({ column, overall: 0, sinceLast: 0 }));
-  let rowsAdded = 0;
-  return (row: Row, isDated: boolean): boolean => {
-    const words = plain(row.cells.join(' '));
-    const addsUp = sums.every(({ column, overall, sinceLast }) =>
-      [0, overall, sinceLast].includes(amountAt(row, column).signedMinor),
-    );
-    const isProven = addsUp && rowsAdded > 1;
-    const isBareSum = isProven && !isDated && !/[a-z]{4}/.test(words);
-    const isTotal =
-      BALANCE_LINES.isIn(words) || (TOTAL_WORDS.isIn(words) && (isProven || !isDated)) || isBareSum;
-    for (const sum of sums) {
-      const amount = isTotal ? 0 : amountAt(row, sum.column).signedMinor;
-      sum.overall += amount;
-      sum.sinceLast = isTotal ? 0 : sum.sinceLast + amount;
+type Objection = [reason: string, isUnreadable?: boolean];
+
+/** Makes the check of a row's money, which says why the row is no entry if it is none. */
+function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt) {
+  const status = sheet.columns.find((column) => isHeaded(column, 'status'));
+  const isTotal = totalSpotter(money, amountAt);
+
+  return (row: Row, isDated: boolean): Objection | undefined => {
+    const isFilled = (column: Column) => !['', column.title].includes(cellAt(row, column));
+    const hasDigits = (column: Column) => isFilled(column) && /\d/.test(cellAt(row, column));
+    if (!isDated && !money.some(hasDigits) && !(hasDigits(sheet.date) && money.some(isFilled))) {
+      const resplit = row.cells.flatMap((cell) => cell.split(/[;,\t]/, sheet.columns.length));
+      return looksLikeEntry(resplit) ? [MISALIGNED] : ['A heading or a remark.', false];
     }
-    if (!isTotal) rowsAdded++;
-    return isTotal;
+    if (!(sheet.isOwnExport && isDated) && isTotal(row, isDated))
+      return ['A total or a balance.', false];
+    if (sheet.overflows(row)) return [MISALIGNED];
+
+    const amounts = money.map((column) => amountAt(row, column));
+    const problem = amounts.find((each) => each.problem)?.problem;
+    if (problem) return [problem.message];
+    const state = cellAt(row, status);
+    if (state && NEVER_PAID.is(plain(state))) return [`Marked ${quoted(state)}.`, false];
+    return amounts.some(({ signedMinor }) => signedMinor)
+      ? undefined
+      : ['It has no amount.', false];
   };
 }
 
@@ -89,30 +97,14 @@ function foreignRows(rows: Row[], sheet: Sheet, money: Column[], { currency, ask
 export function sortRows(sheet: Sheet, money: Column[], amountAt: AmountAt, reading: Reading) {
   const dateCell = (row: Row) => cellAt(row, sheet.date);
   const days = readDates(sheet.rows.map(dateCell), reading);
-  const status = sheet.columns.find((column) => isHeaded(column, 'status'));
-  const isTotal = totalSpotter(money, amountAt);
+  const objectionTo = moneyChecker(sheet, money, amountAt);
   const leftOut: LeftOutRow[] = [];
-
-  const withMoney = sheet.rows.filter((row) => {
-    const amounts = money.map((column) => amountAt(row, column));
-    const isDated = !!days.get(dateCell(row));
-    const isTitle = !isDated && !money.some((column) => /\d/.test(cellAt(row, column)));
-    if (isTitle && !looksLikeEntry(row.cells.flatMap((cell) => cell.split(/[;,\t]/, MOST_SHOWN))))
-      return false;
-    const problem = amounts.find((each) => each.problem)?.problem;
-    const reject = (reason: string, isUnreadable?: boolean) =>
-      !leftOut.push(leaveOut(row, reason, isUnreadable));
-    const mayBeTotal = !isTitle && !(sheet.isOwnExport && isDated);
-    if (mayBeTotal && isTotal(row, isDated)) return reject('A total or a balance.', false);
-    if (isTitle || sheet.overflows(row))
-      return reject('Its columns do not line up with the others.');
-    if (problem) return reject(problem.message);
-    if (NEVER_PAID.is(plain(cellAt(row, status))))
-      return reject(`Marked ${quoted(cellAt(row, status))}.`, false);
-    return (
-      amounts.some(({ signedMinor }) => signedMinor !== 0) || reject('It has no amount.', false)
-    );
-  });
+  const withMoney: Row[] = [];
+  for (const row of sheet.rows) {
+    const objection = objectionTo(row, !!days.get(dateCell(row)));
+    if (objection) leftOut.push(leaveOut(row, ...objection));
+    else withMoney.push(row);
+  }
 
   const dittoes = takesDateAbove(
     withMoney.filter((row) => !dateCell(row)),

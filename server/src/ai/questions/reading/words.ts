@@ -3,6 +3,7 @@ import { toAsciiDigits } from '@tillnote/core/money/digits';
 import { fold } from '@tillnote/core/text';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { wordsOf } from '../../categories/phrases';
+import { tooTangled } from '../unanswerable';
 import {
   CARDINALS,
   MONTHS,
@@ -16,6 +17,8 @@ import { OUT_OF_SCOPE } from '../vocabulary/outOfScope';
 import { SHORTHAND } from '../vocabulary/shorthand';
 import { ALIASES } from './categoryNames';
 import { mendSpelling } from './spelling';
+
+const MOST_WORDS = 40;
 
 const KNOWN_WORDS = new Set(
   [
@@ -62,6 +65,7 @@ function spellOut(question: string, locale: string): string {
 
 /** The question as plain words, with abbreviations written out and slips of the thumb mended. */
 export function plainWords(question: string, { locale, categories }: AiContext): string[] {
+  if (wordsOf(question).length > MOST_WORDS) throw tooTangled();
   const ownWords = categories.flatMap(({ name }) => wordsOf(name));
   return wordsOf(spellOut(question, locale)).flatMap((word) => {
     if (ownWords.includes(word)) return word;

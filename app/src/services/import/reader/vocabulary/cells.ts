@@ -2,9 +2,11 @@ import { MONEY_IN, MONEY_OUT } from './headings';
 import { wordList } from './wordList';
 
 export const TYPE_WORDS = {
-  income: wordList(`${MONEY_IN}, c, h, crdt, money in, paid in, cash in, receipt, sold, inc, dep`),
+  income: wordList(
+    `${MONEY_IN}, c, h, i, crdt, money in, paid in, cash in, receipt, sold, inc, dep`,
+  ),
   expense:
-    wordList(`${MONEY_OUT}, d, s, db, dbit, money out, paid out, cash out, paid, payment, bought,
+    wordList(`${MONEY_OUT}, d, s, o, db, dbit, money out, paid out, cash out, paid, payment, bought,
     bill, fee, charge, exp, direct debit, standing order`),
 };
 
