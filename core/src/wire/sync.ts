@@ -47,12 +47,15 @@ const outcomeSchema = z.union([
   z.object({ refusal: z.string() }),
 ]);
 
-export const pushReplySchema = z.object({
-  outcomes: z.array(outcomeSchema),
-  /** Past this push's own rows, if there is nothing else for the device to pull. */
+const positionSchema = z.object({
   cursor: cursorSchema,
+  /** The cursor of a device that has everything. */
+  head: cursorSchema,
   mark: markSchema,
 });
+
+/** The cursor passes the push's own rows, if there is nothing else for the device to pull. */
+export const pushReplySchema = positionSchema.extend({ outcomes: z.array(outcomeSchema) });
 
 export const cursorQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) });
 
@@ -61,12 +64,8 @@ export const pullQuerySchema = cursorQuerySchema.extend({
   mark: markSchema.optional(),
 });
 
-export const pullReplySchema = z.object({
+export const pullReplySchema = positionSchema.extend({
   records: z.partialRecord(z.enum(SYNC_KINDS), z.array(storedValueSchema)),
-  cursor: cursorSchema,
-  /** The cursor of a device that has everything. */
-  head: cursorSchema,
-  mark: markSchema,
   role: roleSchema,
   readOnly: z.boolean(),
   roster: rosterSchema,

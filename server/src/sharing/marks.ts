@@ -6,13 +6,17 @@ import type { SharedLedger } from './tables';
 // A server restored from a backup gives out the same sequence numbers again. So every write also
 // leaves a random mark, and a device shows the last one that it saw.
 
-/** Ends a write to the ledger. Call it under the ledger's lock. */
-export async function markWrite(tx: Db, { id }: SharedLedger, changes: Partial<SharedLedger> = {}) {
+/** Ends a write under the ledger's lock. A cursor at the end has so seen every kind of change. */
+export async function markWrite(
+  tx: Db,
+  { id, seq }: SharedLedger,
+  changes: Partial<SharedLedger> = {},
+) {
   const mark = randomUUID();
   await tx.insertInto('marks').values({ ledgerId: id, mark }).execute();
   return tx
     .updateTable('ledgers')
-    .set({ ...changes, mark })
+    .set({ seq: seq + 1, ...changes, mark })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

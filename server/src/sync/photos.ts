@@ -53,7 +53,6 @@ export async function refuseIfFull(db: Db, ledgerId: string): Promise<void> {
   }
 }
 
-/** Moves the sequence on, so that the ledger cannot be forgotten before the owner has looked. */
 export async function noteUpload(tx: Db, ledger: SharedLedger, id: string, sizeBytes: number) {
   await tx
     .updateTable('photos')
@@ -61,5 +60,5 @@ export async function noteUpload(tx: Db, ledger: SharedLedger, id: string, sizeB
     .where('ledgerId', '=', ledger.id)
     .where('id', '=', id)
     .execute();
-  await markWrite(tx, ledger, { seq: ledger.seq + 1 });
+  await markWrite(tx, ledger);
 }

@@ -25,7 +25,10 @@ export async function applyPush(
   const outcomes = changes.map((change) => (isRefused(change) ? change : merge.decide(change)));
   const written = [...merge.changed.values()];
   if (written.length === 0) {
-    return { reply: { outcomes, cursor: request.cursor, mark: ledger.mark }, written };
+    return {
+      reply: { outcomes, cursor: request.cursor, head: ledger.seq, mark: ledger.mark },
+      written,
+    };
   }
 
   const versions = await versionsOf(tx, access, merge.revisions, now);
@@ -35,5 +38,5 @@ export async function applyPush(
   const { mark } = await markWrite(tx, ledger, { seq });
 
   const hasAll = request.cursor === ledger.seq && !(versions.length > 0 && can(role, 'seeHistory'));
-  return { reply: { outcomes, cursor: hasAll ? seq : request.cursor, mark }, written };
+  return { reply: { outcomes, cursor: hasAll ? seq : request.cursor, head: seq, mark }, written };
 }

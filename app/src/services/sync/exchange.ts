@@ -1,37 +1,36 @@
 import { MAX_PULL_SPAN } from '@tillnote/core/wire/sync';
 import type { Remote } from '../../backend/sharing/sharingApi';
 import { getChanges, postChanges } from '../../backend/sync/syncApi';
+import type { Reader } from '../../storage/database';
 import { storePage } from '../../storage/sync/incoming';
-import { linkedOrRefuse } from '../../storage/sync/links';
+import type { Linked } from '../../storage/sync/links';
+import type { SyncLink } from '../../storage/sync/schema';
 import { settlePush } from '../../storage/sync/settle';
-import { nextCopies, nextEdits } from '../../storage/sync/unsent';
+import { nextCopies, nextEdits, type Outgoing } from '../../storage/sync/unsent';
 import { clearUnusedPhotos } from '../books/photoFiles';
 import type { Runtime } from '../runtime';
 
-const FIRST_SPAN = 1000;
-const MIN_SPAN = 250;
+const FIRST_SPAN = 2000;
+const MIN_SPAN = 500;
 /** A save waits for the page that is being written, so pages are sized to take about this long. */
-const PAGE_MS = 300;
+const PAGE_MS = 500;
 
-/** Sends one page, and tells whether there was one. */
-async function push(runtime: Runtime, remote: Remote, ledgerId: string, what: 'edits' | 'all') {
-  const { link, changes } = await runtime.database.read(async (db) => {
-    const linked = await linkedOrRefuse(db, ledgerId);
-    if (linked.ledger.readOnly) return { ...linked, changes: [] };
-    const edits = await nextEdits(db, ledgerId);
-    const takesCopies = what === 'all' && edits.length === 0 && !linked.link.isStopping;
-    return { ...linked, changes: takesCopies ? await nextCopies(db, linked) : edits };
-  });
-  if (changes.length === 0) return false;
+/** Edits go at once. Copies wait for a pull, which may show that the server has them. */
+async function nextPush(db: Reader, linked: Linked, isCaughtUp: boolean): Promise<Outgoing[]> {
+  if (linked.ledger.readOnly) return [];
+  const edits = await nextEdits(db, linked.ledger.id);
+  const takesCopies = edits.length === 0 && isCaughtUp && !linked.link.isStopping;
+  return takesCopies ? nextCopies(db, linked) : edits;
+}
 
+async function push(runtime: Runtime, remote: Remote, link: SyncLink, changes: Outgoing[]) {
   const reply = await postChanges(remote, {
     changes: changes.map(({ position, ...change }) => change),
     cursor: link.cursor,
     mark: link.mark ?? undefined,
     deviceNow: runtime.clock.now(),
   });
-  await runtime.database.write((tx) => settlePush(tx, link, changes, reply));
-  return true;
+  return runtime.database.write((tx) => settlePush(tx, link, changes, reply));
 }
 
 function nextSpan(span: number, tookMs: number): number {
@@ -39,36 +38,46 @@ function nextSpan(span: number, tookMs: number): number {
   return Math.max(MIN_SPAN, Math.min(fitting, span * 4, MAX_PULL_SPAN));
 }
 
-async function pull(runtime: Runtime, remote: Remote, ledgerId: string): Promise<void> {
-  const { ledger, link } = await runtime.database.read((db) => linkedOrRefuse(db, ledgerId));
-  let { role } = ledger;
+function fetchPage(
+  remote: Remote,
+  { cursor, mark }: Pick<SyncLink, 'cursor' | 'mark'>,
+  span: number,
+) {
+  const page = getChanges(remote, { cursor, mark: mark ?? undefined, span });
+  // A page that is fetched ahead may never be awaited.
+  page.catch(() => undefined);
+  return { cursor, span, page };
+}
+
+const letScreensRead = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+
+async function pull(runtime: Runtime, remote: Remote, linked: Linked): Promise<Linked> {
   let span = FIRST_SPAN;
-  const fetchPage = async (cursor: number, mark?: string, asked = span) => ({
-    asked,
-    page: await getChanges(remote, { cursor, mark, span: asked }),
-  });
+  let coming = fetchPage(remote, linked.link, span);
+  for (;;) {
+    const [before, startedAt] = [linked, runtime.clock.now()];
+    const page = await coming.page;
+    const ahead = page.cursor < page.head ? fetchPage(remote, page, span) : null;
+    linked = await runtime.database.write((tx) => storePage(tx, before, page));
+    if (page.role !== before.ledger.role) await clearUnusedPhotos(runtime);
+    if (linked.link.cursor === page.head) return linked;
 
-  let coming: ReturnType<typeof fetchPage> | null = fetchPage(link.cursor, link.mark ?? undefined);
-  while (coming) {
-    const startedAt = runtime.clock.now();
-    const { asked, page }: Awaited<ReturnType<typeof fetchPage>> = await coming;
-    // The next page travels while this one is written. Its failure is met when it is awaited.
-    coming = page.cursor < page.head ? fetchPage(page.cursor, page.mark) : null;
-    coming?.catch(() => undefined);
-
-    const cursor = await runtime.database.write(async (tx) =>
-      storePage(tx, await linkedOrRefuse(tx, ledgerId), page),
-    );
-    span = nextSpan(asked, runtime.clock.now() - startedAt);
-    if (page.role !== role) await clearUnusedPhotos(runtime);
-    role = page.role;
-    if (cursor !== page.cursor) coming = fetchPage(cursor, page.mark);
+    span = nextSpan(coming.span, runtime.clock.now() - startedAt);
+    coming = ahead?.cursor === linked.link.cursor ? ahead : fetchPage(remote, linked.link, span);
+    await letScreensRead();
   }
 }
 
-/** Edits go first, for the owner to see at once. Copies go last: a pull may show them needless. */
-export async function exchange(runtime: Runtime, remote: Remote, ledgerId: string): Promise<void> {
-  await push(runtime, remote, ledgerId, 'edits');
-  do await pull(runtime, remote, ledgerId);
-  while (await push(runtime, remote, ledgerId, 'all'));
+/** Pushes and pulls by turns, so that staff's entries still arrive during a long upload. */
+export async function exchange(runtime: Runtime, remote: Remote, linked: Linked): Promise<void> {
+  for (let isCaughtUp = false; ; isCaughtUp = true) {
+    const changes = await runtime.database.read((db) => nextPush(db, linked, isCaughtUp));
+    if (changes.length > 0) {
+      linked = { ...linked, link: await push(runtime, remote, linked.link, changes) };
+      if (linked.link.cursor === linked.link.head) continue;
+    } else if (isCaughtUp) {
+      return;
+    }
+    linked = await pull(runtime, remote, linked);
+  }
 }

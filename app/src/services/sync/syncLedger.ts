@@ -43,7 +43,7 @@ async function catchUp(runtime: Runtime, linked: Linked, recoveriesLeft = 2): Pr
   try {
     await withRemote(runtime, linked, async (remote) => {
       if (isOwn(ledger) && link.mark === null) await restoreLimits(runtime, remote, ledger.id);
-      await exchange(runtime, remote, ledger.id);
+      await exchange(runtime, remote, linked);
     });
   } catch (error) {
     if (recoveriesLeft === 0) throw error;

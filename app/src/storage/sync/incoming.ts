@@ -6,33 +6,29 @@ import { dropWhatIsHidden } from './demotion';
 import { setStanding, updateLink, type Linked } from './links';
 import { editedIds } from './outbox';
 import { storeRoster } from './roster';
-import { hasIdAmong, IS_REFUSED, putSynced, selectRows, setState } from './rows';
-import { countRows, hasPending, requeueRefused } from './unsent';
+import { findRows, hasIdAmong, IS_PENDING, IS_REFUSED, putSynced, setState } from './rows';
+import { hasRows, requeueRefused } from './unsent';
 
 /** An edit made here is for the server to judge. Any other unsent row stays if it is the newer. */
 async function sparingUnsent(tx: Writer, ledgerId: string, kind: SyncKind, values: SyncValue[]) {
   const ids = values.map(({ id }) => id);
   const spared = await editedIds(tx, ledgerId, kind, ids);
-  const rows = await selectRows(tx, ledgerId, kind, hasIdAmong(kind, ids));
-  const unsent = new Map(
-    rows.filter((row) => row.syncState !== 'synced').map((row) => [row.id, row]),
-  );
-
-  const newerHere: string[] = [];
+  const rows = await findRows(tx, ledgerId, kind, ids);
+  const worthRetrying: string[] = [];
   for (const value of values) {
-    const row = unsent.get(value.id);
-    if (row && !spared.has(row.id) && beats(kind, row, value)) newerHere.push(row.id);
+    const here = rows.get(value.id);
+    if (!here || here.syncState === 'synced' || spared.has(here.id) || !beats(kind, here, value))
+      continue;
+    spared.add(here.id);
+    if (here.syncState === 'error') worthRetrying.push(here.id);
   }
-  if (newerHere.length > 0)
-    await setState(tx, ledgerId, kind, hasIdAmong(kind, newerHere), 'pending');
-  newerHere.forEach((id) => spared.add(id));
+  await setState(tx, ledgerId, kind, hasIdAmong(kind, worthRetrying), 'pending');
   return values.filter(({ id }) => !spared.has(id));
 }
 
 async function storeRecords(tx: Writer, ledgerId: string, records: PullReply['records']) {
   if (Object.keys(records).length === 0) return;
-  const hasUnsent =
-    (await hasPending(tx, ledgerId)) || (await countRows(tx, ledgerId, IS_REFUSED, 1));
+  const hasUnsent = await hasRows(tx, ledgerId, IS_PENDING, IS_REFUSED);
   for (const kind of SYNC_KINDS) {
     const values = records[kind];
     if (!values) continue;
@@ -45,12 +41,12 @@ async function storeRecords(tx: Writer, ledgerId: string, records: PullReply['re
   }
 }
 
-/** Stores a page with its cursor, so that a download resumes. Gives the cursor to go on from. */
+/** Stores a page with its cursor, so that a download resumes. */
 export async function storePage(
   tx: Writer,
   { ledger, link }: Linked,
   page: PullReply,
-): Promise<number> {
+): Promise<Linked> {
   const { role, readOnly, head, mark } = page;
   if (role !== ledger.role || readOnly !== ledger.readOnly) {
     await setStanding(tx, ledger.id, { role, readOnly });
@@ -65,6 +61,8 @@ export async function storePage(
   await storeRoster(tx, ledger.id, page.roster);
 
   const cursor = gainedSight > 0 ? 0 : page.cursor;
-  await updateLink(tx, link, { cursor, head, mark, isHeld });
-  return cursor;
+  return {
+    ledger: { ...ledger, role, readOnly },
+    link: await updateLink(tx, link, { cursor, head, mark, isHeld }),
+  };
 }

@@ -28,9 +28,12 @@ export const findLink = (db: Reader, ledgerId: string): Promise<SyncLink | undef
   db.select().from(syncLinks).where(eq(syncLinks.ledgerId, ledgerId)).get();
 
 export async function findLinked(db: Reader, ledgerId: string): Promise<Linked | null> {
-  const ledger = await findLedger(db, ledgerId);
-  const link = ledger?.shared && (await findLink(db, ledgerId));
-  return link ? { ledger, link } : null;
+  const [linked] = await db
+    .select({ ledger: ledgers, link: syncLinks })
+    .from(ledgers)
+    .innerJoin(syncLinks, eq(syncLinks.ledgerId, ledgers.id))
+    .where(eq(ledgers.id, ledgerId));
+  return linked?.ledger.shared ? linked : null;
 }
 
 export async function linkedOrRefuse(db: Reader, ledgerId: string) {
@@ -41,8 +44,11 @@ export async function linkedOrRefuse(db: Reader, ledgerId: string) {
 
 /** Writes only what differs from `link`, since every write makes the open screens read again. */
 export async function updateLink(tx: Writer, link: SyncLink, changes: Partial<SyncLink>) {
-  if (JSON.stringify({ ...link, ...changes }) === JSON.stringify(link)) return;
-  await tx.update(syncLinks).set(changes).where(eq(syncLinks.ledgerId, link.ledgerId));
+  const updated = { ...link, ...changes };
+  if (JSON.stringify(updated) !== JSON.stringify(link)) {
+    await tx.update(syncLinks).set(changes).where(eq(syncLinks.ledgerId, link.ledgerId));
+  }
+  return updated;
 }
 
 /** Changes what the ledger is to this device, which is no edit of the ledger. */

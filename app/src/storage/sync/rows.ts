@@ -1,7 +1,7 @@
 import type { EntryVersion } from '@tillnote/core/history';
 import type { RecordOf } from '@tillnote/core/records';
 import { bareValue, type SyncKind, type SyncValue } from '@tillnote/core/syncRules';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../bulk';
 import type { Reader, Writer } from '../database';
 import { putRecords, RECORD_TABLES, type StoredKind } from '../records';
@@ -13,7 +13,7 @@ import { putVersions } from './versions';
 
 export const SYNCED_TABLES = { ledger: ledgers, ...RECORD_TABLES, version: entryVersions };
 
-export type SyncedRow = SyncValue & { syncState: SyncState; syncError: string | null };
+type SyncedRow = SyncValue & { syncState: SyncState; syncError: string | null };
 
 // Spelt out, because SQLite uses a partial index only when it can see the value.
 export const IS_PENDING = sql`sync_state = 'pending'`;
@@ -22,8 +22,12 @@ export const IS_REFUSED = sql`sync_state = 'error'`;
 export const hasIdAmong = (kind: SyncKind, ids: readonly string[]) =>
   isAnyOf(SYNCED_TABLES[kind].id, ids);
 
+// Without the hint SQLite takes a ledger for a handful of rows, and reads them all.
 export const inLedger = (ledgerId: string, kind: SyncKind, where?: SQL) =>
-  and(eq(kind === 'ledger' ? ledgers.id : SYNCED_TABLES[kind].ledgerId, ledgerId), where);
+  and(
+    sql`likely(${kind === 'ledger' ? ledgers.id : SYNCED_TABLES[kind].ledgerId} = ${ledgerId})`,
+    where,
+  );
 
 export const selectRows = (db: Reader, ledgerId: string, kind: SyncKind, where?: SQL, limit = -1) =>
   db
@@ -31,6 +35,14 @@ export const selectRows = (db: Reader, ledgerId: string, kind: SyncKind, where?:
     .from(SYNCED_TABLES[kind])
     .where(inLedger(ledgerId, kind, where))
     .limit(limit) as Promise<SyncedRow[]>;
+
+/** Ordering by id is what makes SQLite use that index. */
+export async function findRows(db: Reader, ledgerId: string, kind: SyncKind, ids: string[]) {
+  const table = SYNCED_TABLES[kind];
+  const where = inLedger(ledgerId, kind, hasIdAmong(kind, ids));
+  const rows: SyncedRow[] = await db.select().from(table).where(where).orderBy(table.id);
+  return new Map(rows.map((row) => [row.id, row]));
+}
 
 export async function setState(
   tx: Writer,

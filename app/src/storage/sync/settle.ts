@@ -3,7 +3,7 @@ import type { Outcome, PushReply } from '@tillnote/core/wire/sync';
 import type { Writer } from '../database';
 import { updateLink } from './links';
 import { clearEdits, rebaseEdit } from './outbox';
-import { hasIdAmong, inLedger, putSynced, setState, SYNCED_TABLES } from './rows';
+import { findRows, hasIdAmong, putSynced, setState } from './rows';
 import type { SyncLink } from './schema';
 import type { Outgoing } from './unsent';
 
@@ -11,17 +11,11 @@ import type { Outgoing } from './unsent';
 type Answers = Map<string, { sent: SyncValue; outcome: Outcome }>;
 
 async function settleKind(tx: Writer, ledgerId: string, kind: SyncKind, answers: Answers) {
-  const table = SYNCED_TABLES[kind];
-  const rows = await tx
-    .select({ id: table.id, updatedAt: table.updatedAt })
-    .from(table)
-    .where(inLedger(ledgerId, kind, hasIdAmong(kind, [...answers.keys()])));
-  const stampsNow = new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
-
+  const rows = await findRows(tx, ledgerId, kind, [...answers.keys()]);
   const takenAsSent: string[] = [];
   const altered: SyncValue[] = [];
   for (const [id, { sent, outcome }] of answers) {
-    const wasEditedMeanwhile = stampsNow.get(id) !== sent.updatedAt;
+    const wasEditedMeanwhile = rows.get(id)?.updatedAt !== sent.updatedAt;
     if (wasEditedMeanwhile) {
       if ('stamp' in outcome) await rebaseEdit(tx, ledgerId, kind, sent, outcome.stamp);
     } else if ('refusal' in outcome) {
@@ -41,8 +35,8 @@ export async function settlePush(
   tx: Writer,
   link: SyncLink,
   changes: Outgoing[],
-  { outcomes, cursor, mark }: PushReply,
-): Promise<void> {
+  { outcomes, ...position }: PushReply,
+): Promise<SyncLink> {
   const lastPosition = changes.at(-1)?.position;
   if (lastPosition) await clearEdits(tx, link.ledgerId, lastPosition);
 
@@ -54,5 +48,5 @@ export async function settlePush(
     });
     if (answers.size > 0) await settleKind(tx, link.ledgerId, kind, answers);
   }
-  await updateLink(tx, link, { cursor, mark });
+  return updateLink(tx, link, position);
 }

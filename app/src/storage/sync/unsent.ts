@@ -13,18 +13,25 @@ const MAX_PUSH_CHARACTERS = 700_000;
 /** `position` is its place in the outbox, if it came from there. */
 export type Outgoing = Change & { position?: number };
 
-/** How many of the ledger's rows of every kind meet the condition, counting to `atMost` a kind. */
-export async function countRows(db: Reader, ledgerId: string, where: SQL, atMost = -1) {
-  const counts = SYNC_KINDS.map(
-    (kind) => sql`(select count(*) from (select 1 from ${SYNCED_TABLES[kind]}
-      where ${inLedger(ledgerId, kind, where)} limit ${atMost}))`,
+/** A row for each of the ledger's records, of any kind, that is in one of the states. */
+function rowsIn(ledgerId: string, states: SQL[]): SQL {
+  const selects = SYNC_KINDS.flatMap((kind) =>
+    states.map(
+      (state) => sql`select 1 from ${SYNCED_TABLES[kind]} where ${inLedger(ledgerId, kind, state)}`,
+    ),
   );
-  const [row] = await db.values<[number]>(sql`select ${sql.join(counts, sql` + `)}`);
+  return sql.join(selects, sql` union all `);
+}
+
+export const hasRows = async (db: Reader, ledgerId: string, ...states: SQL[]) =>
+  (await db.values(sql`${rowsIn(ledgerId, states)} limit 1`)).length > 0;
+
+export async function countRows(db: Reader, ledgerId: string, state: SQL): Promise<number> {
+  const [row] = await db.values<[number]>(sql`select count(*) from (${rowsIn(ledgerId, [state])})`);
   return row?.[0] ?? 0;
 }
 
-export const hasPending = async (db: Reader, ledgerId: string) =>
-  (await countRows(db, ledgerId, IS_PENDING, 1)) > 0;
+export const hasPending = (db: Reader, ledgerId: string) => hasRows(db, ledgerId, IS_PENDING);
 
 function fitToPush(changes: Outgoing[]): Outgoing[] {
   let room = MAX_PUSH_CHARACTERS;

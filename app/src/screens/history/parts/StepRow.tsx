@@ -1,0 +1,64 @@
+import { formatMoment } from '@tillnote/core/dayFormat';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { IconTile } from '../../../components/common/Icon';
+import { Tap } from '../../../components/common/Tap';
+import { Text } from '../../../components/common/Text';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { useRuntime } from '../../../context/runtime';
+import { useFontScale } from '../../../theme/lettering';
+import { radius, space } from '../../../theme/look';
+import { stylesFor } from '../../../theme/useLook';
+import { FigureLine } from '../../shared/FigureLine';
+import type { Step } from '../history.view';
+
+const MARKS = {
+  Recorded: { icon: Plus, tone: 'good' },
+  Changed: { icon: Pencil, tone: 'warn' },
+  Deleted: { icon: Trash, tone: 'bad' },
+  'Brought back': { icon: RotateCcw, tone: 'info' },
+} as const;
+
+/** Beyond this, a long amount needs the mark's room. */
+const MAX_SCALE_WITH_MARK = 1.3;
+
+export function StepRow({ step, onPress }: { step: Step; onPress?(): unknown }) {
+  const styles = useStyles();
+  const { locale } = useRuntime();
+  const hasMark = useFontScale() <= MAX_SCALE_WITH_MARK;
+  const { deed, who, at, title, figure, differences } = step;
+  const row = (
+    <Row testID="history-step" style={styles.row}>
+      {hasMark && <IconTile {...MARKS[deed]} size={36} round />}
+      <Stack grow gap="xs">
+        <Text variant="strong">{`${deed} by ${who}`}</Text>
+        <FigureLine label={title} figure={figure} detail={formatMoment(at, locale)} />
+        {differences.length > 0 && (
+          <Stack gap="xs" style={styles.differences}>
+            {differences.map(({ label, from, to }) => (
+              <Text key={label} variant="detail" tone="muted" tabular>
+                {`${label}: ${from} → `}
+                <Text variant="label" tabular>
+                  {to}
+                </Text>
+              </Text>
+            ))}
+          </Stack>
+        )}
+      </Stack>
+    </Row>
+  );
+  return onPress ? <Tap onPress={onPress}>{row}</Tap> : row;
+}
+
+const useStyles = stylesFor((look) => ({
+  row: { alignItems: 'flex-start', padding: space.md },
+  differences: {
+    marginTop: space.xs,
+    padding: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: look.raised,
+  },
+}));

@@ -1,0 +1,59 @@
+import { countOf } from '@tillnote/core/text';
+import { isOwn } from '../../storage/ledgers';
+import type { SyncStatus } from '../../storage/sync/status';
+
+export type SyncLine =
+  | { kind: 'signIn' | 'joinAgain' | 'readOnly' | 'unsent' | 'refused' | 'photos'; message: string }
+  | { kind: 'transfer'; message: string; share?: number };
+
+/** Fewer than this are sent before a line about them could be read. */
+const WORTH_A_BAR = 50;
+
+const changes = (count: number) => countOf(count, 'change');
+
+function troubleOf({ ledger, link, waiting, refused, refusal }: SyncStatus): SyncLine | null {
+  const { problem, isHeld, cursor, head } = link;
+  const unsent = waiting + (isHeld ? refused : 0);
+  const lead = unsent > 0 ? `${changes(unsent)} not sent yet. ` : '';
+  if (problem?.needsSession) {
+    return isOwn(ledger)
+      ? {
+          kind: 'signIn',
+          message: `${lead}Sharing is paused until you sign in as ${link.ownerEmail}.`,
+        }
+      : { kind: 'joinAgain', message: `${lead}To carry on, join again with the shop's code.` };
+  }
+  if (ledger.readOnly) {
+    const kept =
+      unsent > 0 ? ` Your ${countOf(unsent, 'unsent change')} will go through then.` : '';
+    return {
+      kind: 'readOnly',
+      message: `This ledger is read-only until its owner renews Pro.${kept}`,
+    };
+  }
+  if (problem && unsent > 0) return { kind: 'unsent', message: lead + problem.message };
+  if (problem && cursor !== head) {
+    return { kind: 'unsent', message: `Not all records have arrived yet. ${problem.message}` };
+  }
+  if (refused === 0 || isHeld) return null;
+  return { kind: 'refused', message: `${changes(refused)} refused. ${refusal}` };
+}
+
+function transferOf(
+  { link: { cursor, head }, waiting }: SyncStatus,
+  mostWaiting: number,
+): SyncLine | null {
+  if (waiting >= WORTH_A_BAR) {
+    const message = `Sending records: ${waiting.toLocaleString('en')} to go`;
+    return { kind: 'transfer', message, share: 1 - waiting / Math.max(mostWaiting, waiting) };
+  }
+  if (head !== null && head - cursor < WORTH_A_BAR) return null;
+  return { kind: 'transfer', message: 'Fetching records', share: head ? cursor / head : undefined };
+}
+
+/** The one thing most worth saying about a shared ledger, or null when all is well. */
+export function syncLineOf(status: SyncStatus, mostWaiting = 0): SyncLine | null {
+  const line = troubleOf(status) ?? transferOf(status, mostWaiting);
+  if (line || status.photosToSend === 0) return line;
+  return { kind: 'photos', message: `${countOf(status.photosToSend, 'photo')} still to send.` };
+}

@@ -1,0 +1,5 @@
+import { useStored } from '../../hooks/useStored';
+import { readSyncStatus } from '../../storage/sync/status';
+
+export const useSyncStatus = (ledgerId: string) =>
+  useStored(['syncStatus', ledgerId], (db) => readSyncStatus(db, ledgerId));
