@@ -25,7 +25,7 @@ export function BackupHint() {
       icon={ShieldAlert}
       tone={isFailing ? 'warn' : 'info'}
       message={describeReminder(reminder, runtime.locale)}
-      offer={{ label: 'Open Backup', onPress: () => navigation.navigate('Backup') }}
+      offer={{ label: 'Back up', onPress: () => navigation.navigate('Backup') }}
       onDismiss={isFailing ? undefined : dismiss.run}
     />
   );

@@ -1,4 +1,4 @@
-import { formatDay, formatMoment } from '@tillnote/core/dayFormat';
+import { formatDay } from '@tillnote/core/dayFormat';
 import { countOf } from '@tillnote/core/text';
 import type { Account } from '../../services/account/tokens';
 import type { BackupState, LastBackup } from '../../services/backup/cloud/state';
@@ -32,11 +32,8 @@ export function statusTag({ status }: BackupState, obstacle: Obstacle | null) {
   return { label: 'On', tone: 'good' } as const;
 }
 
-export function describeLastBackup(last: LastBackup | null, locale: string) {
-  if (!last) return { title: 'No backup yet' };
-  const contents = `${countOf(last.entryCount, 'entry', 'entries')} · ${formatSize(last.sizeBytes, locale)}`;
-  return { title: 'Last backup', detail: `${formatMoment(last.at, locale)}\n${contents}` };
-}
+export const describeSize = ({ entryCount, sizeBytes }: LastBackup, locale: string) =>
+  `${countOf(entryCount, 'entry', 'entries')} · ${formatSize(sizeBytes, locale)}`;
 
 export function describeReminder(reminder: BackupReminder, locale: string): string {
   if (reminder.kind === 'failing') {

@@ -16,12 +16,12 @@ import { useCloudSnapshots } from './useCloudSnapshots';
 import { useRestore } from './useRestore';
 
 export function RestoreScreen() {
-  const { step, restore, fromCloud, fromFile } = useRestore();
+  const { step, restore, isRestoring, fromCloud, fromFile } = useRestore();
   const { query, account, addCode } = useCloudSnapshots(step.name === 'cloud');
 
   function body() {
     if (step.name === 'done') return <RestoreOutcome {...step.restored} />;
-    if (restore.busy) {
+    if (isRestoring) {
       return (
         <MessageCard
           icon={RotateCcw}

@@ -1,6 +1,15 @@
+import { formatMoment } from '@tillnote/core/dayFormat';
 import { countOf } from '@tillnote/core/text';
+import { countsOf, type Manifest } from '../../services/backup/format/manifest';
 import type { DeletedSince } from '../../services/backup/restore/merge';
 import type { StoredKind } from '../../storage/records';
+import { describeContents } from '../shared/fileWording';
+
+export const restoreQuestion = (manifest: Manifest, locale: string) => ({
+  title: 'Restore this backup?',
+  message: `It is from ${formatMoment(manifest.createdAt, locale)} and holds ${describeContents(countsOf(manifest))}. Anything newer on this device stays.`,
+  yes: 'Restore',
+});
 
 const NOUNS: Record<StoredKind, [one: string, many: string]> = {
   entry: ['entry', 'entries'],

@@ -1,4 +1,3 @@
-import { formatMoment } from '@tillnote/core/dayFormat';
 import { useState } from 'react';
 import { confirm } from '../../components/overlays/confirm';
 import { useRuntime } from '../../context/runtime';
@@ -11,11 +10,10 @@ import { useTask } from '../../hooks/useTask';
 import type { Watcher } from '../../services/archive/steps';
 import { openBackupFile } from '../../services/backup/backupFile';
 import { openCloudSnapshot, type UnlockedSnapshot } from '../../services/backup/cloud/download';
-import { countsOf } from '../../services/backup/format/manifest';
 import type { OpenSnapshot } from '../../services/backup/format/openSnapshot';
 import { restoreSnapshot, type Restored } from '../../services/backup/restore/restoreSnapshot';
 import { applyTheme } from '../backup/deviceKit';
-import { describeContents } from '../shared/fileWording';
+import { restoreQuestion } from './restore.view';
 
 type Step = { name: 'source' } | { name: 'cloud' } | { name: 'done'; restored: Restored };
 
@@ -23,16 +21,12 @@ export function useRestore() {
   const runtime = useRuntime();
   const signIn = useSignIn();
   const [step, setStep] = useState<Step>({ name: 'source' });
+  const [isAsking, setIsAsking] = useState(false);
 
   async function confirmAndRestore(snapshot: OpenSnapshot, watcher: Watcher) {
-    const { manifest } = snapshot;
-    const made = formatMoment(manifest.createdAt, runtime.locale);
-    const agreed = await confirm({
-      title: 'Restore this backup?',
-      message: `It is from ${made} and holds ${describeContents(countsOf(manifest))}. Anything newer on this device stays.`,
-      yes: 'Restore',
-      no: 'Not now',
-    });
+    setIsAsking(true);
+    const agreed = await confirm(restoreQuestion(snapshot.manifest, runtime.locale));
+    setIsAsking(false);
     if (!agreed) return;
     const restored = await restoreSnapshot(runtime, deviceCipher, snapshot, watcher);
     applyTheme(restored.theme);
@@ -61,5 +55,11 @@ export function useRestore() {
     if (file) restore.run(file);
   });
 
-  return { step, restore, fromCloud: fromCloud.run, fromFile: fromFile.run };
+  return {
+    step,
+    restore,
+    isRestoring: restore.busy && !isAsking,
+    fromCloud: fromCloud.run,
+    fromFile: fromFile.run,
+  };
 }

@@ -5,7 +5,7 @@ import type { Cipher } from '../../device/cipher.types';
 import type { Reader } from '../../storage/database';
 import { entryConditions } from '../../storage/entryFilter';
 import { freezeRecords, KEPT_KINDS } from '../../storage/frozenRecords';
-import { importedFileNames } from '../../storage/imports';
+import { importNotes } from '../../storage/imports';
 import { isOwn, listLedgers, selectedLedgerId } from '../../storage/ledgers';
 import { listPhotoUses } from '../../storage/photoUses';
 import { entries, type Ledger } from '../../storage/schema';
@@ -58,7 +58,7 @@ async function freezeLedger(db: Reader, ledger: Ledger) {
     entryCount: addUp(sums).count,
     summary: (await findSummary(db, ledgerId)) ?? null,
     members: await listMembers(db, ledgerId),
-    importedFileNames: await importedFileNames(ledgerId).read(db),
+    imports: await importNotes(ledgerId).read(db),
   };
 }
 
@@ -67,7 +67,8 @@ async function freezeBooks(db: Reader) {
   for (const ledger of (await listLedgers(db)).filter(isOwn)) {
     own.push(await freezeLedger(db, ledger));
   }
-  return { own, selected: await selectedLedgerId.read(db) };
+  const selectedId = await selectedLedgerId.read(db);
+  return { own, selected: own.find(({ ledger }) => ledger.id === selectedId) ?? own[0] };
 }
 
 /** The user's own ledgers as they stand at one moment. */
@@ -98,7 +99,7 @@ export async function takeSnapshot(
   const manifest = manifestSchema.parse({
     format: FORMAT,
     createdAt,
-    selectedLedgerId: selected,
+    selectedLedgerId: selected?.ledger.id ?? null,
     theme: currentTheme(),
     ledgers,
     photoIds: [...photoIds],

@@ -1,25 +1,18 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/common/Button';
-import { Card, RowsCard } from '../../../components/common/Card';
-import { Tag } from '../../../components/common/Chip';
+import { RowsCard } from '../../../components/common/Card';
 import { MenuRow } from '../../../components/common/MenuRow';
-import { Notice } from '../../../components/common/Notice';
-import { Progress } from '../../../components/common/Progress';
 import { Text } from '../../../components/common/Text';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { toast } from '../../../components/overlays/toast';
 import { useRuntime } from '../../../context/runtime';
 import { useNavigator } from '../../../navigation/routes';
-import { backupHeadway } from '../../../services/backup/cloud/backUp';
-import { describeMissingPhotos } from '../../shared/fileWording';
-import { describeLastBackup, OBSTACLES, statusTag, type Obstacle } from '../backup.view';
+import type { Obstacle } from '../backup.view';
 import { backUpNow } from '../deviceKit';
 import type { ActiveBackup } from '../useCloudBackup';
+import { BackupStatus } from './BackupStatus';
 import { CodeForm } from './CodeForm';
 import { RecoveryCode } from './RecoveryCode';
 import { TurnOffDialog } from './TurnOffDialog';
@@ -31,10 +24,8 @@ interface Props extends ActiveBackup {
 export function CloudBackupOn({ state, code, obstacle, onWantNewCode }: Props) {
   const runtime = useRuntime();
   const navigation = useNavigator();
-  const headway = useStore(backupHeadway(runtime));
   const [dialog, setDialog] = useState<'showCode' | 'enterCode' | 'turnOff' | null>(null);
   const close = () => setDialog(null);
-  const { last, failure } = state;
 
   const remedies: Record<Obstacle, () => void> = {
     signedOut: () => navigation.navigate('SignIn', { reason: 'again' }),
@@ -49,26 +40,12 @@ export function CloudBackupOn({ state, code, obstacle, onWantNewCode }: Props) {
 
   return (
     <>
-      {obstacle && (
-        <Notice
-          tone="warn"
-          message={OBSTACLES[obstacle].message}
-          offer={{ label: OBSTACLES[obstacle].remedy, onPress: remedies[obstacle] }}
-        />
-      )}
-      {failure && !obstacle && !headway && (
-        <Notice
-          tone="bad"
-          message={`${failure.reason} Your books are safe on this device, and Tillnote keeps trying.`}
-        />
-      )}
-      {!!last?.missingPhotoCount && (
-        <Notice tone="warn" message={describeMissingPhotos(last.missingPhotoCount)} />
-      )}
+      <BackupStatus
+        {...{ state, obstacle }}
+        onBackUp={run}
+        onRemedy={(which) => remedies[which]()}
+      />
       <RowsCard>
-        <MenuRow icon={CloudCheck} {...describeLastBackup(last, runtime.locale)}>
-          <Tag {...statusTag(state, obstacle)} />
-        </MenuRow>
         {!!code && (
           <MenuRow
             icon={KeyRound}
@@ -82,12 +59,6 @@ export function CloudBackupOn({ state, code, obstacle, onWantNewCode }: Props) {
           onPress={() => setDialog('turnOff')}
         />
       </RowsCard>
-      {headway && !obstacle && (
-        <Card>
-          <Progress {...headway} />
-        </Card>
-      )}
-      {!headway && !obstacle && <Button icon={CloudUpload} label="Back up now" onPress={run} />}
 
       {dialog === 'showCode' && !!code && (
         <Dialog title="Your recovery code" onClose={close}>

@@ -57,7 +57,7 @@ export function RestoreOutcome({ entryCount, copyNames, deletedSince }: Restored
         <Notice
           tone="warn"
           message="Cloud backup is off on this device, so new entries are not being backed up."
-          offer={{ label: 'Open Backup', onPress: () => navigation.popTo('Backup') }}
+          offer={{ label: 'Turn on', onPress: () => navigation.popTo('Backup') }}
         />
       )}
       <Button label="Go to Home" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />

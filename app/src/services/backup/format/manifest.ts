@@ -30,7 +30,7 @@ const keptLedgerSchema = z.object({
   entryCount: z.int().min(0),
   summary: summarySchema.nullable(),
   members: z.array(memberSchema.pick({ uid: true, displayName: true, role: true })),
-  importedFileNames: z.record(z.string(), z.string()),
+  imports: z.array(z.object({ id: z.string(), fileName: z.string() })),
   pages: z.array(pageSchema),
 });
 

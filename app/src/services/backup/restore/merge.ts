@@ -1,6 +1,6 @@
 import { beats } from '@tillnote/core/syncRules';
 import type { Writer } from '../../../storage/database';
-import { importedFileNames } from '../../../storage/imports';
+import { importNotes } from '../../../storage/imports';
 import { listLedgers, selectedLedgerId } from '../../../storage/ledgers';
 import { findRecords, putRecords, stateAfterEdit, type StoredKind } from '../../../storage/records';
 import { weeklySummaries, type Ledger } from '../../../storage/schema';
@@ -54,8 +54,11 @@ async function mergeDetails(tx: Writer, ledgerId: string, kept: KeptLedger) {
     kept.members.map((member) => ({ ...member, ...unknown })),
   );
 
-  const fileNames = importedFileNames(ledgerId);
-  await fileNames.write(tx, { ...kept.importedFileNames, ...(await fileNames.read(tx)) });
+  const notes = await importNotes(ledgerId).read(tx);
+  const keptNotes = kept.imports
+    .filter(({ id }) => !notes.some((note) => note.id === id))
+    .map((note) => ({ ...note, leftOutIds: [] }));
+  await importNotes(ledgerId).write(tx, [...keptNotes, ...notes]);
 
   if (kept.summary && !(await findSummary(tx, ledgerId))) {
     await tx.insert(weeklySummaries).values({ ...kept.summary, ledgerId });

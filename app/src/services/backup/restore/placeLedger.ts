@@ -45,5 +45,8 @@ export async function placeLedger(tx: Writer, { settings, createdAt }: KeptLedge
     const newer = { ...settings, id: undefined, syncState: stateAfterEdit(local) };
     await tx.update(ledgers).set(newer).where(eq(ledgers.id, id));
   }
-  return { ledger: local, isCopy, isNew: false };
+  // Signing in brings a shared ledger to a new phone ahead of the restore.
+  const isNew = local.createdAt > createdAt;
+  if (isNew) await tx.update(ledgers).set({ createdAt }).where(eq(ledgers.id, id));
+  return { ledger: local, isCopy, isNew };
 }

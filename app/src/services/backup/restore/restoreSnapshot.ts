@@ -55,6 +55,13 @@ async function catchUpWithStaff(runtime: Runtime, watcher: Watcher) {
   }
 }
 
+/** These all run again by themselves later, so none of them can fail a restore. */
+async function settleIn(runtime: Runtime, watcher: Watcher) {
+  for (const followUp of [clearUnusedPhotos, catchUpWithStaff, catchUpRepeats]) {
+    await followUp(runtime, watcher).catch(() => undefined);
+  }
+}
+
 async function checkAndMerge(
   runtime: Runtime,
   cipher: Cipher,
@@ -88,10 +95,9 @@ export async function restoreSnapshot(
   watcher: Watcher = {},
 ) {
   const restored = await checkAndMerge(runtime, cipher, snapshot, watcher);
-  // The restore is done. These all run again by themselves, so none of them can fail it.
-  for (const followUp of [clearUnusedPhotos, catchUpWithStaff, catchUpRepeats]) {
-    await followUp(runtime, watcher).catch(() => undefined);
-  }
+  // It is too late to cancel now, so Cancel only ends the wait.
+  const cancelled = new Promise((resolve) => watcher.signal?.addEventListener('abort', resolve));
+  await Promise.race([settleIn(runtime, watcher), cancelled]);
   return restored;
 }
 

@@ -1,0 +1,106 @@
+import { gunzipSync } from 'node:zlib';
+import { chooseFile, downloadFromSetting, typeEntryWithPhoto } from './support/archives';
+import {
+  button,
+  completeSignIn,
+  entryRows,
+  field,
+  goBack,
+  heading,
+  newEmail,
+  openSetting,
+  setPlan,
+  shown,
+  typeEntry,
+} from './support/steps';
+import { expect, openApp, test } from './support/test';
+
+const saveBackupFile = (page) => downloadFromSetting(page, 'Backup', 'Save a backup file');
+
+async function keepSomeBooks(page) {
+  await page.addInitScript(() =>
+    localStorage.setItem('preferences', '{"state":{"appearance":"light"},"version":0}'),
+  );
+  await openApp(page);
+  await typeEntry(page, { type: 'Income', amount: '45', note: 'Café ☕', date: '2025-03-15' });
+  await typeEntryWithPhoto(page, { amount: '12.50', note: 'Flour', colour: 'wheat' });
+  await typeEntryWithPhoto(page, { amount: '3.20', note: 'Milk', colour: 'white' });
+}
+
+/** Every stored field and photo and the theme, and beside them what an export shows. */
+async function booksOn(page) {
+  const { files } = await saveBackupFile(page);
+  const { 'tillnote.json': index, 'manifest.json.gz': packed, ...parts } = files;
+  const { createdAt, ...manifest } = JSON.parse(gunzipSync(packed).toString());
+  return {
+    manifest,
+    parts,
+    exported: (await downloadFromSetting(page, 'Export', 'Export ZIP')).files,
+  };
+}
+
+async function finishRestore(page) {
+  await button(page, 'Restore').click();
+  await expect(heading(page, 'Your books are back')).toBeVisible();
+}
+
+test('acceptance 12: after a reinstall, sign-in and Restore bring back ledgers, entries and photos', async ({
+  page,
+  newPhone,
+}) => {
+  const email = newEmail();
+  await keepSomeBooks(page);
+  await setPlan(page, 'Pro');
+  await openSetting(page, 'Backup');
+  await button(page, 'Turn on cloud backup').click();
+  await completeSignIn(page, email);
+  const code = await page.getByRole('group', { name: 'Recovery code' }).innerText();
+  await expect(button(page, 'Start backing up')).toBeDisabled();
+  await page.getByRole('switch', { name: 'I have saved this code' }).click();
+  await button(page, 'Start backing up').click();
+  await expect(shown(page, '3 entries ·')).toBeVisible();
+  await goBack(page);
+
+  const phone = await newPhone();
+  await button(phone, /^Restore a backup/).click();
+  await button(phone, /^Restore from the cloud/).click();
+  await completeSignIn(phone, email);
+  await field(phone, 'Recovery code').fill('A'.repeat(32));
+  await button(phone, 'Continue').click();
+  await expect(shown(phone, 'That recovery code does not fit')).toBeVisible();
+  await field(phone, 'Recovery code').fill(code.toLowerCase());
+  await button(phone, 'Continue').click();
+  await button(phone, /3 entries and 2 photos/).click();
+  await finishRestore(phone);
+  await button(phone, 'Go to Home').click();
+
+  await expect(entryRows(phone)).toHaveCount(3);
+  expect(await booksOn(phone)).toEqual(await booksOn(page));
+});
+
+test('acceptance 12: a backup file brings the same back, with no account', async ({
+  page,
+  newPhone,
+}) => {
+  await keepSomeBooks(page);
+  await expect(shown(page, 'If this device is lost')).toBeVisible();
+  const { path } = await saveBackupFile(page);
+  await expect(shown(page, 'If this device is lost')).toBeHidden();
+
+  const phone = await newPhone();
+  await button(phone, /^Restore a backup/).click();
+  await chooseFile(phone, /^Restore from a file/, path);
+  await finishRestore(phone);
+  await button(phone, 'Go to Home').click();
+  expect(await booksOn(phone)).toEqual(await booksOn(page));
+
+  await entryRows(phone).filter({ hasText: 'Flour' }).click();
+  await button(phone, 'Delete entry').click();
+  await button(phone, 'Delete').click();
+  await openSetting(phone, 'Restore a backup');
+  await chooseFile(phone, /^Restore from a file/, path);
+  await finishRestore(phone);
+  await button(phone, 'Bring back 1 entry').click();
+  await button(phone, 'Go to Home').click();
+  await expect(entryRows(phone)).toHaveCount(3);
+});
