@@ -6,6 +6,8 @@ import { localPurchaseVerifier } from '../../../dev/localPurchaseVerifier';
 import { startMailCatcher } from '../../../dev/mailCatcher';
 import { readSettings, type Environment } from '../settings';
 import { startServer, type ServerParts } from '../startServer';
+import { clientFor } from './client';
+import { eventually } from './eventually';
 import { emptyPostgresDatabase } from './postgres';
 
 export const ENGINES = ['sqlite', 'postgres'] as const;
@@ -61,6 +63,8 @@ export async function startTestServer({ engine = 'sqlite', env: given, ...parts 
       await main.close();
       await meanwhile?.();
       main = await startInstance(new URL(main.url).port);
+      // Lets fetch notice that the connections it kept alive are gone.
+      await eventually(() => clientFor(main).get('/health'));
     },
     async cleanUp() {
       for (const cleanUp of main.services.cleanUps) await cleanUp();

@@ -4,19 +4,10 @@ import WebSocket from 'ws';
 import { edited, entry, openSharedShop } from '../../sharing/testing/shop';
 import { aiRequests } from '../../testing/aiRequests';
 import { clientFor, newEmail, newInstall, succeed, type Client } from '../../testing/client';
+import { BACKUP_PART_ID, newSnapshot, storeBackup } from '../../testing/storeBackup';
 import type { TestServer } from '../../testing/testServer';
 
 const OWNERS_SECRET = 'only the owner wrote this';
-const PART_ID = 'ab'.repeat(16);
-
-const newSnapshot = () => ({
-  id: randomUUID(),
-  seriesId: randomUUID(),
-  format: 1,
-  keyId: PART_ID,
-  label: '',
-  partIds: [PART_ID],
-});
 
 /** Such as "GET /v1/status", with what the OpenAPI document says of it. */
 export async function documentedRoutes(server: TestServer) {
@@ -48,14 +39,13 @@ export async function setScene(server: TestServer) {
   await succeed(owner.delete(`${path}/members/${callers.removed.uid}`));
   await shop.push(owner, [edited(entry({ note: OWNERS_SECRET, receiptPhotoId: photoId }))]);
   await succeed(owner.put(`${path}/photos/${photoId}`, file));
-  await succeed(owner.put(`/v1/backups/parts/${PART_ID}`, file));
-  await succeed(owner.post('/v1/backups', newSnapshot()));
+  await storeBackup(owner, file);
 
   const parameters: Record<string, string> = {
     ledgerId: remoteId,
     uid: callers.entryOnly.uid,
     photoId,
-    partId: PART_ID,
+    partId: BACKUP_PART_ID,
   };
   const bodies: Record<string, () => unknown> = {
     'POST /v1/sign-in/code': () => ({ email: newEmail() }),
@@ -79,7 +69,7 @@ export async function setScene(server: TestServer) {
     'PUT /v1/ledgers/{ledgerId}/photos/{photoId}': () => file,
     'POST /v1/ledgers/{ledgerId}/photo-check': () => ({ ids: [photoId] }),
     'POST /v1/backups': newSnapshot,
-    'POST /v1/backups/missing-parts': () => ({ partIds: [PART_ID] }),
+    'POST /v1/backups/missing-parts': () => ({ partIds: [BACKUP_PART_ID] }),
     'PUT /v1/backups/parts/{partId}': () => file,
   };
 
