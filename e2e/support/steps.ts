@@ -44,7 +44,7 @@ export async function setPlan(page, plan) {
 export async function loadSampleCafe(page) {
   await openSetting(page, 'Developer');
   await button(page, 'Load the sample café').click();
-  await expect(entryRows(page).first()).toBeVisible();
+  await entryRows(page).first().waitFor();
 }
 
 export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`;
