@@ -1,74 +1,71 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { wordsOf } from '../categories/phrases';
-import { WORD_KINDS } from './wordKinds';
+import { ODD_PLACE, WORD_KINDS } from './wordKinds';
 
 type Kind = keyof typeof WORD_KINDS;
 
-export const FAVOUR = { odd: -3, weight: 1.4 };
+/** Scores words, each with a space after it. One without its space is still being spelt. */
+export type Favour = (words: string, isWhole: boolean) => number;
 
 const KINDS = Object.keys(WORD_KINDS) as Kind[];
-const USUAL_PAIRS = new Set(
-  KINDS.flatMap((kind) =>
-    WORD_KINDS[kind].follows.split(', ').map((before) => `${before} ${kind}`),
-  ),
+/** For letters that only begin a known word. */
+const UNFINISHED = -1.5;
+const ECHO = -0.5;
+
+const USUAL_PLACES = new Map(
+  KINDS.map((kind) => [kind, new Set(WORD_KINDS[kind].follows.split(', '))]),
 );
 
 const pluralOf = (word: string) =>
   `${word.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=x|ch|sh|ss|to)$/, 'e')}s`;
 
 function lexiconOf(lists: [Kind, string][]) {
-  const whole = new Map<string, Kind>();
-  const begun = new Map<string, Set<Kind>>();
+  const kinds = new Map<string, Kind>();
   for (const [kind, list] of lists) {
-    const isNoun = ['thing', 'day', 'currency', 'change'].includes(kind);
-    const words = wordsOf(list).filter(
-      (word) => kind !== 'thing' || word.length > 2 || word === 'ad',
-    );
-    for (const word of isNoun ? [...words, ...words.map(pluralOf)] : words) {
-      if (whole.has(word)) continue;
-      whole.set(word, kind);
-      for (let end = 1; end <= word.length; end++) {
-        const start = word.slice(0, end);
-        begun.set(start, (begun.get(start) ?? new Set<Kind>()).add(kind));
-      }
+    const words = wordsOf(list);
+    const plurals = kind === 'thing' || kind === 'detail' ? words.map(pluralOf) : [];
+    for (const word of [...words, ...plurals]) kinds.set(word, kinds.get(word) ?? kind);
+  }
+  const beginnings = new Map<string, Set<Kind>>();
+  for (const [word, kind] of kinds) {
+    for (let length = 1; length < word.length; length++) {
+      const letters = word.slice(0, length);
+      beginnings.set(letters, (beginnings.get(letters) ?? new Set<Kind>()).add(kind));
     }
   }
-  return { whole, begun };
+  return { kinds, beginnings };
 }
 
 const LEXICON = lexiconOf(KINDS.map((kind) => [kind, WORD_KINDS[kind].words]));
 
-const favourOf = (before: string, kind: Kind) =>
-  WORD_KINDS[kind].favour +
-  (USUAL_PAIRS.has(`${before} ${kind}`) || before === 'glue' ? 0 : FAVOUR.odd);
+const inPlace = (before: string, kind: Kind) =>
+  before === 'tens' && kind === 'digit' ? 'compound' : kind;
 
-export function shopTalkOf({ categories }: AiContext) {
+function favourOf(before: string, listedKind: Kind): number {
+  const kind = inPlace(before, listedKind);
+  return WORD_KINDS[kind].favour + (USUAL_PLACES.get(kind)?.has(before) ? 0 : ODD_PLACE);
+}
+
+/** How much some words sound like an entry in this ledger, as log odds. */
+export function shopTalkOf({ categories }: AiContext): Favour {
   const own = lexiconOf([['thing', categories.map(({ name }) => name).join()]]);
+  const kindOf = (word: string) => LEXICON.kinds.get(word) ?? own.kinds.get(word) ?? 'other';
 
-  return (text: string, isWhole: boolean): number => {
+  return (text, isWhole) => {
     const words = text.split(' ');
-    const unfinished = words.pop();
+    const letters = words.pop();
     let before = 'start';
     let sum = 0;
-    for (const word of words) {
-      const kind = LEXICON.whole.get(word) ?? own.whole.get(word) ?? 'other';
-      sum += favourOf(before, kind);
-      before = kind;
+    for (const [index, word] of words.entries()) {
+      // Once the model repeats a word it goes on for ever, and must earn nothing by that.
+      const isEcho = word === words[index - 1] || word === words[index - 2];
+      sum += Math.min(favourOf(before, kindOf(word)), isEcho ? ECHO : Infinity);
+      before = inPlace(before, kindOf(word));
     }
-    if (isWhole) sum += favourOf(before, 'end');
-    if (unfinished) {
-      const kinds: Kind[] = [
-        'other',
-        ...(LEXICON.begun.get(unfinished) ?? own.begun.get(unfinished) ?? []),
-      ];
-      sum += Math.max(
-        ...kinds.map(
-          (kind) =>
-            favourOf(before, kind) -
-            (kind === 'other' || kind === LEXICON.whole.get(unfinished) ? 0 : 1.5),
-        ),
-      );
-    }
-    return sum * FAVOUR.weight;
+    if (!letters) return sum + (isWhole ? favourOf(before, 'end') : 0);
+
+    const longer = [...(LEXICON.beginnings.get(letters) ?? own.beginnings.get(letters) ?? [])];
+    const hopes = longer.map((kind) => favourOf(before, kind) + UNFINISHED);
+    return sum + Math.max(favourOf(before, kindOf(letters)), ...hopes);
   };
 }

@@ -7,11 +7,15 @@ import { outputOf } from './speechModel';
 /** Silero judges 32 ms at a time, with the 4 ms before them. */
 const FRAME = 512;
 const LEAD = 64;
-const LEAST_SPEECH_FRAMES = 4;
-/** Kept on each side, since the detector is late for a soft "s" or "f". */
-const MARGIN = 0.25 * SAMPLE_RATE;
 
-/** Gives a function that trims samples to the speech in them, or to nothing. */
+/** The murmur of a room can be likely speech. Only a voice near the phone is certain. */
+const LIKELY = 0.5;
+const CERTAIN = 0.97;
+const LEAST_CERTAIN_FRAMES = 4;
+/** Kept on each side of speech, since the detector is late for a soft "s" or "f". */
+const MARGIN_FRAMES = 12;
+
+/** Gives a function that cuts the long silences out of samples, or gives null for no speech. */
 export async function loadSpeechDetector(modelsDir?: string) {
   const runtime = loadRuntime();
   const session = await openSession(modelPath('speech-detector.onnx', modelsDir), {
@@ -19,20 +23,30 @@ export async function loadSpeechDetector(modelsDir?: string) {
   });
   const sr = new runtime.Tensor('int64', [SAMPLE_RATE], []);
 
-  return async (samples: Float32Array): Promise<Float32Array | null> => {
-    const speechFrames = [];
+  async function chancesOfSpeech(samples: Float32Array): Promise<number[]> {
+    const chances = [];
     let state: Tensor = new runtime.Tensor(new Float32Array(256), [2, 1, 128]);
-    for (let start = LEAD; start + FRAME <= samples.length; start += FRAME) {
-      const input = new runtime.Tensor(samples.slice(start - LEAD, start + FRAME), [
-        1,
-        LEAD + FRAME,
-      ]);
-      const outputs = await session.run({ input, state, sr });
+    for (let start = 0; start + LEAD + FRAME <= samples.length; start += FRAME) {
+      const frame = samples.slice(start, start + LEAD + FRAME);
+      const outputs = await session.run({
+        input: new runtime.Tensor(frame, [1, frame.length]),
+        state,
+        sr,
+      });
       state = outputOf(outputs, 'stateN');
-      if (Number(outputOf(outputs, 'output').data[0]) > 0.5) speechFrames.push(start);
+      chances.push(Number(outputOf(outputs, 'output').data[0]));
     }
-    if (speechFrames.length < LEAST_SPEECH_FRAMES) return null;
-    const from = Math.max(0, Math.min(...speechFrames) - MARGIN);
-    return samples.slice(from, Math.max(...speechFrames) + FRAME + MARGIN);
+    return chances;
+  }
+
+  return async (samples: Float32Array): Promise<Float32Array | null> => {
+    const chances = await chancesOfSpeech(samples);
+    if (chances.filter((chance) => chance > CERTAIN).length < LEAST_CERTAIN_FRAMES) return null;
+    const isKept = chances.map((_, frame) =>
+      chances
+        .slice(Math.max(0, frame - MARGIN_FRAMES), frame + MARGIN_FRAMES + 1)
+        .some((chance) => chance > LIKELY),
+    );
+    return samples.filter((_, index) => isKept[Math.floor(index / FRAME)]);
   };
 }

@@ -8,8 +8,8 @@ export interface Step {
   token: number;
 }
 
-/** Takes each step, and gives for each the logits of the token that follows it. */
-export type Predict = (steps: Step[]) => Promise<Float32Array[]>;
+/** Takes the steps as rows, and gives for each row the logits of the token that follows. */
+export type Predict = (steps: Step[]) => Promise<(row: number) => Float32Array>;
 
 type Tensors = Record<string, Tensor>;
 
@@ -68,7 +68,7 @@ export async function loadSpeechModel(modelsDir?: string) {
         cache[name] = outputOf(outputs, name.replace('past_key_values', 'present'));
       }
       hasBegun = true;
-      return steps.map((_, row) => rowOf(outputOf(outputs, 'logits'), row));
+      return (row) => rowOf(outputOf(outputs, 'logits'), row);
     };
   };
 }

@@ -2,14 +2,17 @@ import { toDecimalText } from '@tillnote/core/money/format';
 import { Refusal } from '@tillnote/core/refusal';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import type { VoiceResult } from '@tillnote/core/wire/voice';
-import { readSentence } from '../sentences/readSentence';
 import { loadAudioDecoder, SAMPLE_RATE } from './audioDecoder';
 import { beamSearch } from './beamSearch';
+import { hearingsOf } from './hearings';
 import { shopTalkOf } from './shopTalk';
 import { loadSpeechDetector } from './speechDetector';
 import { loadSpeechModel } from './speechModel';
+import { type Reading, readingsOf, vote } from './vote';
 
 const NO_SPEECH = 'No speech was heard. Hold the phone closer and try again.';
+/** More than the fastest talker needs. */
+const TOKENS_PER_SECOND = 8;
 
 /** Loads the models and gives a function from a recording to its drafts. */
 export async function loadVoiceReader(modelsDir?: string) {
@@ -17,15 +20,27 @@ export async function loadVoiceReader(modelsDir?: string) {
   const findSpeech = await loadSpeechDetector(modelsDir);
   const listen = await loadSpeechModel(modelsDir);
 
+  async function understand(speech: Float32Array, context: AiContext) {
+    const favour = shopTalkOf(context);
+    const readings: Reading[] = [];
+    for (const sound of hearingsOf(speech)) {
+      const maxTokens = TOKENS_PER_SECOND * (1 + sound.length / SAMPLE_RATE);
+      readings.push(
+        ...readingsOf(await beamSearch(await listen(sound), favour, maxTokens), context),
+      );
+      if (vote(readings).isSure) break;
+    }
+    return vote(readings);
+  }
+
   return async (audio: Uint8Array, context: AiContext): Promise<VoiceResult> => {
     const speech = await findSpeech(await decode(audio));
     if (!speech) throw new Refusal(NO_SPEECH);
-    const maxTokens = 8 + (7 * speech.length) / SAMPLE_RATE;
-    const [best] = await beamSearch(await listen(speech), shopTalkOf(context), maxTokens);
-    const drafts = best ? readSentence(best.words, context) : [];
-    if (!best || !drafts[0]) throw new Refusal(NO_SPEECH);
+    const { transcript, drafts } = await understand(speech, context);
+    if (!drafts[0]) throw new Refusal(NO_SPEECH);
+
     const { type, amountMinor, category, date, note } = drafts[0];
     const amount = amountMinor === null ? null : toDecimalText(amountMinor, context.minorDigits);
-    return { type, amount, category, date, note, transcript: best.text.trim(), drafts };
+    return { type, amount, category, date, note, transcript, drafts };
   };
 }

@@ -1,15 +1,15 @@
 import { TOPICS } from '../categories/pickCategory';
 import { MONTHS, WEEKDAYS } from '../sentences/vocabulary/calendar';
-import { BANKNOTES, UNITS } from '../sentences/vocabulary/money';
+import { BANKNOTES, SMALL_CHANGE, UNITS } from '../sentences/vocabulary/money';
 import { CARDINALS, ORDINALS } from '../sentences/vocabulary/numbers';
 import { WORDS } from '../sentences/vocabulary/words';
 
-// The model learnt from books and broadcasts, where "for tea" is as likely as "forty". This table
-// says how a shop's sentences differ.
+// The model learnt from books and broadcasts, where "for tea" is as likely as "forty". These tables
+// say how a shop's sentences differ. Odds are natural logs, so that they add up.
 
-export interface WordKind {
+interface WordKind {
   words: string;
-  /** How much likelier these words are in a shop's books than elsewhere, as a natural log. */
+  /** How much likelier these words are in a shop's books than elsewhere. */
   favour: number;
   /** The kinds that they usually come after. */
   follows: string;
@@ -18,109 +18,121 @@ export interface WordKind {
 const numbersFrom = (least: number, most: number) =>
   [...CARDINALS].flatMap(([word, value]) => (value >= least && value <= most ? [word] : [])).join();
 
-const listed = (...tags: (keyof typeof WORDS)[]) => tags.map((tag) => WORDS[tag]).join();
+const fullNames = (names: Record<number, string>) =>
+  Object.values(names).map((list) => list.replace(/,.*/, ''));
 
 const TOPIC_WORDS = Object.values(TOPICS)
-  .flatMap((topics) => Object.values(topics).flatMap((topic) => Object.values(topic)))
-  .join();
+  .flatMap((topics) => Object.values(topics))
+  .flatMap((topic) => Object.values(topic));
 
-const NUMBER = 'digit, teen, tens, scale';
-const SUM = `${NUMBER}, currency, change, banknote`;
-const NOUN = 'thing, other, day, ordinal';
-const OPENING = `start, ${NOUN}, mainVerb, verb, preposition, and, link, aside`;
+const NUMBER = 'digit, teen, tens, compound, scale';
+const SUM = `${NUMBER}, currency, rareUnit, change, banknote`;
+const NOUN = 'thing, other, detail, ordinal';
+const VERB = 'mainVerb, verb';
+const OPENING = `start, ${NOUN}, ${VERB}, for, preposition, and, link, aside, glue`;
 
 /** A word is of the first kind that lists it. */
 export const WORD_KINDS = {
-  digit: { words: numbersFrom(1, 9), favour: 1, follows: `${OPENING}, tens, scale, point` },
-  teen: { words: numbersFrom(10, 19), favour: 1.5, follows: `${OPENING}, scale, currency` },
+  digit: { words: numbersFrom(1, 9), favour: 0.5, follows: `${OPENING}, scale, point` },
+  teen: { words: numbersFrom(10, 19), favour: 1, follows: `${OPENING}, scale, currency` },
   tens: {
     words: numbersFrom(20, 90),
     favour: 1.5,
-    follows: `${OPENING}, digit, teen, scale, point, currency`,
+    follows: `${OPENING}, digit, teen, compound, scale, point, currency`,
   },
-  scale: {
-    words: 'hundred, thousand, grand, lakh, million, dozen, half',
-    favour: 1.5,
-    follows: `${NUMBER}, a`,
-  },
+  /** A digit after tens: the "five" of "forty five". */
+  compound: { words: '', favour: 0.5, follows: 'tens' },
+  scale: { words: 'hundred, thousand, grand', favour: 1.5, follows: `${NUMBER}, a, share` },
+  share: { words: 'half, dozen, couple', favour: 1, follows: 'start, digit, a' },
   point: { words: 'point, oh', favour: 0, follows: `${NUMBER}, point` },
   currency: {
-    words: `pound, quid, dollar, buck, euro, rupee`,
-    favour: 2.5,
-    follows: `${NUMBER}, a`,
+    words: 'pound, pounds, quid, dollar, dollars, bucks, euro, euros, rupees',
+    favour: 3,
+    follows: NUMBER,
   },
-  change: { words: 'pence, cent', favour: 1.5, follows: 'digit, teen, tens' },
-  banknote: { words: [...BANKNOTES.keys()].join(), favour: 3, follows: 'a' },
-  a: { words: 'a, an', favour: 0, follows: OPENING },
+  change: { words: 'pence, cents', favour: 2.5, follows: 'digit, teen, tens, compound' },
+  banknote: { words: [...BANKNOTES.keys()].join(), favour: 4, follows: 'a' },
+  a: { words: 'a, an', favour: 0.5, follows: OPENING },
   article: {
     words: 'the, some, my, our, his, her, this, last, next',
     favour: 0,
     follows: `${OPENING}, currency`,
   },
   and: { words: 'and, then, plus', favour: 0, follows: `${NOUN}, ${SUM}, and` },
+  for: { words: 'for, on', favour: 1.2, follows: `${NOUN}, ${SUM}, ${VERB}, link` },
   preposition: {
-    words: 'for, on, of, to, from, in, at, with, by',
-    favour: 0.5,
-    follows: `${NOUN}, ${SUM}, mainVerb, verb, link`,
+    words: 'of, to, from, in, at, with, by',
+    favour: 0,
+    follows: `${NOUN}, ${SUM}, ${VERB}, link`,
   },
-  speaker: { words: WORDS.speaker, favour: 0, follows: 'start, day, and, aside' },
+  speaker: { words: WORDS.speaker, favour: 0, follows: 'start, detail, and, aside, glue' },
   mainVerb: {
     words: 'sold, bought, paid, spent, took',
-    favour: 3,
-    follows: `start, ${NOUN}, speaker, and, verb, aside`,
+    favour: 4,
+    follows: `start, ${NOUN}, speaker, and, verb, aside, glue`,
+  },
+  verb: {
+    words: 'got, get, made, gave, put, did, received, earned, charged, refunded, ordered, cost',
+    favour: 1,
+    follows: `start, ${NOUN}, speaker, and, preposition, aside, glue`,
   },
   link: {
     words: 'is, was, were, me, us, up, back',
-    favour: -0.5,
-    follows: `${NOUN}, mainVerb, verb, speaker`,
+    favour: -1,
+    follows: `${NOUN}, ${VERB}, speaker, glue`,
   },
-  day: {
-    words: [
-      'today, yesterday, tomorrow, tonight, morning, afternoon, evening, ago, each, cash, card',
-      ...[WEEKDAYS, MONTHS].flatMap((names) =>
-        Object.values(names).map((list) => list.split(',')[0]),
-      ),
-    ].join(),
+  detail: {
+    words: `today, yesterday, tomorrow, tonight, morning, afternoon, evening, ago, each, cash, card,
+      ${fullNames(WEEKDAYS)}, ${fullNames(MONTHS)}`,
     favour: 1.5,
     follows: `${OPENING}, ${SUM}, article`,
   },
-  ordinal: { words: [...ORDINALS.keys()].join(), favour: 1, follows: 'article, day' },
+  ordinal: { words: [...ORDINALS.keys()].join(), favour: 1, follows: 'article, detail' },
   aside: {
     words: 'no, sorry, actually, just, um, uh, okay',
     favour: 0,
     follows: `${OPENING}, ${SUM}, speaker`,
   },
-  verb: {
-    words:
-      'got, get, made, gave, put, did, pay, received, earned, charged, refunded, ordered, cost, picked',
-    favour: 1,
-    follows: `start, ${NOUN}, speaker, and, aside`,
-  },
   glue: {
-    words:
-      listed('filler', 'article', 'link', 'preposition', 'joiner') +
-      ', he, she, they, not, mean, make',
+    words: [
+      WORDS.filler,
+      WORDS.article,
+      WORDS.link,
+      WORDS.preposition,
+      WORDS.joiner,
+      WORDS.correction,
+      'he, she, they, not, per, times',
+    ].join(),
     favour: -1.5,
-    follows: `${OPENING}, ${SUM}, speaker, glue`,
+    follows: `${OPENING}, ${SUM}, speaker`,
   },
   thing: {
-    words: [TOPIC_WORDS, ...Object.values(WORDS), ...UNITS.map(({ words }) => words)].join(),
+    // Abbreviations are written, not said.
+    words: [...TOPIC_WORDS, ...Object.values(WORDS)].join().replace(/\b\w\w?\b/g, ''),
     favour: 1,
-    follows: `${OPENING}, digit, teen, scale, a, article, glue`,
+    follows: `${OPENING}, digit, teen, share, a, article`,
   },
-  other: { words: '', favour: -2.5, follows: `${OPENING}, digit, a, article, speaker, glue` },
+  rareUnit: {
+    words: `k, lakh, lakhs, crore, million, ${SMALL_CHANGE}, ${UNITS.map(({ words }) => `${words}, ${words}s`)}`,
+    favour: 0,
+    follows: NUMBER,
+  },
+  other: { words: '', favour: -3, follows: `${OPENING}, digit, share, a, article, speaker` },
   end: { words: '', favour: 0, follows: `${NOUN}, ${SUM}, link` },
 } satisfies Record<string, WordKind>;
 
-/** What the model writes, and what may have been said. Only the words around them can tell. */
-export const SOUND_ALIKES = {
-  to: 'two',
-  too: 'two',
-  two: 'to',
-  for: 'four',
-  four: 'for',
-  won: 'one',
-  a: 'eight',
-  free: 'three',
-  tree: 'three',
-};
+/** For a word after a kind that it does not usually follow. */
+export const ODD_PLACE = -3.5;
+
+/** Only the words around them can tell these apart, and the model leans the wrong way. */
+export const SOUND_ALIKES = [
+  { written: 'to', said: 'two', odds: -1 },
+  { written: 'too', said: 'two', odds: -1 },
+  { written: 'two', said: 'to', odds: -1.5 },
+  { written: 'for', said: 'four', odds: -1.5 },
+  { written: 'four', said: 'for', odds: -1.5 },
+  { written: 'won', said: 'one', odds: -1 },
+  { written: 'free', said: 'three', odds: -1.5 },
+  { written: 'tree', said: 'three', odds: -1.5 },
+  { written: 'a', said: 'eight', odds: -3 },
+];

@@ -1,0 +1,38 @@
+import { SAMPLE_RATE } from './audioDecoder';
+
+// The model makes different mistakes on slightly different sound, so speech that leaves it in doubt
+// is played to it again in other ways.
+
+type Hearing = (speech: Float32Array) => Float32Array;
+
+/** All the hearings of one recording together. */
+const MOST_SECONDS = 30;
+
+const asRecorded: Hearing = (speech) => speech;
+
+/** Less bass, which brings out the consonants. */
+const brighter: Hearing = (speech) =>
+  speech.map((sample, index) => sample - 0.9 * (speech[index - 1] ?? 0));
+
+const atSpeed =
+  (speed: number): Hearing =>
+  (speech) =>
+    new Float32Array(Math.floor(speech.length / speed)).map((_, index) => {
+      const at = Math.floor(index * speed);
+      const [before, after] = [speech[at] ?? 0, speech[at + 1] ?? 0];
+      return before + (after - before) * (index * speed - at);
+    });
+
+const amidSilence: Hearing = (speech) => {
+  const silence = 0.3 * SAMPLE_RATE;
+  const padded = new Float32Array(speech.length + 2 * silence);
+  padded.set(speech, silence);
+  return padded;
+};
+
+export const HEARINGS = [asRecorded, brighter, atSpeed(0.9), amidSilence, atSpeed(1.1)];
+
+export function* hearingsOf(speech: Float32Array) {
+  const affordable = Math.max(1, (MOST_SECONDS * SAMPLE_RATE) / speech.length);
+  for (const hearing of HEARINGS.slice(0, affordable)) yield hearing(speech);
+}
