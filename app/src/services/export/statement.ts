@@ -9,7 +9,7 @@ import { showsTax, type ExportedBooks } from './exportedBooks';
 type Line = [name: string, amountMinor: number];
 
 /** What fits on one sheet of A4 or Letter. */
-const MAX_LINES = { income: 8, expense: 22 };
+const MAX_LINES = { income: 8, expense: 20 };
 
 const STYLE = `
   @page { margin: 14mm 18mm; }
