@@ -12,12 +12,13 @@ type CaughtMail = Mail & { receivedAt: number };
 export type MailCatcher = Awaited<ReturnType<typeof startMailCatcher>>;
 
 interface Options {
+  host?: `127.${string}`;
   port?: number;
   onMail?: (mail: CaughtMail) => void;
 }
 
 /** An SMTP server on loopback that keeps what it is sent and delivers nothing. */
-export async function startMailCatcher({ port = 0, onMail }: Options = {}) {
+export async function startMailCatcher({ host = '127.0.0.1', port = 0, onMail }: Options = {}) {
   const mails: CaughtMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -36,7 +37,7 @@ export async function startMailCatcher({ port = 0, onMail }: Options = {}) {
   });
   // A sender that is killed mid-mail is no reason to stop.
   smtp.on('error', () => undefined);
-  const listener = smtp.listen(port, '127.0.0.1');
+  const listener = smtp.listen(port, host);
   await once(listener, 'listening');
   const address = listener.address() as AddressInfo;
 
@@ -44,7 +45,7 @@ export async function startMailCatcher({ port = 0, onMail }: Options = {}) {
     port: address.port,
     /** The settings that send a server's mail here. */
     env: {
-      SMTP_URL: `smtp://127.0.0.1:${address.port}`,
+      SMTP_URL: `smtp://${host}:${address.port}`,
       MAIL_FROM: 'Tillnote <tillnote@example.com>',
     },
     /** The newest first. */

@@ -54,6 +54,17 @@ describe.each(ENGINES)('Pro on %s', (engine) => {
     expect([await isPro(unchecked), await isPro(forger)]).toEqual([false, false]);
   });
 
+  test('while the store cannot be reached, Pro stays as it was', async () => {
+    const verify = jest
+      .fn()
+      .mockResolvedValueOnce({ expiresAt: Date.parse('2999-01-01') })
+      .mockRejectedValue(new Error());
+    const install = await newInstall(await start({ purchaseVerifier: { verify } }));
+    await setPlan(install, 'pro');
+    await expect(setPlan(install, 'pro')).rejects.toThrow('store could not be reached');
+    expect(await isPro(install)).toBe(true);
+  });
+
   test('a grant waits for its address, outlasts a purchase, and ends with its last day', async () => {
     let now = Date.parse('2040-03-31T23:59:59Z');
     const server = await start({ now: () => now });

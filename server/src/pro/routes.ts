@@ -1,3 +1,4 @@
+import { Refusal } from '@tillnote/core/refusal';
 import { purchaseReplySchema, purchaseRequestSchema } from '@tillnote/core/wire/account';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/apiError';
@@ -7,6 +8,11 @@ import { entitlementOf } from './entitlements';
 import { recordPurchase } from './purchases';
 
 const BUYERS = ['install', 'account'] as const;
+
+function blameTheStore(cause: unknown): never {
+  if (cause instanceof Refusal) throw cause;
+  throw new ApiError('unavailable', 'The store could not be reached. Try again later.', { cause });
+}
 
 export function proRoutes(api: Api, { db, now, purchaseVerifier }: Services) {
   api.post(
@@ -22,7 +28,8 @@ export function proRoutes(api: Api, { db, now, purchaseVerifier }: Services) {
     async (request) => {
       if (!purchaseVerifier) throw new ApiError('unavailable', 'This server takes no purchases.');
       const buyer = callerOf(request, BUYERS);
-      await recordPurchase(db, buyer, await purchaseVerifier.verify(request.body.proof));
+      const purchase = await purchaseVerifier.verify(request.body.proof).catch(blameTheStore);
+      await recordPurchase(db, buyer, purchase);
       return { entitlement: await entitlementOf(db, buyer, now()) };
     },
   );
