@@ -7,6 +7,7 @@ import { addCategory, removeCategory } from '../app/src/storage/categories';
 import { setEntryDeleted } from '../app/src/storage/entries';
 import { openShop } from '../app/src/storage/testing/shop';
 import { startTestServer } from '../server/src/testing/testServer';
+import { staffedShop } from './sync/testing/shop';
 
 let server, now;
 const setClock = (moment) => (now = new Date(moment).getTime());
@@ -104,6 +105,20 @@ describe('the weekly summary', () => {
     expect(await shop.state()).toMatchObject({ kind: 'ready', weekStart: '2026-10-12' });
     await shop.write((tx) => setEntryDeleted(tx, entry, true));
     expect(await shop.state()).toEqual({ kind: 'none' });
+  });
+
+  test('in a shared ledger it first fetches what staff have recorded', async () => {
+    const { owner, sam } = await staffedShop(server);
+    await owner.add(500, { date: '2026-10-14' });
+    await sam.add(700, { date: '2026-10-15' });
+    await sam.sync();
+    const summaryOn = async ({ runtime, ledger, read, write }) => {
+      await write((tx) => aiConsent.write(tx, true));
+      await makeDueSummary(runtime, await ledger());
+      return read((db, id) => readSummaryState(db, runtime, id));
+    };
+    expect((await summaryOn(owner)).text).toContain('spent £12.00');
+    expect(await summaryOn(sam)).toEqual({ kind: 'none' });
   });
 
   test('without consent, or with no actions left, it waits and sends nothing', async () => {

@@ -115,6 +115,7 @@ test.each([
   ['what did I spend on books', '“books”'],
   ['income on 31 February', 'not in the calendar'],
   ['income in 2031', 'not started yet'],
+  ['is income higher than ever', 'do not go back that far'],
   ['other this year', 'both income and expenses'],
 ])('"%s" is declined with its reason', (question, reason) => {
   const answer = ask(question);

@@ -35,11 +35,8 @@ function answerWithinReach(query: Query, desk: Desk): Answer {
   } catch (error) {
     if (!(error instanceof TooFineGrained)) throw error;
     const { category, month, message } = error;
-    if (
-      category.builtInName === 'Sales' &&
-      query.subjects.flatMap(({ only }) => only).length === 1 &&
-      query.subjects.length === 1
-    ) {
+    const isSoleSubject = query.subjects.length === 1 && query.subjects[0]?.only.length === 1;
+    if (isSoleSubject && category.builtInName === 'Sales') {
       const { text, figures } = answer({ ...query, subjects: [wholeOf('income')] }, desk);
       return { text: `${text} This is all your income, not only ${category.name}.`, figures };
     }

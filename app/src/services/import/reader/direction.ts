@@ -37,26 +37,34 @@ const choices = (income: string, expense: string) => [
   { value: 'expense' as const, label: expense },
 ];
 
+/** Under "Income/Expense" an E is an expense, and under "Einnahme/Ausgabe" it is income. */
+function typeIn({ heading }: Column, cell: string): EntryType | undefined {
+  const spelt = heading.split(' ').find((word) => word[0] === cell.toLowerCase());
+  return typeNamed(spelt ?? '') ?? typeNamed(cell);
+}
+
+function fitAsTypeColumn(column: Column): number {
+  // "Paid" as a status and "Credit" as a kind of card say nothing of the direction.
+  if (isHeaded(column, 'status', 'method')) return 0;
+  const types = column.sample.map((cell) => typeIn(column, cell));
+  const share = shareOf(types, Boolean);
+  if (isHeaded(column, 'type', 'income', 'expense')) return share + HEADING_WEIGHT;
+  return ENTRY_TYPES.every((type) => types.includes(type)) ? share : 0;
+}
+
 function byTypeColumn({ sheet }: Evidence): SideOf | undefined {
-  const fit = (column: Column) => {
-    // "Paid" as a status and "Credit" as a kind of card say nothing of the direction.
-    if (isHeaded(column, 'status', 'method')) return 0;
-    const share = shareOf(column.sample, typeNamed);
-    if (isHeaded(column, 'type', 'income', 'expense')) return share + HEADING_WEIGHT;
-    return ENTRY_TYPES.every((type) => column.sample.map(typeNamed).includes(type)) ? share : 0;
-  };
-  const column = bestOf(sheet.columns, fit);
-  return column && fit(column) >= LEAST_TYPE_FIT
-    ? (row) => typeNamed(cellAt(row, column))
-    : undefined;
+  const column = bestOf(sheet.columns, fitAsTypeColumn);
+  if (!column || fitAsTypeColumn(column) < LEAST_TYPE_FIT) return undefined;
+  return (row) => typeIn(column, cellAt(row, column));
 }
 
 function byBalance({ sheet, balance, column, amountAt }: Evidence): SideOf | undefined {
   const moves = balance && balanceMoves(sheet.rows, balance, [column], amountAt);
-  return (
-    moves &&
-    ((row) => (moves.has(row) ? ((moves.get(row) ?? 0) > 0 ? 'income' : 'expense') : undefined))
-  );
+  if (!moves) return undefined;
+  return (row) => {
+    const move = moves.get(row);
+    if (move) return move > 0 ? 'income' : 'expense';
+  };
 }
 
 /** A book with a line "Income" above some rows and a line "Expenses" above the others. */

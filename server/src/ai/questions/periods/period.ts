@@ -23,7 +23,7 @@ export const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
 const MOST_DAYS_TOLD_BY_DAY = 62;
 
 export const earlierOf = (a: Day, b: Day) => (a < b ? a : b);
-export const laterOf = (a: Day, b: Day) => (a > b ? a : b);
+const laterOf = (a: Day, b: Day) => (a > b ? a : b);
 export const oneDay = (day: Day): Period => ({ from: day, to: day });
 export const yearNumber = (day: Day) => Number(day.slice(0, 4));
 export const sameRange = (a: DayRange, b: DayRange) => a.from === b.from && a.to === b.to;

@@ -1,127 +1,17 @@
-import { ALL_TIME, shiftDays, weekOf, type Day } from '@tillnote/core/days';
+import { ALL_TIME, shiftDays, type Day } from '@tillnote/core/days';
 import { Unanswerable } from '../unanswerable';
 import { readNamedPeriod } from './named';
+import { readCurrent, readDated, readPart, type Narrow, type Reading } from './parts';
 import {
   earlierOf,
-  endingOn,
   inYear,
-  oneDay,
-  overlap,
-  shift,
   shiftPeriod,
-  startingOn,
   unitAround,
   unitOf,
   yearNumber,
   type Period,
 } from './period';
-import {
-  COUNT,
-  NTH,
-  numberOf,
-  readerOf,
-  UNIT,
-  unitNamed,
-  YEAR,
-  type Clock,
-  type Read,
-} from './rule';
-
-type Reading = Read<Period> | null;
-type Narrow = (period: Period) => Period | null;
-
-const HALF_MONTH_DAYS = 15;
-
-const readYear = readerOf<Clock, number>([
-  [`(?:of |in )?${YEAR}`, ([year]) => Number(year)],
-  ['(?:of )?(?:(last)|this) year', ([last], { today }) => yearNumber(today) - (last ? 1 : 0)],
-]);
-
-/** A named period with its year: "March 2026", "Q2 last year", "last March". */
-function readDated(text: string, clock: Clock): Reading {
-  const [lead = '', which] = /^(last|previous|this) /.exec(text) ?? [];
-  const direct = readNamedPeriod(text, clock);
-  const named = direct ?? readNamedPeriod(text.slice(lead.length), clock);
-  if (!named?.value.yearless) return direct;
-
-  const { value, rest } = named;
-  const year = readYear(rest, clock);
-  if (year) return { value: inYear(value, year.value), rest: year.rest };
-  if (direct) return direct;
-  const stillRunning = which !== 'this' && value.to >= clock.today;
-  return { value: shiftPeriod(value, stillRunning ? -1 : 0, 'year'), rest };
-}
-
-function halfOf(period: Period, half: number): Period | null {
-  const unit = unitOf(period);
-  if (half > 2 || (unit !== 'year' && unit !== 'month')) return null;
-  const first =
-    unit === 'year'
-      ? startingOn(period.from, 6, 'month')
-      : startingOn(period.from, HALF_MONTH_DAYS, 'day');
-  return half === 1 ? first : { from: shiftDays(first.to, 1), to: period.to };
-}
-
-const readNarrowing = readerOf<null, Narrow>([
-  [
-    `(?:${NTH}|last) half(?: of)?`,
-    ([nth = '2']) =>
-      (period) =>
-        halfOf(period, numberOf(nth)),
-  ],
-  [
-    `first ${COUNT} ${UNIT} (?:of|in)`,
-    ([count, unit]) =>
-      ({ from }) =>
-        startingOn(from, numberOf(count), unitNamed(unit)),
-  ],
-  [
-    `(?:last|final) (?:${COUNT} )?${UNIT} (?:of|in)`,
-    ([count, unit]) =>
-      ({ to }) =>
-        endingOn(to, numberOf(count), unitNamed(unit)),
-  ],
-  [
-    `${NTH} (?:${UNIT} )?(?:of|in)`,
-    ([nth, name]) =>
-      (period) => {
-        const unit = unitNamed(name);
-        return overlap(period, startingOn(shift(period.from, numberOf(nth) - 1, unit), 1, unit));
-      },
-  ],
-  [
-    'week (?:commencing|beginning|starting)(?: on)?|w c',
-    () =>
-      ({ from }) =>
-        startingOn(from, 1, 'week'),
-  ],
-  [
-    'week ending(?: on)?',
-    () =>
-      ({ to }) =>
-        endingOn(to, 1, 'week'),
-  ],
-  [
-    'week of',
-    () =>
-      ({ from, to }) =>
-        from === to ? weekOf(from) : null,
-  ],
-]);
-
-const readCurrent = readerOf<Clock, Period>([
-  ['the (week|month|quarter|year)', ([unit], { today }) => unitAround(today, unitNamed(unit))],
-]);
-
-/** A period, or a part of one: "the first half of last year". */
-function readPart(text: string, clock: Clock): Reading {
-  const dated = readDated(text, clock);
-  const narrowing = readNarrowing(text, null);
-  const whole =
-    narrowing && (readDated(narrowing.rest, clock) ?? readCurrent(narrowing.rest, clock));
-  const part = whole && narrowing.value(whole.value);
-  return part && whole.rest !== dated?.rest ? { value: part, rest: whole.rest } : dated;
-}
+import { readerOf, type Clock } from './rule';
 
 /** One end of a span, which may be "the start of March" or "the end of the year". */
 function readEnd(text: string, clock: Clock): Reading {
@@ -199,6 +89,8 @@ function readOpenEnded(text: string, clock: Clock): Reading {
   return value && { value, rest: end.rest.replace(/^onwards? /, '') };
 }
 
+/** "For the month", where no date follows to say which. */
+const FOR_THE_CURRENT = /^(?:for|of|over) (?=the \w+ (?!of|before|\d|start|end|commenc|beginn))/;
 const SO_FAR = /^(?:so far|to date|thus far|(?:up to|until|till) now) /;
 
 /** Reads a period from the start of a text, however it is put together. */
@@ -209,9 +101,7 @@ export function readPeriod(text: string, clock: Clock): Reading {
     readSpan(start, clock) ??
     readOpenEnded(start, clock) ??
     readPart(start, clock) ??
-    (/^(?:for|of|over) the \w+ (?!of|before|\d|start|end|commenc|beginn)/.test(start)
-      ? readCurrent(start.replace(/^\w+ /, ''), clock)
-      : null);
+    (FOR_THE_CURRENT.test(start) ? readCurrent(start.replace(FOR_THE_CURRENT, ''), clock) : null);
   if (!read) return soFar ? { value: ALL_TIME, rest: text.slice(soFar.length) } : null;
 
   const rest = read.rest.replace(SO_FAR, '');

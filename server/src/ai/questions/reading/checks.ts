@@ -1,3 +1,4 @@
+import { daySchema, type DayRange } from '@tillnote/core/days';
 import { listOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
 import { ORDERS, type Category, type Query } from '../query';
@@ -98,5 +99,12 @@ export function checkNothingDropped(terms: Term[], query: Query): void {
     (intent === 'count' && countsThings(terms))
   ) {
     throw tooTangled();
+  }
+}
+
+/** Nothing comes before "ever", or 999 years ago. */
+export function checkInCalendar(periods: DayRange[]): void {
+  if (periods.some(({ from }) => !daySchema.safeParse(from).success)) {
+    throw new Unanswerable('Your books do not go back that far.');
   }
 }

@@ -4,7 +4,7 @@ import { ORDERS, type Grouping, type Intent, type Order, type Query } from '../q
 import { tooTangled } from '../unanswerable';
 import { TIME_UNITS } from '../vocabulary/calendar';
 import type { Cue } from '../vocabulary/cues';
-import { mentions, says, type Term } from './terms';
+import { hasCue, mentions, says, type Term } from './terms';
 
 const GROUPINGS = ['weekday', ...TIME_UNITS, 'category', 'entry'] as const;
 const OPPOSITES = { most: 'least', least: 'most', best: 'best', worst: 'worst' } as const;
@@ -30,47 +30,50 @@ const isTrailing = (next: Term | undefined) =>
   next.words[0] === 'in' ||
   (!!next.period && (!!wholeMonthsIn(next.period) || unitOf(next.period) === 'week'));
 
+/** An intent, provided that the question asks for nothing more than it gives. */
+function onlyIf(fits: boolean, intent: Intent): Intent {
+  if (!fits) throw tooTangled();
+  return intent;
+}
+
+const isMargin = (term: Term) => hasCue(term, 'share') && hasCue(term, 'profit');
+
 /** What the question asks for, if it says. */
 export function intentOf(
   terms: Term[],
   { subjects, periods, weekdays }: Named,
 ): Intent | undefined {
   const has = (...cues: Cue[]) => mentions(terms, ...cues);
+  const [period] = periods;
   const hasSides = [subjects, periods, weekdays].some(({ length }) => length > 1);
   const ranks = has(...ORDERS);
+  const shares = has('share');
   const moves = has('rise', 'fall', 'change');
   const compares = has('versus', 'comparative', 'minus', 'yearOnYear');
-  const averages = has('average', 'habit');
-
-  const onlyIf = (fits: boolean, intent: Intent) => {
-    if (!fits) throw tooTangled();
-    return intent;
-  };
-  if (has('count'))
-    return onlyIf(!(ranks || moves || compares || averages || has('share')), 'count');
-  if (ranks && hasSides) {
-    return onlyIf(has('or', 'versus') && !moves, 'compare');
-  }
-  if (ranks) return moves ? 'mover' : onlyIf(!compares && !(has('share') && has('profit')), 'rank');
-  if (has('share')) {
-    if (moves || has('comparative'))
-      return onlyIf(subjects.length < 2 && !isMargin(terms), 'compare');
-    return has('breakdown') ? 'breakdown' : onlyIf(!has('trend'), 'share');
-  }
-  if (has('trend') && !hasSides) return 'trend';
-  if (moves && has('category')) return 'mover';
-  if (moves && !compares && !hasSides && isLongRun(periods[0])) return 'trend';
-  if (moves || compares) return onlyIf(!(averages || has('per')) || weekdays.length > 1, 'compare');
-  if (has('breakdown')) return onlyIf(!averages || has('weekday'), 'breakdown');
   // "My annual income for 2026" is that year's total.
-  const [period] = periods;
   const isOneUnit = TIME_UNITS.some((unit) => has(unit) && period && unitOf(period) === unit);
-  if (averages || (has('per') && !isOneUnit)) return has('weekday') ? 'breakdown' : 'average';
+  const averages = has('average', 'habit') || (has('per') && !isOneUnit && !has('breakdown'));
+
+  if (has('count')) return onlyIf(!(ranks || moves || compares || averages || shares), 'count');
+
+  // "Which was best, May or June?"
+  if (ranks && hasSides) return onlyIf(has('or', 'versus') && !moves, 'compare');
+  if (moves && (ranks || has('category'))) return 'mover';
+  if (ranks) return onlyIf(!compares && !(shares && has('profit')), 'rank');
+
+  // "By what percentage did sales rise?"
+  if (shares && (moves || has('comparative'))) {
+    return onlyIf(subjects.length < 2 && !terms.some(isMargin), 'compare');
+  }
+  if (shares && !has('breakdown')) return onlyIf(!has('trend'), 'share');
+
+  if (!hasSides && (has('trend') || (moves && !compares && isLongRun(period)))) return 'trend';
+  if (moves || compares) return onlyIf(!averages || weekdays.length > 1, 'compare');
+  if (averages && has('weekday')) return 'breakdown';
+  if (has('breakdown')) return onlyIf(!averages, 'breakdown');
+  if (averages) return 'average';
   return has('where') || asksWhatOn(terms) ? 'rank' : undefined;
 }
-
-const isMargin = (terms: Term[]) =>
-  terms.some(({ cues }) => cues?.includes('share') && cues.includes('profit'));
 
 export function groupingOf(terms: Term[], period: Period = ALL_TIME): Grouping | undefined {
   const [grouping, another] = GROUPINGS.filter((each) => mentions(terms, each));

@@ -1,11 +1,12 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { addedTogether, type Query } from '../query';
-import { checkNothingDropped, checkUnderstood, notAboutTheBooks } from './checks';
+import { checkInCalendar, checkNothingDropped, checkUnderstood, notAboutTheBooks } from './checks';
+import { comparedPeriods } from './comparedPeriods';
 import { inContext } from './inContext';
 import { groupingOf, intentOf, ordersOf } from './intent';
 import { subjectsOf } from './subjects';
 import { hasCue, mentions, says, termsOf, type Term } from './terms';
-import { comparedPeriods, periodsOf } from './times';
+import { periodsOf } from './times';
 import { plainWords } from './words';
 
 /** What a question says itself, before anything is taken from the one before. */
@@ -33,13 +34,9 @@ function isFollowUp(terms: Term[], said: Said, earlier: Query): boolean {
   // "And how much did I spend?" without its "and": the past tense points at a period.
   const isBareTotal = !said.intent && said.periods.length === 0 && earlier.intent === 'total';
   if (isBareTotal && says(terms, 'did', 'was', 'were')) return true;
-  const standsAlone = said.subjects.length > 0 || mentions(terms, 'asking', 'overview');
-  return (
-    !standsAlone &&
-    (!said.intent ||
-      said.intent === 'breakdown' ||
-      (hasCue(terms[0], 'versus') && said.periods.length < 2))
-  );
+  if (said.subjects.length > 0 || mentions(terms, 'asking', 'overview')) return false;
+  const lacksFirstSide = hasCue(terms[0], 'versus') && said.periods.length < 2;
+  return !said.intent || said.intent === 'breakdown' || lacksFirstSide;
 }
 
 /** A follow-up changes what it names and keeps the rest. */
@@ -89,5 +86,6 @@ export function readQuery(question: string, context: AiContext, earlier?: Query)
   if (isOverTime && (query.intent === 'compare' || query.intent === 'mover')) {
     query.periods = comparedPeriods(query.periods, terms, context.today);
   }
+  checkInCalendar(query.periods);
   return { query, parts: terms.filter(({ isPart }) => isPart) };
 }

@@ -1,17 +1,7 @@
 import { ALL_TIME, daysBetween, isWithin, type Day } from '@tillnote/core/days';
-import {
-  contains,
-  inYear,
-  periodBefore,
-  sameRange,
-  shiftPeriod,
-  unitAround,
-  unitOf,
-  yearNumber,
-  type Period,
-} from '../periods/period';
+import { inYear, sameRange, shiftPeriod, unitOf, yearNumber, type Period } from '../periods/period';
 import { Unanswerable } from '../unanswerable';
-import { hasCue, mentions, type Term } from './terms';
+import { mentions, type Term } from './terms';
 
 const HALF_YEAR_DAYS = 184;
 
@@ -60,50 +50,4 @@ export function periodsOf(terms: Term[], today: Day, earlier?: Period): Period[]
     throw new Unanswerable('That period has not started yet.');
   }
   return periods;
-}
-
-/** What stands today where an earlier period stood: this month, for last month. */
-function currentCounterpart(period: Period, today: Day): Period {
-  const unit = unitOf(period);
-  if (unit) return unitAround(today, unit);
-  const steps = (['week', 'month', 'year'] as const).map((step) => shiftPeriod(period, 1, step));
-  return steps.find(({ to }) => to === today) ?? period;
-}
-
-/** The period before, or the same days of it where this one is a month or year so far. */
-function earlierCounterpart(period: Period): Period {
-  const begun = (['month', 'year'] as const).find((unit) => {
-    const whole = unitAround(period.to, unit);
-    return whole.from === period.from && whole.to > period.to && !unitOf(period);
-  });
-  return begun ? shiftPeriod(period, -1, begun) : periodBefore(period);
-}
-
-/** The two sides of a comparison over time, where the question may name only one, or none. */
-export function comparedPeriods(periods: Period[], terms: Term[], today: Day): Period[] {
-  const [first = unitAround(today, 'month'), second] = periods;
-  const yearBefore = shiftPeriod(first, -1, 'year');
-  if (second) {
-    // "December against last year", and "December against last December".
-    const isSameAgain =
-      sameRange(first, second) || (isYear(second) && !!unitOf(first) && !isYear(first));
-    return isSameAgain ? [first, yearBefore] : periods;
-  }
-  if (first.ends)
-    return mentions(terms, 'rise', 'fall', 'change') ? first.ends.toReversed() : first.ends;
-  if (mentions(terms, 'yearOnYear')) return [first, yearBefore];
-
-  const before = terms.slice(
-    0,
-    terms.findIndex(({ period, relative }) => period ?? relative),
-  );
-  const lead = before.findLast((term) => !hasCue(term, 'filler', 'earning', 'making', 'paying'));
-  const isBaseline =
-    hasCue(lead, 'versus') ||
-    (['from', 'on'].includes(before.at(-1)?.words[0] ?? '') &&
-      hasCue(lead, 'rise', 'fall', 'change'));
-  const current = currentCounterpart(first, today);
-  return isBaseline && !contains(first, current)
-    ? [current, first]
-    : [first, earlierCounterpart(first)];
 }
