@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 
 // Jest runs CommonJS, so packages that ship only ES modules are compiled too.
-const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit', '@exodus'];
+const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit', '@exodus', 'sql-template-tag'];
 
 export default {
   testTimeout: 60_000,
