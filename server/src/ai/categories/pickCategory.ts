@@ -6,7 +6,7 @@ import { EXPENSE_TOPICS } from './vocabulary/expense';
 import { INCOME_TOPICS } from './vocabulary/income';
 import type { Topic } from './vocabulary/topic';
 
-type Categories = AiContext['categories'];
+export type Categories = AiContext['categories'];
 type Category = Categories[number];
 
 export interface RankedCategory {

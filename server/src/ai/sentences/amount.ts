@@ -69,7 +69,8 @@ function readingsOf(clause: Part[], least: bigint): Readings {
   const [a = 0n, b = 0n] = values;
   if (has(clause, 'total')) return { values: values.slice(-1) };
   if (prices.length === 2 && has(clause, 'less')) return { values: [a - b] };
-  if (prices.length === 2 && has(clause, 'times')) return { values: [(a * b) / ONE] };
+  if (prices.length === 2 && has(clause, 'times') && !first.figure?.currency)
+    return { values: [(a * b) / ONE] };
   return { values, isOpen: true };
 }
 

@@ -22,7 +22,7 @@ function corrected(said: Part[], correction: Part[]): Part[] {
     const isRepeated = !part.figure && said.some(({ word }) => word === part.word);
     if (isRepeated) continue;
     if (index >= 0 && is(part, ...kind)) parts[index] = { ...part, gap: said[index]?.gap ?? ' ' };
-    else parts.push(part);
+    else parts.push({ ...part, gap: ' ' });
   }
   return parts;
 }

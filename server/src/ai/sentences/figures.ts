@@ -2,20 +2,18 @@ import { stemOf } from '../categories/phrases';
 import { readCurrency } from './currencies';
 import { type Exact, exact, isWhole, isWholeBetween, ONE } from './exact';
 import { readNumber } from './numbers';
-import { type Figure, WORD_PHRASES } from './part';
+import { type Figure, phraseIs } from './part';
 import { type Read, runOn, type Sentence, skip } from './sentence';
 import { BANKNOTES, SMALL_CHANGE } from './vocabulary/money';
 import { ZEROS } from './vocabulary/numbers';
 
 const isSmallChange = (sentence: Sentence, at: number) =>
-  SMALL_CHANGE.includes(runOn(sentence, at)) && sentence.words[at + 1] !== 'm';
+  SMALL_CHANGE.includes(runOn(sentence, at)) && !isMeasured(sentence, at);
 
 const changeDigits = ({ context }: Sentence) => Math.max(2, context.minorDigits);
 
-function isMeasured({ words }: Sentence, at: number): boolean {
-  const tags = WORD_PHRASES.at(words, at)?.values ?? [];
-  return tags.some((tag) => ['measure', 'period', 'size'].includes(tag));
-}
+const isMeasured = ({ words }: Sentence, at: number) =>
+  phraseIs(words, at, 'measure', 'period', 'size');
 
 function readUnitAfter(sentence: Sentence, at: number): Read<string> {
   const unit = runOn(sentence, at) ? readCurrency(sentence, at, 'after') : null;

@@ -1,38 +1,29 @@
 import { MAX_NOTE_LENGTH } from '@tillnote/core/limits';
-import { GLUE, is, type Part, PAYMENTS, VERBS } from './part';
+import { GLUE, is, type Part, PAYMENTS, type SaidDate, VERBS } from './part';
 
 /** Whether the draft's other fields already say this. */
-function isSaidElsewhere(clause: Part[], index: number): boolean {
+function isSaidElsewhere(clause: Part[], index: number, date?: SaidDate): boolean {
   const part = clause[index];
   const startsRate = (at: number) => is(clause[at], 'per') && is(clause[at - 1], 'price');
   if (startsRate(index) || (startsRate(index - 1) && !is(part, 'known'))) return true;
+  if (is(part, 'date')) return part?.date === date;
   if (is(part, 'thing')) return false;
-  return is(
-    part,
-    'price',
-    'date',
-    'filler',
-    'speaker',
-    'us',
-    'each',
-    'total',
-    ...VERBS,
-    ...PAYMENTS,
-  );
+  return is(part, 'price', 'filler', 'speaker', 'us', 'each', 'total', ...VERBS, ...PAYMENTS);
 }
 
-const isLoose = (part: Part | undefined) => is(part, ...GLUE, 'times', 'less', 'beforeAside');
+/** A note neither starts nor ends on one of these. */
+const isLoose = (part: Part) => is(part, ...GLUE, 'times', 'less', 'including', 'beforeAside');
 
 /** What the entry was for, in the speaker's own words: "Coffee beans". */
-export function noteOf(clause: Part[]): string {
+export function noteOf(clause: Part[], date?: SaidDate): string {
   const kept: Part[] = [];
   const trimEnd = () => kept.splice(kept.findLastIndex((part) => !isLoose(part)) + 1);
   for (const [index, part] of clause.entries()) {
-    // "For" goes with its price, and "on" with its day.
-    if (isSaidElsewhere(clause, index)) trimEnd();
-    else if (kept.length > 0 || !isLoose(part)) {
-      const followsKept = !isSaidElsewhere(clause, index - 1);
-      kept.push(followsKept && /^[ ,./-]*$/.test(part.gap) ? part : { ...part, gap: ' ' });
+    // "For" goes out with its price, and "on" with its day.
+    if (isSaidElsewhere(clause, index, date)) trimEnd();
+    else if (kept.length > 0 || !isLoose(part) || clause[index + 1]?.gap === '') {
+      const keepsGap = !isSaidElsewhere(clause, index - 1, date) && /^[ ,.'’/-]*$/.test(part.gap);
+      kept.push(keepsGap ? part : { ...part, gap: ' ' });
     }
   }
   trimEnd();

@@ -1,22 +1,20 @@
 import { parseAmount } from '@tillnote/core/money/parse';
 import { Phrases } from '../categories/phrases';
 import { type Exact, exact, ONE } from './exact';
-import { type Read, readPhrase, runOn, type Sentence } from './sentence';
+import { type Read, readPhrase, runOn, type Sentence, skip } from './sentence';
 import { CARDINALS, FRACTIONS, SCALES, ZEROS } from './vocabulary/numbers';
 
 const FRACTION_PHRASES = Phrases.from(FRACTIONS);
 /** Stands for digits that are no sum of money. It becomes a blank. */
 const UNREADABLE = 0n;
+const SPACED_THOUSANDS = /^\d{1,3}( \d{3}){1,2}(,\d\d)?$/;
 
 /** "1,249.00" or "1 200", by the rules of the amount field. */
 function readDigits({ words, gaps, context }: Sentence, at: number): Read<Exact> {
   let text = words[at] ?? '';
   let end = at + 1;
   if (!/^[\d.,]+$/.test(text)) return null;
-  while (
-    /^\s$/.test(gaps[end] ?? '') &&
-    /^\d{1,3}( \d{3}){1,2}(,\d\d)?$/.test(`${text} ${words[end]}`)
-  ) {
+  while (/^\s$/.test(gaps[end] ?? '') && SPACED_THOUSANDS.test(`${text} ${words[end]}`)) {
     text += ` ${words[end++]}`;
   }
   // The second try is for "1.5k" and "2.5 kilos" in a currency that has no decimals.
@@ -73,7 +71,7 @@ function readPlain(sentence: Sentence, at: number): Read<Exact> {
   return rest ? { value: whole.value + rest.value, end: rest.end } : whole;
 }
 
-/** The one in "a grand", or in a bare "hundred". */
+/** The one in "a grand" or a bare "hundred". There is none in "a grand total". */
 function readImpliedOne({ words }: Sentence, at: number): Read<Exact> {
   if (words[at] === 'a' && SCALES.has(words[at + 1] ?? '') && words[at + 2] !== 'total') {
     return { value: ONE, end: at + 1 };
@@ -85,9 +83,15 @@ function readImpliedOne({ words }: Sentence, at: number): Read<Exact> {
 function readRemainder(sentence: Sentence, at: number, scale: bigint): Read<Exact> {
   const fraction = readAddedFraction(sentence, at);
   if (fraction) return { value: fraction.value * scale, end: fraction.end };
-  const next = runOn(sentence, at);
-  const rest = next ? readNumber(sentence, next === 'and' ? at + 1 : at, scale) : null;
-  return rest && rest.end > at && rest.value >= ONE && rest.value < scale * ONE ? rest : null;
+  const start = skip(sentence, at, 'and');
+  // Digits are a number of their own: "5k and 200 in tips".
+  const isSpelt = runOn(sentence, at) && CARDINALS.has(sentence.words[start] ?? '');
+  const rest = isSpelt ? readNumber(sentence, start, scale) : null;
+  if (!rest || rest.value >= scale * ONE) return null;
+  // "Two grand five" is 2,500.
+  const isClipped =
+    start === at && rest.value < exact(10) && ['grand', 'k'].includes(sentence.words[at - 1] ?? '');
+  return isClipped ? { ...rest, value: rest.value * 100n } : rest;
 }
 
 /** A number in words, digits or both, that uses only scales under `ceiling`. */
@@ -98,8 +102,9 @@ export function readNumber(sentence: Sentence, at: number, ceiling = 10n ** 9n):
   for (let floor = 1n; number;) {
     const word = number.end === at ? sentence.words[at] : runOn(sentence, number.end);
     const scale = SCALES.get(word ?? '');
-    if (!scale || scale <= floor) break;
-    if (scale >= ceiling) return ceiling === 100n && scale > ceiling ? number : null;
+    if (!scale || scale <= floor || scale > ceiling) break;
+    // The "three" of "two hundred three hundred" starts another number.
+    if (scale === ceiling) return null;
     const rest = readRemainder(sentence, number.end + 1, scale);
     number = {
       value: number.value * scale + (rest?.value ?? 0n),

@@ -43,6 +43,10 @@ export const PAYMENTS: Tag[] = ['cash', 'card', 'transfer'];
 export const UNITS: Tag[] = ['measure', 'period', 'container'];
 export const GLUE: Tag[] = ['filler', 'article', 'speaker', 'us', 'link', 'preposition', 'joiner'];
 
+/** Whether the phrase that starts at this word has one of these tags. */
+export const phraseIs = (words: string[], at: number, ...tags: Tag[]) =>
+  WORD_PHRASES.at(words, at)?.values.some((tag) => tags.includes(tag)) ?? false;
+
 export const is = (part: Part | undefined, ...tags: Tag[]) =>
   tags.some((tag) => part?.tags.includes(tag));
 

@@ -22,7 +22,7 @@ const priceFollows = ({ later }: Setting) => has(until(later, 'joiner'), 'price'
 /** "Including 20 VAT" or "5 off". */
 function isAside({ before, after, earlier, later }: Setting): boolean {
   const hasCompany = has(later, 'price') || earlier.some((part) => part.figure);
-  return hasCompany && (is(before, 'beforeAside') || is(after, 'afterAside'));
+  return hasCompany && (is(before, 'including', 'beforeAside') || is(after, 'afterAside'));
 }
 
 /** "Size 12", "3 pm", "A4", or "table 5" with its price to come. */
@@ -47,10 +47,11 @@ function isWeight(setting: Setting, ourCurrency: string): boolean {
 /** The number in "3 cakes" counts them. The one in "500 rent" or "milk 3 eggs 4" does not. */
 function countsThing(setting: Setting): boolean {
   const { figure, before, after, earlier, later } = setting;
-  if (!is(after, 'thing') || !isWhole(figure.value)) return false;
+  if (is(before, 'sell', 'buy') && is(later[0], 'thing')) return true;
+  if (!is(after, 'thing')) return false;
   const phrase = until(later, 'joiner', ...VERBS);
   const isFew = figure.value < exact(10);
-  if (is(before, 'sell', 'buy')) return true;
+
   if (is(before, 'known')) return false;
   if (is(after, 'sum')) return isFew && has(phrase, 'price');
   if (has(phrase, 'price') || (is(before, 'preposition') && earlier[1]?.figure)) return true;

@@ -23,10 +23,15 @@ export const INGREDIENTS = `
   grain, wheat, maize, maize meal, corn, garri, cassava, yam, plantain, nut, almond, peanut, cashew,
   seed, bread, loaf, loaves, bun, roll, sourdough, tortilla, pitta, dough, meat, beef, pork, lamb,
   mutton, goat, chicken, turkey, bacon, ham, sausage, mince, steak, fillet, fish, cod, salmon, tuna,
-  prawn, shrimp, seafood, tofu, fruit, veg, vegetable, veggie, produce, apple, banana, orange,
+  prawn, shrimp, seafood, crab, lobster, mussel, oyster, haddock, tilapia, duck, salami, pepperoni,
+  chorizo, brisket, patty, halloumi, feta, parmesan, brie, hummus, pesto, chutney, pickle,
+  chickpea, quinoa, couscous, semolina, jaggery, cinnamon, turmeric, saffron, basil, mint,
+  coriander, cilantro, parsley, fondant, sprinkles, raisin, peach, pear, plum, cherry, papaya,
+  pumpkin, broccoli, cauliflower, courgette, zucchini, aubergine, eggplant, kale, celery, leek,
+  pea, okra, tofu, fruit, veg, vegetable, veggie, produce, apple, banana, orange,
   lemon, lime, berry, strawberry, blueberry, raspberry, grape, mango, melon, watermelon, pineapple,
   coconut, avocado, tomato, potato, onion, garlic, ginger, chilli, chillies, carrot, lettuce,
-  cabbage, spinach, cucumber, mushroom, olive, ice, grocery, provisions, fabric, cloth, yarn, wool,
+  cabbage, spinach, cucumber, mushroom, olive, ice, grocery, provisions, fabric, yarn, wool,
   thread, leather, bead, clay, timber, lumber, wood, plywood, cement, sand, brick, steel, compost`;
 
 export const MERCHANDISE = `

@@ -18,6 +18,8 @@ export const WEEKDAYS = {
   7: 'sunday, sun',
 };
 
+export const WEEKEND = 'last weekend, at the weekend, on the weekend, over the weekend';
+
 /** They are days only after "on", "last" or "next": sun cream has no date. */
 export const ALSO_PLAIN_WORDS = ['sat', 'sun'];
 

@@ -73,6 +73,6 @@ export const LEAST_BY_CATEGORY: Record<string, bigint> = {
 /** The same, for words that speak of a large sum whatever its category. */
 export const LEAST_BY_WORD = {
   10: `took, made, earned, sales, till, invoice, invoiced, project, job, deposit, catering, wedding,
-    website, stock, wholesaler, supplier, cash and carry, grant, loan`,
+    website, consulting, logo, photoshoot, stock, wholesaler, supplier, cash and carry, grant, loan`,
   20: 'rent, payroll, salary, takings',
 };

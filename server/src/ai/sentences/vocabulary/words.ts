@@ -38,7 +38,8 @@ const AROUND_FIGURES = {
   less: 'less, minus',
   total: 'total, in total, totalling, totaling, altogether, all together, in all, thats, making',
   /** A sum after or before these is not the one that changed hands. */
-  beforeAside: `including, includes, incl, inc, of which, instead of, rather than, not, out of,
+  including: 'including, includes, incl, inc',
+  beforeAside: `of which, instead of, rather than, not, wasnt, out of,
     of the, down from, reduced from, usually, normally, saved, still owes, still owe`,
   afterAside: 'off, discount, change, outstanding, remaining, owing, to go, of that, of it',
   /** A number before these is money, not a count: "30 tips". */
@@ -51,11 +52,12 @@ const DIRECTION = {
   sell: 'sold, sell, selling, flogged, shifted, served, rang up, rung up',
   buy: 'bought, buy, buying, purchased, ordered, picked up, grabbed, restocked, stocked up',
   pay: `paid, payed, pay, paying, spent, spend, gave, give, given, sent, transferred, settled,
-    tipped, forked out, shelled out, splashed out, dropped, put, renewed, topped up, hired, donated`,
+    tipped, forked out, shelled out, splashed out, dropped, put, renewed, topped up, hired, donated,
+    venmoed, wired, repaid`,
   cost: 'cost, costing, set me back, set us back, went out, came out, money out, owe',
   charge: 'charged, billed, invoiced, deducted',
   earn: `earned, earnt, got paid, get paid, getting paid, i was paid, we were paid, ive been paid,
-    came in, come in, brought in, pulled in, took in, money in, cashed up, banked, credited`,
+    got tipped, came through, came in, come in, brought in, pulled in, took in, money in, cashed up, banked, credited`,
   /** Income when a sum follows, but not in "took a taxi" or "got milk". */
   get: 'got, get, took, take, taken, made, received, recieved, collected, did, done, cleared',
   /** Income when done to what is someone else's: "fixed a boiler". */
@@ -67,15 +69,21 @@ const DIRECTION = {
   refund: 'refund, refunded, reimbursed, returned, money back, credit note',
   customer: `customer, client, guest, regular, lady, woman, man, guy, bloke, gentleman, someone,
     somebody, tourist, student, tenant, couple, he, she, they, mr, mrs, ms, miss`,
-  payee: `supplier, wholesaler, vendor, landlord, bank, council, insurer, taxman, hmrc, irs, plumber,
+  payee: `insurance company, supplier, wholesaler, vendor, landlord, bank, council, insurer, taxman, hmrc, irs, plumber,
     electrician, mechanic, engineer, accountant, solicitor, lawyer, courier`,
 };
 
 const PAYMENT = {
   cash: 'cash, petty cash, cash in hand, cash payment',
   card: 'card, credit card, debit card, card payment, contactless, eftpos, apple pay, google pay',
-  transfer: `transfer, bank transfer, bacs, direct debit, standing order, eft, upi, neft, gpay,
+  transfer: `transfer, transferred, wired, venmoed, bank transfer, bacs, direct debit, standing order, eft, upi, neft, gpay,
     paytm, phonepe, mpesa, m pesa, mobile money, venmo, zelle, paypal, e transfer`,
 };
 
 export const WORDS = { ...GLUE, ...AROUND_FIGURES, ...DIRECTION, ...PAYMENT };
+
+/** Words that mean something else where this currency is spent. */
+export const LOCAL_MEANINGS = new Map([
+  ['USD gas', 'petrol'],
+  ['CAD gas', 'petrol'],
+]);

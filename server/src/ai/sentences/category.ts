@@ -1,0 +1,41 @@
+import { OTHER } from '@tillnote/core/categories';
+import type { AiContext } from '@tillnote/core/wire/ai';
+import { pickCategory } from '../categories/pickCategory';
+import type { Direction } from './direction';
+import { has, is, type Part } from './part';
+import { LOCAL_MEANINGS } from './vocabulary/words';
+
+/** The built-in category that a clause's shape points to, where its words point to none. */
+function usualCategory(clause: Part[], { type, isStated }: Direction) {
+  if (type === 'income') return has(clause, 'work') ? 'Services' : 'Sales';
+  if (has(clause, 'buy', 'measure', 'container') && has(clause, 'thing')) return 'Stock';
+  // "Paid Sam 85".
+  const [name, price] = clause.filter((part) => !is(part, 'pay', 'speaker', 'joiner', 'date'));
+  const isToPerson = isStated && is(name, 'thing') && !is(name, 'sum') && is(price, 'price');
+  return isToPerson ? 'Wages' : OTHER;
+}
+
+/** The words that say what a clause is about. "Including 20 VAT" does not make it tax. */
+function topicOf(clause: Part[], currency: string): string {
+  const topic = clause.filter((_, index) => !is(clause[index - 1], 'aside', 'including'));
+  return topic.map(({ word, text }) => LOCAL_MEANINGS.get(`${currency} ${word}`) ?? text).join(' ');
+}
+
+export function categoryOf(
+  clause: Part[],
+  direction: Direction,
+  { categories, currency }: AiContext,
+) {
+  const ofType = categories.filter(({ type }) => type === direction.type);
+
+  const { name, sure } = pickCategory(topicOf(clause, currency), direction.type, categories);
+  if (sure || name !== OTHER) {
+    return { name, sure, builtInName: ofType.find((each) => each.name === name)?.builtInName };
+  }
+  const builtInName = usualCategory(clause, direction);
+  return {
+    name: ofType.find((each) => each.builtInName === builtInName)?.name ?? OTHER,
+    sure: direction.isStated && builtInName === 'Sales' && !has(clause, 'thing'),
+    builtInName,
+  };
+}
