@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@dr.pogodin',
   '@exodus',
   '@noble',
+  'sql-template-tag',
   'unzipit',
   'uuid',
 ];

@@ -4,7 +4,9 @@ import type { Clock, SqlDriver, SqlValue } from '../device/ports';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
 
-export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
+export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'> & {
+  plain: SqlDriver['query'];
+};
 
 /** An open transaction, and the time at which it began. */
 export type Writer = Reader &
@@ -34,12 +36,13 @@ export async function openDatabase(driver: SqlDriver, clock: Clock): Promise<Dat
   const listeners = new Set<WriteListener>();
   let written = new Set<string>();
 
-  const db = drizzle(async (sql, params: SqlValue[], method) => {
+  const builder = drizzle(async (sql, params: SqlValue[], method) => {
     const table = WRITTEN_TABLE.exec(sql)?.[1];
     if (table) written.add(table);
     const rows = await driver.query(sql, params);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
+  const db = Object.assign(builder, { plain: driver.query });
 
   return {
     read: (work) => turn.runExclusive(() => work(db)),

@@ -2,10 +2,10 @@ import type { DayRange } from '@tillnote/core/days';
 import { parseAmount, type AmountConventions } from '@tillnote/core/money/parse';
 import type { EntryType, PaymentMethod } from '@tillnote/core/records';
 import { fold } from '@tillnote/core/text';
-import { and, between, eq, not, or, sql, type SQL } from 'drizzle-orm';
-import { isAnyOf } from './bulk';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { isOther, type CategoryBook } from './categoryBook';
-import { entries, type Category, type dayTotals } from './schema';
+import { allOf, anyOf, forDrizzle } from './plainSql';
+import type { Category } from './schema';
 
 /** The stored category ids that count under one category today. */
 interface CategoryScope {
@@ -66,45 +66,33 @@ export function searchTerms(query: string, book: CategoryBook, conventions: Amou
     });
 }
 
-type Filterable = typeof entries | typeof dayTotals;
-
-function inScope(table: Filterable, { type, ids, allBut }: CategoryScope) {
-  const listed = isAnyOf(table.categoryId, ids);
-  return and(eq(table.type, type), allBut ? not(listed) : listed);
-}
+const inScope = ({ type, ids, allBut }: CategoryScope) =>
+  sql`(type = ${type} and category_id ${raw(allBut ? 'not in' : 'in')}
+    (select value from json_each(${JSON.stringify(ids)})))`;
 
 const hasAmount = (amountMinor?: number) =>
-  amountMinor === undefined ? undefined : eq(entries.amountMinor, amountMinor);
+  amountMinor !== undefined && sql`amount_minor = ${amountMinor}`;
 
 const matchesTerm = ({ text, categories, amountMinor }: SearchTerm) =>
-  or(
-    sql`instr(${entries.searchText}, ${text})`,
-    hasAmount(amountMinor),
-    ...categories.map((scope) => inScope(entries, scope)),
-  );
+  anyOf(sql`instr(search_text, ${text})`, hasAmount(amountMinor), ...categories.map(inScope));
 
-/** Whether the filter asks about something that the sums by day do not hold. */
+/** Whether the filter asks about something that the kept sums do not hold. */
 export const needsEntries = ({ search, amountMinor, deleted }: EntryFilter) =>
   !!search?.length || amountMinor !== undefined || !!deleted;
 
-/** The part of a filter that entries and their sums by day have in common. */
-export function sharedConditions(table: Filterable, filter: EntryFilter): SQL | undefined {
-  const { ledgerId, range, type, category, paymentMethod } = filter;
-  return and(
-    eq(table.ledgerId, ledgerId),
-    range && between(table.date, range.from, range.to),
-    type && eq(table.type, type),
-    category && inScope(table, category),
-    paymentMethod === undefined
-      ? undefined
-      : sql`coalesce(${table.paymentMethod}, '') = ${paymentMethod ?? ''}`,
+/** The filter as a condition on the entries, or on a table of their sums. */
+export function whereFiltered(filter: EntryFilter, table = 'entries'): Sql {
+  const { ledgerId, range, type, category, paymentMethod, search = [] } = filter;
+  return allOf(
+    sql`ledger_id = ${ledgerId}`,
+    table === 'entries' && (filter.deleted ? sql`deleted = 1` : sql`deleted = 0`),
+    range && sql`date between ${range.from} and ${range.to}`,
+    type && sql`type = ${type}`,
+    category && inScope(category),
+    paymentMethod !== undefined && sql`coalesce(payment_method, '') = ${paymentMethod ?? ''}`,
+    hasAmount(filter.amountMinor),
+    ...search.map(matchesTerm),
   );
 }
 
-export const entryConditions = (filter: EntryFilter): SQL | undefined =>
-  and(
-    sharedConditions(entries, filter),
-    eq(entries.deleted, filter.deleted ?? false),
-    hasAmount(filter.amountMinor),
-    ...(filter.search ?? []).map(matchesTerm),
-  );
+export const entryConditions = (filter: EntryFilter) => forDrizzle(whereFiltered(filter));

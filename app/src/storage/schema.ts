@@ -7,7 +7,7 @@ import {
 import type { Role } from '@tillnote/core/roles';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-// The tables as queries see them. Keys, indexes and triggers are in the migrations.
+// The tables as queries see them. Keys, indexes and the kept sums are in the migrations.
 
 export type SyncState = 'local' | 'pending' | 'synced' | 'error';
 
@@ -75,18 +75,6 @@ export const entries = sqliteTable('entries', {
   createdAt: integer('created_at').notNull(),
   /** The note and item names, folded for searching. */
   searchText: text('search_text').notNull(),
-});
-
-export const dayTotals = sqliteTable('day_totals', {
-  ledgerId: text('ledger_id').notNull(),
-  date: text('date').notNull(),
-  type: entryType(),
-  categoryId: text('category_id').notNull(),
-  /** Empty where the entries have none. */
-  paymentMethod: text('payment_method').notNull(),
-  amountMinor: minorUnits('amount_minor'),
-  taxMinor: minorUnits('tax_minor'),
-  count: integer('count').notNull(),
 });
 
 export const photos = sqliteTable('photos', {

@@ -1,10 +1,11 @@
-import type { Day, Month } from '@tillnote/core/days';
+import { ALL_TIME, monthOf, type Day, type DayRange, type Month } from '@tillnote/core/days';
 import type { EntryType, PaymentMethod } from '@tillnote/core/records';
-import { sql } from 'drizzle-orm';
+import sql, { raw } from 'sql-template-tag';
 import type { CategoryBook } from './categoryBook';
 import type { Reader } from './database';
-import { entryConditions, needsEntries, sharedConditions, type EntryFilter } from './entryFilter';
-import { dayTotals, entries, type Category } from './schema';
+import { needsEntries, whereFiltered, type EntryFilter } from './entryFilter';
+import { selectObjects } from './plainSql';
+import type { Category } from './schema';
 
 interface Groupings {
   date: Day;
@@ -30,32 +31,42 @@ export interface Totals {
   count: number;
 }
 
+const GROUPINGS: Record<keyof Groupings, string> = {
+  date: 'date',
+  month: 'substr(date, 1, 7)',
+  categoryId: 'category_id',
+  paymentMethod: "nullif(payment_method, '')",
+};
+
+const isWholeMonths = ({ from, to }: DayRange) => from.endsWith('-01') && to === monthOf(to).to;
+
+/** The smallest table that holds the answer, so that time follows the days and not the entries. */
+function sourceFor(filter: EntryFilter, groupings: (keyof Groupings)[]) {
+  if (needsEntries(filter)) return 'entries';
+  const isFiled = !!filter.category || filter.paymentMethod !== undefined;
+  if (!isFiled && groupings.every((name) => name === 'date' || name === 'month')) return 'day_sums';
+  const needsDays = groupings.includes('date') || !isWholeMonths(filter.range ?? ALL_TIME);
+  return needsDays ? 'category_day_sums' : 'category_month_sums';
+}
+
 /** Every figure in the app comes from here: one row for each type in each group. */
 export function sumsBy<Grouping extends keyof Groupings = never>(
   db: Reader,
   filter: EntryFilter,
   ...groupings: Grouping[]
 ): Promise<(Sum & Pick<Groupings, Grouping>)[]> {
-  const table = needsEntries(filter) ? entries : dayTotals;
-  const expressions = {
-    date: sql`${table.date}`,
-    month: sql`substr(${table.date}, 1, 7)`,
-    categoryId: sql`${table.categoryId}`,
-    paymentMethod: sql`nullif(${table.paymentMethod}, '')`,
+  const table = sourceFor(filter, groupings);
+  const groups = Object.fromEntries(groupings.map((name) => [name, GROUPINGS[name]]));
+  const fields = {
+    ...groups,
+    type: 'type',
+    amountMinor: 'sum(amount_minor)',
+    taxMinor: 'coalesce(sum(tax_minor), 0)',
+    count: table === 'entries' ? 'count(*)' : 'sum(count)',
   };
-  const groups = Object.fromEntries(groupings.map((name) => [name, expressions[name]]));
-  const rows: Promise<unknown> = db
-    .select({
-      ...groups,
-      type: table.type,
-      amountMinor: sql`sum(${table.amountMinor})`,
-      taxMinor: sql`coalesce(sum(${table.taxMinor}), 0)`,
-      count: table === entries ? sql`count(*)` : sql`sum(${dayTotals.count})`,
-    })
-    .from(table)
-    .where(table === entries ? entryConditions(filter) : sharedConditions(table, filter))
-    .groupBy(...Object.values(groups), table.type);
-  return rows as Promise<(Sum & Pick<Groupings, Grouping>)[]>;
+  const where = whereFiltered(filter, table);
+  const groupBy = raw([...Object.values(groups), 'type'].join());
+  return selectObjects(db, fields, sql`from ${raw(table)} where ${where} group by ${groupBy}`);
 }
 
 export function addUp(sums: readonly Sum[]): Totals {

@@ -1,9 +1,9 @@
 import { v4 as newId } from 'uuid';
 import { listLedgers } from '../../storage/ledgers';
 import { putPhotos } from '../../storage/photos';
-import { dayTotals } from '../../storage/schema';
 import { dropUntouchedStarter } from '../../storage/starterLedger';
 import { openShop } from '../../storage/testing/shop';
+import { sumsBy } from '../../storage/totals';
 import { storedEntitlement } from '../plan/standing';
 import { createLedger, deleteLedger, renameLedger } from './ledgers';
 import { writePhoto } from './photoFiles';
@@ -42,7 +42,7 @@ test('the last ledger stays; any other goes with its totals and photo files', as
   const stall = await createLedger(runtime, 'Stall', 'GBP');
   await deleteLedger(runtime, ledgerId);
   expect(await read(listLedgers)).toEqual([stall]);
-  expect(await read((db) => db.select().from(dayTotals))).toEqual([]);
+  expect(await read((db) => sumsBy(db, { ledgerId }))).toEqual([]);
   expect(await runtime.files.read(photo.localPath)).toBeNull();
 });
 

@@ -9,19 +9,42 @@ const RECORD_COLUMNS = `
   deleted INTEGER NOT NULL,
   ${SYNC_COLUMNS}`;
 
-const ADD_NEW = `
-  INSERT INTO day_totals VALUES (NEW.ledger_id, NEW.date, NEW.type, NEW.category_id,
-    coalesce(NEW.payment_method, ''), NEW.amount_minor, coalesce(NEW.tax_minor, 0), 1)
-  ON CONFLICT DO UPDATE SET amount_minor = amount_minor + excluded.amount_minor,
-    tax_minor = tax_minor + excluded.tax_minor, count = count + 1;`;
+/** A table of the entries' sums. Triggers keep it, so no way of writing can leave it behind. */
+function sumsTable(name: string, groups: Record<string, string>): string {
+  const key = Object.keys(groups).join();
+  const keyOf = (row: string) => Object.values(groups).join().replaceAll('ROW', row);
+  const add = `
+    INSERT INTO ${name} VALUES (${keyOf('NEW')}, NEW.amount_minor, coalesce(NEW.tax_minor, 0), 1)
+    ON CONFLICT DO UPDATE SET amount_minor = amount_minor + excluded.amount_minor,
+      tax_minor = tax_minor + excluded.tax_minor, count = count + 1;`;
+  const subtract = `
+    UPDATE ${name} SET amount_minor = amount_minor - OLD.amount_minor,
+      tax_minor = tax_minor - coalesce(OLD.tax_minor, 0), count = count - 1
+    WHERE (${key}) = (${keyOf('OLD')});
+    DELETE FROM ${name} WHERE (${key}) = (${keyOf('OLD')}) AND count = 0;`;
+  const edit =
+    'UPDATE OF ledger_id, deleted, date, type, category_id, payment_method, amount_minor, tax_minor';
+  return `
+    CREATE TABLE ${name} (
+      ${Object.keys(groups).map((column) => `${column} TEXT NOT NULL`)},
+      amount_minor INTEGER NOT NULL,
+      tax_minor INTEGER NOT NULL,
+      count INTEGER NOT NULL,
+      PRIMARY KEY (${key})
+    ) STRICT, WITHOUT ROWID;
+    CREATE TRIGGER ${name}_insert AFTER INSERT ON entries WHEN NOT NEW.deleted BEGIN ${add} END;
+    CREATE TRIGGER ${name}_delete AFTER DELETE ON entries WHEN NOT OLD.deleted BEGIN ${subtract} END;
+    CREATE TRIGGER ${name}_old AFTER ${edit} ON entries WHEN NOT OLD.deleted BEGIN ${subtract} END;
+    CREATE TRIGGER ${name}_new AFTER ${edit} ON entries WHEN NOT NEW.deleted BEGIN ${add} END;`;
+}
 
-const OLD_TOTAL = `ledger_id = OLD.ledger_id AND date = OLD.date AND type = OLD.type
-  AND category_id = OLD.category_id AND payment_method = coalesce(OLD.payment_method, '')`;
-
-const SUBTRACT_OLD = `
-  UPDATE day_totals SET amount_minor = amount_minor - OLD.amount_minor,
-    tax_minor = tax_minor - coalesce(OLD.tax_minor, 0), count = count - 1 WHERE ${OLD_TOTAL};
-  DELETE FROM day_totals WHERE ${OLD_TOTAL} AND count = 0;`;
+const BY_DAY = { ledger_id: 'ROW.ledger_id', date: 'ROW.date', type: 'ROW.type' };
+const BY_CATEGORY_AND_DAY = {
+  ...BY_DAY,
+  category_id: 'ROW.category_id',
+  payment_method: "coalesce(ROW.payment_method, '')",
+};
+const BY_CATEGORY_AND_MONTH = { ...BY_CATEGORY_AND_DAY, date: "substr(ROW.date, 1, 8) || '01'" };
 
 export const books = `
 CREATE TABLE ledgers (
@@ -72,26 +95,9 @@ CREATE TABLE entries (
 CREATE UNIQUE INDEX entries_by_id ON entries (ledger_id, id);
 CREATE INDEX entries_by_photo ON entries (receipt_photo_id) WHERE receipt_photo_id IS NOT NULL;
 
--- Triggers keep these sums, so no way of writing an entry can leave them behind.
-CREATE TABLE day_totals (
-  ledger_id TEXT NOT NULL,
-  date TEXT NOT NULL,
-  type TEXT NOT NULL,
-  category_id TEXT NOT NULL,
-  payment_method TEXT NOT NULL,
-  amount_minor INTEGER NOT NULL,
-  tax_minor INTEGER NOT NULL,
-  count INTEGER NOT NULL,
-  PRIMARY KEY (ledger_id, date, type, category_id, payment_method)
-) STRICT, WITHOUT ROWID;
-CREATE TRIGGER total_added AFTER INSERT ON entries WHEN NOT NEW.deleted BEGIN ${ADD_NEW} END;
-CREATE TRIGGER total_removed AFTER DELETE ON entries WHEN NOT OLD.deleted BEGIN ${SUBTRACT_OLD} END;
-CREATE TRIGGER total_before_edit
-  AFTER UPDATE OF ledger_id, deleted, date, type, category_id, payment_method, amount_minor, tax_minor
-  ON entries WHEN NOT OLD.deleted BEGIN ${SUBTRACT_OLD} END;
-CREATE TRIGGER total_after_edit
-  AFTER UPDATE OF ledger_id, deleted, date, type, category_id, payment_method, amount_minor, tax_minor
-  ON entries WHEN NOT NEW.deleted BEGIN ${ADD_NEW} END;
+${sumsTable('day_sums', BY_DAY)}
+${sumsTable('category_day_sums', BY_CATEGORY_AND_DAY)}
+${sumsTable('category_month_sums', BY_CATEGORY_AND_MONTH)}
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY,
