@@ -52,7 +52,7 @@ function fetchPage(
 const letScreensRead = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
 async function pull(runtime: Runtime, remote: Remote, linked: Linked): Promise<Linked> {
-  let span = FIRST_SPAN;
+  let span = linked.link.problem ? MIN_SPAN : FIRST_SPAN;
   let coming = fetchPage(remote, linked.link, span);
   for (;;) {
     const [before, startedAt] = [linked, runtime.clock.now()];

@@ -14,8 +14,6 @@ export type LedgerWatch = ReturnType<typeof watchLedger>;
 
 /** Keeps one shared ledger in step with the server until it is stopped. */
 export function watchLedger(runtime: Runtime, ledgerId: string, Socket: SocketClass) {
-  const ending = new AbortController();
-
   const photos = chore(async () => {
     const linked = await readLinked(runtime, ledgerId);
     await (linked?.link.isStopping ? stopSharing : syncPhotos)(runtime, ledgerId);
@@ -28,7 +26,9 @@ export function watchLedger(runtime: Runtime, ledgerId: string, Socket: SocketCl
   });
 
   let silentLines = 0;
+  let ending = new AbortController();
   const line = chore(async () => {
+    ending = new AbortController();
     const linked = await readLinked(runtime, ledgerId);
     if (!linked) return;
     await withRemote(runtime, linked, (remote) =>
@@ -44,7 +44,12 @@ export function watchLedger(runtime: Runtime, ledgerId: string, Socket: SocketCl
 
   return {
     send: records.nudge,
-    wake: () => [records, line].forEach((each) => each.nudge()),
+    /** A line from before the app slept or the network changed may be dead, so it is made anew. */
+    wake() {
+      ending.abort();
+      line.nudge();
+      records.nudge();
+    },
     stop() {
       const stopped = Promise.all([records, photos, line].map((each) => each.stop()));
       ending.abort();

@@ -60,7 +60,7 @@ export async function storePage(
   await storeRecords(tx, ledger.id, page.records);
   await storeRoster(tx, ledger.id, page.roster);
 
-  const cursor = gainedSight > 0 ? 0 : page.cursor;
+  const cursor = gainedSight > 0 && link.cursor > 0 ? 0 : page.cursor;
   return {
     ledger: { ...ledger, role, readOnly },
     link: await updateLink(tx, link, { cursor, head, mark, isHeld }),

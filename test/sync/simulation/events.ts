@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { failedWith } from '../../../app/src/backend/client';
+import { removeMember, setMemberRole } from '../../../app/src/services/sharing/members';
+import { reclaimSharedLedgers } from '../../../app/src/services/sharing/reclaim';
+import { startSharing } from '../../../app/src/services/sharing/startSharing';
+import { stopSharing } from '../../../app/src/services/sharing/stopSharing';
+import { fetchPhoto } from '../../../app/src/services/sync/photoSync';
+import { answering, isPull, LOSING_REPLIES, OFFLINE, ONLINE } from '../testing/phone';
+import { snapshotLedger } from '../testing/serverSnapshot';
+import { entriesOn, noteStanding, saveSomething } from './saves';
+
+const TWICE = (deliver) => deliver().then(deliver, deliver);
+const FAULTS = [OFFLINE, LOSING_REPLIES, LOSING_REPLIES, TWICE, answering(403, '<html>')];
+const KILLED = new Error('The app was killed.');
+
+function assertNothingLeaks({ uid }, { data }) {
+  const text = Buffer.isBuffer(data) ? '' : JSON.stringify(data);
+  assert.doesNotMatch(
+    text,
+    new RegExp(`"authorUid":(?!"${uid}")|countedMinor|startDate|displayName|editorName`),
+  );
+}
+
+/** The app dies just before one of its commits, and writes nothing more. */
+function doom(world, { database }) {
+  const { write } = database;
+  let commitsLeft = world.below(3);
+  database.write = (work) =>
+    write(async (tx) => {
+      const result = await work(tx);
+      if (commitsLeft-- <= 0) throw KILLED;
+      return result;
+    });
+  return () => void (database.write = write);
+}
+
+async function syncBadly(world, phone, { isKilled = false } = {}) {
+  const isEntryOnly = (await world.trueRole(phone)) === 'entry_only';
+  const requests = [];
+  async function carry(deliver, request) {
+    const fault = world.chance(0.25) ? world.pick(FAULTS) : ONLINE;
+    const shortPage = isPull(request) &&
+      world.chance(0.2) && { params: { ...request.params, span: 2 } };
+    if (!isKilled && world.chance(0.2)) await saveSomething(world, phone);
+    return fault(async () => {
+      const reply = await deliver(shortPage);
+      if (isEntryOnly) assertNothingLeaks(phone, reply);
+      return reply;
+    });
+  }
+
+  const waiting = [...phone.unsynced];
+  const revive = isKilled ? doom(world, phone.runtime) : null;
+  phone.network = (deliver, request) => requests[requests.push(carry(deliver, request)) - 1];
+  try {
+    await phone.sync();
+    const ledger = await phone.ledger();
+    if (ledger?.shared && !ledger.readOnly) phone.unsynced.splice(0, waiting.length);
+  } catch (error) {
+    if (error !== KILLED && !failedWith(error, 'offline', 'unreachable')) throw error;
+  }
+  await Promise.allSettled(requests);
+  phone.network = ONLINE;
+  revive?.();
+  if (isKilled && phone.folder) await phone.restart();
+}
+
+async function noteStandings(world) {
+  for (const phone of world.phones) await noteStanding(world, phone);
+}
+
+async function manageSomeone(world, service, ...rest) {
+  const phone = world.pick(world.staff);
+  if (await world.trueRole(phone)) await world.owner.run(service, phone.uid, ...rest);
+}
+
+/** Shutting out the only phone that still has a row which the server lost does lose it. */
+const unlessRestored = (shutOut) => async (world) => {
+  if (world.wasRestored) return;
+  world.restoreServer = null;
+  await shutOut(world);
+  await noteStandings(world);
+};
+
+const EVENTS = [
+  [36, (world) => saveSomething(world, world.pick(world.phones))],
+  [
+    30,
+    (world) =>
+      syncBadly(world, world.pick(world.phones.filter((phone) => phone !== world.offlinePhone))),
+  ],
+  [4, (world) => syncBadly(world, world.pick(world.phones), { isKilled: true })],
+  [3, (world) => void (world.offlinePhone = world.pick(world.phones))],
+  [
+    3,
+    function setClock(world) {
+      const phone = world.pick(world.phones);
+      phone.clockError = world.wrongClock();
+      for (const { fates } of phone.unsynced) fates.add('mistimed');
+    },
+  ],
+  [
+    6,
+    async function setRole(world) {
+      await manageSomeone(world, setMemberRole, world.pick(['full', 'entry_only']));
+      await noteStandings(world);
+    },
+  ],
+  [2, (world) => world.setPro(world.chance(0.6))],
+  [
+    2,
+    async function openPhoto(world) {
+      const phone = world.pick(world.staff);
+      const photoId = world.pick(
+        (await entriesOn(phone)).flatMap((entry) => entry.receiptPhotoId ?? []),
+      );
+      if (photoId && (await world.trueRole(phone)))
+        await fetchPhoto(phone.runtime, await phone.ledger(), photoId);
+    },
+  ],
+  [1, unlessRestored((world) => manageSomeone(world, removeMember))],
+  [
+    1,
+    unlessRestored(async ({ owner, setPro }) => {
+      await owner.run(stopSharing);
+      await setPro(true);
+      await owner.run(startSharing);
+      await owner.sync();
+    }),
+  ],
+  [
+    5,
+    async function comeBack(world) {
+      await reclaimSharedLedgers(world.tablet.runtime);
+      for (const phone of world.staff) {
+        if (await world.trueRole(phone)) continue;
+        world.restoreServer = null;
+        await world.join(phone);
+        await phone.sync();
+      }
+    },
+  ],
+  [
+    3,
+    async function backUpOrRestoreServer(world) {
+      if (!world.restoreServer) {
+        world.restoreServer = await snapshotLedger(
+          world.server,
+          (await world.owner.ledger()).remoteId,
+        );
+        return;
+      }
+      await world.restoreServer();
+      world.wasRestored = true;
+    },
+  ],
+].flatMap(([weight, event]) => Array(weight).fill(event));
+
+export function letSomethingHappen(world) {
+  world.server.clock.time += 60_000 + world.below(4 * 3_600_000);
+  return world.pick(EVENTS)(world);
+}
