@@ -2,7 +2,7 @@ import { MAX_RECORDING_SECONDS } from '@tillnote/core/limits';
 import type { Grip } from './useHoldOrTap';
 
 export const EXAMPLES = [
-  'Sold three coffees, nine sixty',
+  'Sold a birthday cake for 28',
   'Paid 120 for flour yesterday, by card',
   'Took 300 and spent 18 on parking',
 ];

@@ -3,7 +3,7 @@ import { ApiError } from '../../backend/client';
 import type { Ledger } from '../../storage/schema';
 import { aiAction } from '../ai/aiAction';
 import type { Runtime } from '../runtime';
-import type { Capture, CapturedDraft, ReceiptCapture, VoiceCapture } from './capture';
+import type { Capture, ReceiptCapture, VoiceCapture } from './capture';
 import { asTheShopFilesIt, readShopMemory } from './shopMemory';
 
 /** Turns a recording or a photo, in base64, into drafts, for one AI action. */
@@ -14,27 +14,35 @@ export type CaptureReader<Read extends Capture> = (
   signal?: AbortSignal,
 ) => Promise<Read>;
 
-async function withShopHabits(runtime: Runtime, ledger: Ledger, drafts: CapturedDraft[]) {
-  const recall = await runtime.database.read((db) => readShopMemory(db, ledger.id));
-  return drafts.map((draft) => asTheShopFilesIt(draft, recall));
+/** Looks through the shop's past entries while the server is at work. */
+async function withShopMemory<Reply>(runtime: Runtime, ledger: Ledger, call: Promise<Reply>) {
+  const memory = runtime.database.read((db) => readShopMemory(db, ledger.id));
+  const [reply, recall] = await Promise.all([call, memory]);
+  return { ...reply, recall };
 }
 
 export const readVoice: CaptureReader<VoiceCapture> = async (runtime, ledger, audio, signal) => {
   if (!audio) throw new ApiError('unreadable', 'Nothing was recorded. Please say it again.');
-  const { transcript, drafts } = await aiAction(runtime, ledger, (token, context) =>
-    postVoice(runtime.api, { token, signal, body: { ...context, audio } }),
-  );
-  return { source: 'voice', transcript, drafts: await withShopHabits(runtime, ledger, drafts) };
+  const { transcript, drafts, recall } = await aiAction(runtime, ledger, (token, context) => {
+    const call = postVoice(runtime.api, { token, signal, body: { ...context, audio } });
+    return withShopMemory(runtime, ledger, call);
+  });
+  return {
+    source: 'voice',
+    transcript,
+    drafts: drafts.map((draft) => asTheShopFilesIt(draft, recall)),
+  };
 };
 
 export const readReceipt: CaptureReader<ReceiptCapture> = async (
   runtime,
   ledger,
-  photo,
+  image,
   signal,
 ) => {
-  const draft = await aiAction(runtime, ledger, (token, context) =>
-    postReceipt(runtime.api, { token, signal, body: { ...context, image: photo } }),
-  );
-  return { source: 'receipt', photo, drafts: await withShopHabits(runtime, ledger, [draft]) };
+  const { recall, ...draft } = await aiAction(runtime, ledger, (token, context) => {
+    const call = postReceipt(runtime.api, { token, signal, body: { ...context, image } });
+    return withShopMemory(runtime, ledger, call);
+  });
+  return { source: 'receipt', photo: image, drafts: [asTheShopFilesIt(draft, recall)] };
 };

@@ -1,0 +1,107 @@
+// Stand-ins for the native halves of the microphone, the camera, the picker and their files.
+// Import this before any screen that uses them.
+
+const newPhone = () => ({
+  /** What the user answers each time the system asks: `allow`, `deny` or `never`. */
+  answers: [],
+  permission: 'unasked',
+  /** What each recording will hold, in base64. */
+  clips: [],
+  recordedMs: 1000,
+  isAudioActive: false,
+  allowsRecording: false,
+  hasTorch: true,
+  photoWidth: 3000,
+  shots: 0,
+  tempFiles: new Map(),
+});
+
+const mockPhone = newPhone();
+export { mockPhone as phone };
+beforeEach(() => void Object.assign(mockPhone, newPhone()));
+
+function mockAsk() {
+  if (['unasked', 'deny'].includes(mockPhone.permission)) {
+    mockPhone.permission = mockPhone.answers.shift() ?? 'allow';
+  }
+}
+
+function mockTempFile(name, content = '') {
+  const path = `/my cache/${name}`;
+  mockPhone.tempFiles.set(path, content);
+  return { path, uri: encodeURI(`file://${path}`) };
+}
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  readFile: async (path) => mockPhone.tempFiles.get(path) ?? Promise.reject(new Error('ENOENT')),
+  unlink: async (path) => void mockPhone.tempFiles.delete(path),
+}));
+
+jest.mock('expo-audio', () => {
+  const permission = async () => ({
+    granted: mockPhone.permission === 'allow',
+    canAskAgain: mockPhone.permission !== 'never',
+  });
+  const recorder = {
+    uri: null,
+    async prepareToRecordAsync() {
+      mockPhone.isAudioActive = true;
+      recorder.uri = mockTempFile('recording.m4a', mockPhone.clips.shift()).uri;
+    },
+    record() {
+      if (!mockPhone.allowsRecording) throw new Error('Recording not allowed on iOS');
+    },
+    getStatus: () => ({ durationMillis: mockPhone.recordedMs, metering: -20 }),
+    stop: async () => undefined,
+  };
+  return {
+    RecordingPresets: { HIGH_QUALITY: {} },
+    useAudioRecorder: () => recorder,
+    setAudioModeAsync: async (mode) => void (mockPhone.allowsRecording = mode.allowsRecording),
+    setIsAudioActiveAsync: async (isActive) => void (mockPhone.isAudioActive = isActive),
+    getRecordingPermissionsAsync: permission,
+    requestRecordingPermissionsAsync() {
+      mockAsk();
+      return permission();
+    },
+  };
+});
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useCameraDevice: () => ({ hasTorch: mockPhone.hasTorch }),
+  usePhotoOutput: () => ({
+    capturePhotoToFile: async () => ({ filePath: mockTempFile(`${++mockPhone.shots}.jpg`).path }),
+  }),
+  VisionCamera: {
+    get cameraPermissionStatus() {
+      return { allow: 'authorized', never: 'denied' }[mockPhone.permission] ?? 'not-determined';
+    },
+    async requestCameraPermission() {
+      mockAsk();
+      return mockPhone.permission === 'allow';
+    },
+  },
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [mockTempFile('picked.heic')] }),
+}));
+
+// The "JPEG" that it saves holds its width as text.
+jest.mock('expo-image-manipulator', () => {
+  const release = () => undefined;
+  const contextOf = (width) => ({
+    release,
+    resize: (size) => contextOf(size.width),
+    renderAsync: async () => ({
+      width,
+      release,
+      saveAsync: async () => mockTempFile('small.jpg', btoa(`${width} wide`)),
+    }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => contextOf(mockPhone.photoWidth) },
+  };
+});

@@ -1,0 +1,191 @@
+import { holdCapture } from '../../services/capture/capture';
+import { saveEntries } from '../../services/capture/saveEntries';
+import { draftOf } from '../../services/capture/testing/drafts';
+import { editLedger, insertLedger } from '../../storage/ledgers';
+import { editRecords } from '../../storage/records';
+import { openShop } from '../../storage/testing/shop';
+import { totalsOf } from '../../storage/totals';
+import { checkForm } from './check.model';
+import { categoryOf, mostUsedFirst, readDestination } from './destination.model';
+import { doubtAbout } from './editor.view';
+import { inOtherCurrency, withChanges, withNewItem } from './form.model';
+import { readOpening } from './opening.model';
+
+/** The editor without its screen. */
+async function openEditor(shop, { drafts, source = 'voice', entryId } = {}) {
+  const captureId = drafts && holdCapture({ source, drafts, transcript: '', photo: btoa('photo') });
+  const opening = await readOpening(shop.runtime, { ledgerId: shop.ledgerId, entryId, captureId });
+  const [form] = opening.forms;
+  const check = (changes = {}) => checkForm(withChanges(form, changes), opening.destination);
+  async function save(changes) {
+    const { entry } = check(changes);
+    await saveEntries(shop.runtime, shop.ledgerId, [entry], opening.original);
+    return entry;
+  }
+  return { ...opening, form, check, save };
+}
+
+const setRate = (shop, taxRate) => shop.write((tx) => editLedger(tx, shop.ledgerId, { taxRate }));
+
+describe('amounts', () => {
+  test.each([
+    ['de-DE', 'EUR', '12,34', 1234],
+    ['de-DE', 'EUR', '12.34', 1234],
+    ['en-US', 'USD', '$64.10', 6410],
+    ['en-US', 'USD', '1,250.00', 125000],
+    ['en-US', 'USD', ' 18.50 ', 1850],
+    ['en-GB', 'KWD', '1.005', 1005],
+    ['de-DE', 'KWD', '0,250', 250],
+    ['ar-EG', 'EGP', '١٢٣٫٥٠', 12350],
+    ['ar-EG', 'EGP', '۴۵۶', 45600],
+    ['ja-JP', 'JPY', '1,250', 1250],
+  ])(
+    'in %s and %s, "%s" is %d when saved, reopened and saved again',
+    async (locale, homeCurrency, amount, minor) => {
+      const shop = await openShop({ locale, homeCurrency });
+      const first = await (await openEditor(shop)).save({ amount });
+      const again = await (await openEditor(shop, { entryId: first.id })).save();
+      expect([first.amountMinor, again.amountMinor]).toEqual([minor, minor]);
+    },
+  );
+
+  test.each(['', '0', '20-12-2026', '1.2345', '10000000'])(
+    '"%s" is refused beside its field',
+    async (amount) => {
+      const { check } = await openEditor(await openShop());
+      expect(check({ amount })).toEqual({ entry: null, problems: { amount: expect.any(String) } });
+    },
+  );
+
+  test.each(['manual', 'voice', 'receipt'])('%s entries keep every penny', async (source) => {
+    const shop = await openShop();
+    for (const [amount, amountMinor] of Object.entries({ '19.15': 1915, '8.29': 829, '0.01': 1 })) {
+      const drafts = source === 'manual' ? undefined : [draftOf({ type: 'income', amountMinor })];
+      const saved = await (
+        await openEditor(shop, { source, drafts })
+      ).save(drafts ? {} : { amount });
+      expect(saved).toMatchObject({ source, amountMinor });
+    }
+    expect(await shop.read((db) => totalsOf(db, { ledgerId: shop.ledgerId }))).toMatchObject({
+      incomeMinor: 2745,
+    });
+  });
+});
+
+describe('a change of ledger', () => {
+  async function switched(from, to, changes) {
+    const shop = await openShop({ homeCurrency: from });
+    const { form, destination } = await openEditor(shop, {
+      drafts: [draftOf({ category: 'Rent', amountChoices: [1500] })],
+    });
+    const { id } = await shop.write((tx) => insertLedger(tx, 'Stall', to));
+    const next = await readDestination(shop.runtime, id);
+    const moved = inOtherCurrency({ ...form, ...changes }, destination.money, next.money);
+    return { moved, next, entry: checkForm(moved, next).entry };
+  }
+
+  test.each([
+    ['GBP', '12.50', 'KWD', 12500],
+    ['GBP', '12.00', 'JPY', 12],
+    ['JPY', '1250', 'GBP', 125000],
+    ['GBP', '12.50', 'JPY', undefined],
+    ['KWD', '1.250', 'JPY', undefined],
+  ])('never misreads %s %s in %s', async (from, amount, to, minor) => {
+    expect((await switched(from, to, { amount })).entry?.amountMinor).toBe(minor);
+  });
+
+  test("files the entry under that ledger's own category, and drops runners-up in other digits", async () => {
+    const { entry, next, moved } = await switched('GBP', 'JPY');
+    expect(entry.categoryId).toBe(next.book.named('expense', 'Rent').id);
+    expect(moved.amountChoices).toEqual([]);
+  });
+});
+
+describe('tax', () => {
+  test("follows the amount at the category's rate until it is typed over", async () => {
+    const shop = await openShop();
+    await setRate(shop, 20_000);
+    const tips = { ...(await shop.book()).named('income', 'Tips'), taxRate: 0 };
+    await shop.write((tx) => editRecords(tx, shop.ledger, 'category', [tips]));
+    const { check } = await openEditor(shop);
+    const taxOf = (changes) => check({ amount: '12', ...changes }).entry.taxMinor;
+    expect([{}, { category: tips }, { tax: '1.10' }, { tax: '0' }, { tax: '' }].map(taxOf)).toEqual(
+      [200, 0, 110, 0, null],
+    );
+    expect(check({ amount: '12', tax: '13' }).problems.tax).toMatch('cannot be more');
+  });
+
+  test('is taken from the receipt, but only in a ledger that has a rate', async () => {
+    const shop = await openShop();
+    const taxRead = async () =>
+      (await openEditor(shop, { source: 'receipt', drafts: [draftOf({ taxMinor: 57 })] })).check()
+        .entry.taxMinor;
+    expect(await taxRead()).toBeNull();
+    await setRate(shop, 20_000);
+    expect(await taxRead()).toBe(57);
+  });
+
+  test.each([
+    [200, 5000],
+    [200, null],
+    [null, 20_000],
+  ])('saved as %s is not rewritten by an edit under a rate of %s', async (taxMinor, rate) => {
+    const shop = await openShop();
+    const { id } = await shop.add({ amountMinor: 1200, taxMinor });
+    await setRate(shop, rate);
+    expect(await (await openEditor(shop, { entryId: id })).save({ amount: '15' })).toMatchObject({
+      taxMinor,
+    });
+  });
+});
+
+test('a new entry starts as income in the most used category', async () => {
+  const shop = await openShop();
+  for (const category of ['Tips', 'Services', 'Services'])
+    await shop.add({ type: 'income', category });
+  const { form, destination } = await openEditor(shop);
+  expect(categoryOf(form, destination)).toMatchObject({ type: 'income', name: 'Services' });
+  expect(mostUsedFirst(destination, 'income').map(({ name }) => name)).toEqual([
+    'Services',
+    'Tips',
+    'Sales',
+    'Other',
+  ]);
+});
+
+test('a draft with gaps opens blank, under Other, and marked until each field is set', async () => {
+  const drafts = [draftOf({ amountMinor: null, date: null, category: 'Balloons' })];
+  const { form } = await openEditor(await openShop(), { drafts });
+  expect(form).toMatchObject({
+    amount: '',
+    category: { name: 'Other' },
+    unsure: ['amount', 'date'],
+  });
+  expect(doubtAbout(form, 'amount')).toBe('No amount was heard. Type it in.');
+  expect(withChanges(form, { amount: '4' }).unsure).toEqual(['date']);
+});
+
+test('items keep their discounts, need not add up, and empty rows are dropped', async () => {
+  const items = [
+    { name: 'Beans', amountMinor: 2000 },
+    { name: 'Offer', amountMinor: -200 },
+    { name: 'Bag', amountMinor: null },
+  ];
+  const { form, check } = await openEditor(await openShop(), {
+    source: 'receipt',
+    drafts: [draftOf({ amountMinor: 1980, items })],
+  });
+  expect(check({ items: withNewItem(form.items, false) }).entry).toMatchObject({
+    amountMinor: 1980,
+    items,
+  });
+  expect(check({ items: [{ ...form.items[0], amount: 'two' }] }).problems).toHaveProperty('item0');
+});
+
+test('a note that is too long is refused, and not cut short', async () => {
+  const { check } = await openEditor(await openShop());
+  expect(check({ amount: '1', note: 'x'.repeat(501) })).toEqual({
+    entry: null,
+    problems: { note: 'A note can have up to 500 characters.' },
+  });
+});
