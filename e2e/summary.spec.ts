@@ -28,6 +28,7 @@ test("last week's summary comes by itself, and follows that week's entries for o
   await openTab(page, 'Home');
   await button(page, 'Read').click();
   await expect(summary).toContainText('a profit of £210.00');
+  await expect(summary).toBeInViewport();
   await expect(totalCard(page, 'Profit')).toContainText('£210.00');
   await openTab(page, 'Ask AI');
   await expect(shown(page, '29 of 30 AI actions left')).toBeVisible();

@@ -2,13 +2,20 @@ import { isWithin, monthKeyOf, shiftDays, weekOf, type Day, type DayRange } from
 import type { EntryType } from './records';
 import type { Aggregates } from './wire/ask';
 
-/** One category's entries on one day. */
-export interface CategoryDayTotal {
-  date: Day;
+interface Total {
+  /** A day, or for monthly totals a month. */
+  date: string;
   type: EntryType;
-  category: string;
   amountMinor: number;
   count: number;
+}
+
+type CategoryTotal = Total & { category: string };
+
+interface Sources {
+  days: Total[];
+  months: CategoryTotal[];
+  recentDays: CategoryTotal[];
 }
 
 export type TotalRow = Aggregates['days'][EntryType][number];
@@ -21,7 +28,7 @@ export const detailRange = (today: Day): DayRange => ({
   to: weekOf(today).to,
 });
 
-function sumBy(rows: CategoryDayTotal[], periodOf = (day: Day) => day): TotalRow[] {
+function sumBy(rows: Total[], periodOf = (day: Day) => day): TotalRow[] {
   const totals = new Map<string, TotalRow>();
   for (const { date, amountMinor, count } of rows) {
     const period = periodOf(date);
@@ -31,24 +38,32 @@ function sumBy(rows: CategoryDayTotal[], periodOf = (day: Day) => day): TotalRow
   return [...totals.values()];
 }
 
-export function buildAggregates(rows: CategoryDayTotal[], today: Day): Aggregates {
-  const recent = detailRange(today);
-  const categories = new Map<string, { name: string; type: EntryType; rows: CategoryDayTotal[] }>();
-  for (const row of rows) {
-    const key = `${row.type} ${row.category}`;
-    const category = categories.get(key) ?? { name: row.category, type: row.type, rows: [] };
-    category.rows.push(row);
-    categories.set(key, category);
+export function assembleAggregates(sources: Sources): Aggregates {
+  const categories = new Map<string, { name: string; type: EntryType } & Omit<Sources, 'days'>>();
+  for (const list of ['months', 'recentDays'] as const) {
+    for (const row of sources[list]) {
+      const { type, category: name } = row;
+      const category = categories.get(type + name) ?? { name, type, months: [], recentDays: [] };
+      category[list].push(row);
+      categories.set(type + name, category);
+    }
   }
   return {
     days: {
-      income: sumBy(rows.filter(({ type }) => type === 'income')),
-      expense: sumBy(rows.filter(({ type }) => type === 'expense')),
+      income: sumBy(sources.days.filter(({ type }) => type === 'income')),
+      expense: sumBy(sources.days.filter(({ type }) => type === 'expense')),
     },
-    categories: [...categories.values()].map(({ rows: own, ...category }) => ({
+    categories: [...categories.values()].map(({ months, recentDays, ...category }) => ({
       ...category,
-      months: sumBy(own, monthKeyOf),
-      recentDays: sumBy(own.filter(({ date }) => isWithin(date, recent))),
+      months: sumBy(months, monthKeyOf),
+      recentDays: sumBy(recentDays),
     })),
   };
+}
+
+/** From totals by day and category alone. */
+export function buildAggregates(rows: CategoryTotal[], today: Day): Aggregates {
+  const recent = detailRange(today);
+  const recentDays = rows.filter(({ date }) => isWithin(date, recent));
+  return assembleAggregates({ days: rows, months: rows, recentDays });
 }

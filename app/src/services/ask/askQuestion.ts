@@ -1,10 +1,9 @@
-import { buildAggregates } from '@tillnote/core/aggregates';
 import { MAX_EARLIER_QUESTIONS, type AskResult } from '@tillnote/core/wire/ask';
 import { postQuestion } from '../../backend/ask/askApi';
 import type { Ledger } from '../../storage/schema';
 import { aiAction } from '../ai/aiAction';
 import type { Runtime } from '../runtime';
-import { readCategoryDays } from './categoryDays';
+import { readAggregates } from './categoryDays';
 
 /** Asks about a ledger, sending its totals only. `earlier` are the chat's answered questions. */
 export function askQuestion(
@@ -14,12 +13,14 @@ export function askQuestion(
   earlier: string[] = [],
 ): Promise<AskResult> {
   return aiAction(runtime, ledger, async (token, context) => {
-    const rows = await runtime.database.read((db) => readCategoryDays(db, ledger.id));
+    const aggregates = await runtime.database.read((db) =>
+      readAggregates(db, ledger.id, context.today),
+    );
     return postQuestion(runtime.api, token, {
       ...context,
       question,
       earlierQuestions: earlier.slice(-MAX_EARLIER_QUESTIONS),
-      aggregates: buildAggregates(rows, context.today),
+      aggregates,
     });
   });
 }

@@ -1,15 +1,23 @@
-import type { CategoryDayTotal } from '@tillnote/core/aggregates';
-import type { DayRange } from '@tillnote/core/days';
+import { assembleAggregates, detailRange } from '@tillnote/core/aggregates';
+import type { Day, DayRange } from '@tillnote/core/days';
 import { readCategoryBook } from '../../storage/categoryBook';
 import type { Reader } from '../../storage/database';
 import { sumsBy } from '../../storage/totals';
 
 /** A ledger's totals by day and category, under the names that the categories have today. */
-export async function readCategoryDays(db: Reader, ledgerId: string, range?: DayRange) {
+export async function readCategoryDays(db: Reader, ledgerId: string, range: DayRange) {
   const book = await readCategoryBook(db, ledgerId);
   const sums = await sumsBy(db, { ledgerId, range }, 'date', 'categoryId');
-  return sums.map((sum): CategoryDayTotal => {
-    const { date, type, amountMinor, count } = sum;
-    return { date, type, amountMinor, count, category: book.of(sum).name };
+  return sums.map((sum) => ({ ...sum, category: book.of(sum).name }));
+}
+
+/** Each part is read at its own grain, so that years of trade are few rows. */
+export async function readAggregates(db: Reader, ledgerId: string, today: Day) {
+  const book = await readCategoryBook(db, ledgerId);
+  const months = await sumsBy(db, { ledgerId }, 'month', 'categoryId');
+  return assembleAggregates({
+    days: await sumsBy(db, { ledgerId }, 'date'),
+    months: months.map((sum) => ({ ...sum, date: sum.month, category: book.of(sum).name })),
+    recentDays: await readCategoryDays(db, ledgerId, detailRange(today)),
   });
 }
