@@ -3,10 +3,19 @@ import type { AiContext } from '@tillnote/core/wire/ai';
 import type { ReceiptResult } from '@tillnote/core/wire/receipt';
 import { draftOf } from './draft';
 import { loadScanner } from './ocr/scanner';
-import type { Print } from './print';
+import { joinPrints, legibilityOf, type Print } from './print';
 import { type Receipt, understand } from './reasoning/receipt';
 
 const NO_RECEIPT = 'No receipt could be read in that photo. Try again closer up, in good light.';
+
+const PLAINLY_LEGIBLE = 0.95;
+
+/** Another look adds nothing to a sure total and date, or to clear text with no price in it. */
+function isSettled({ total, date, hasPrices }: Receipt, rows: Print[]): boolean {
+  return hasPrices
+    ? total.isSure && date.isClear
+    : legibilityOf(joinPrints(rows)) > PLAINLY_LEGIBLE;
+}
 
 /** Loads the models once. The reader refuses a bad file, and a picture that is no receipt. */
 export async function loadReceiptReader(modelsDir?: string) {
@@ -18,7 +27,7 @@ export async function loadReceiptReader(modelsDir?: string) {
     for await (const rows of scan(image)) {
       looks.push(rows);
       receipt = understand(looks, context);
-      if (receipt.total.isSure && receipt.date.isClear) break;
+      if (isSettled(receipt, rows)) break;
     }
     if (!receipt?.hasPrices) throw new Refusal(NO_RECEIPT);
     return draftOf(receipt, context);

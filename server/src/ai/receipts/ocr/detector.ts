@@ -8,8 +8,7 @@ import { resized } from './photo';
 const STEP = 32;
 /** A long receipt gets more pixels than were asked for, so that its print stays this wide. */
 const MIN_SIDE = 320;
-const MAX_PIXELS = 1_200_000;
-const MAX_BOXES = 600;
+const MAX_PIXELS = 1_000_000;
 
 function viewOf({ width, height }: Image, pixels: number) {
   const scaleFor = (area: number) => Math.sqrt(area / (width * height));
@@ -23,7 +22,10 @@ function viewOf({ width, height }: Image, pixels: number) {
 export type Detector = (photo: Image, pixels: number) => Promise<TextBox[]>;
 
 export async function loadDetector(modelsDir?: string): Promise<Detector> {
-  const session = await openSession(modelPath('text-detector.onnx', modelsDir));
+  // Without an arena, this model's large buffers fragment the heap and take more memory in all.
+  const session = await openSession(modelPath('text-detector.onnx', modelsDir), {
+    enableCpuMemArena: true,
+  });
   const service = new DetectionService(
     (await loadRuntime()) as OrtModule,
     session as OrtInferenceSession,
@@ -41,8 +43,6 @@ export async function loadDetector(modelsDir?: string): Promise<Detector> {
         x: (x * photo.width) / width,
         y: (y * photo.height) / height,
       })) as Corners;
-    return found
-      .slice(0, MAX_BOXES)
-      .flatMap(({ points }) => (points ? boxOf(inPhoto(points)) : []));
+    return found.flatMap(({ points }) => (points ? boxOf(inPhoto(points)) : []));
   };
 }

@@ -2,7 +2,7 @@ import { Refusal } from '@tillnote/core/refusal';
 import { Image } from 'paddleocr';
 import sharp, { type Region, type Sharp } from 'sharp';
 
-const MAX_PIXELS = 50_000_000;
+const MAX_MEGAPIXELS = 25;
 /** Small photos are enlarged and big ones reduced, so that time and memory have a ceiling. */
 const WORKING_PIXELS = { least: 750_000, most: 5_000_000 };
 const MAX_WORKING_SIDE = 8000;
@@ -10,8 +10,6 @@ const MIN_SIDE = 32;
 
 // Checked before sharp sees the bytes, which would also open SVG, TIFF, GIF and more.
 const SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
-
-const DAMAGED = 'That photo is damaged or cut off. Take it again.';
 
 // Each photo is seen once, so a cache would only hold memory.
 sharp.cache(false);
@@ -34,7 +32,7 @@ function workingSize({ width, height }: { width: number; height: number }) {
 }
 
 function refuseAsDamaged(): never {
-  throw new Refusal(DAMAGED);
+  throw new Refusal('That photo is damaged or cut off. Take it again.');
 }
 
 /** The photo's pixels, turned as its camera recorded. */
@@ -45,8 +43,8 @@ export async function openPhoto(bytes: Uint8Array): Promise<Image> {
   }
   const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { autoOrient: size } = await photo.metadata().catch(refuseAsDamaged);
-  if (size.width * size.height > MAX_PIXELS) {
-    throw new Refusal('That photo is too large. Use one of up to 50 megapixels.');
+  if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(`That photo is too large. Use one of up to ${MAX_MEGAPIXELS} megapixels.`);
   }
   if (Math.min(size.width, size.height) < MIN_SIDE) {
     throw new Refusal('That photo is too small to read. Take it again.');
@@ -60,8 +58,15 @@ export async function openPhoto(bytes: Uint8Array): Promise<Image> {
   ).catch(refuseAsDamaged);
 }
 
-export const turned = (photo: Image, degrees: number) =>
-  toImage(edit(photo).rotate(degrees, { background: 'white' }));
+/** A long photo at a slant needs a far larger frame, so it is reduced to fit one. */
+export async function turned(photo: Image, degrees: number): Promise<Image> {
+  const { width, height } = photo;
+  const slant = Math.abs(Math.sin((degrees * Math.PI) / 90)) / 2;
+  const frame = width * height + slant * (width ** 2 + height ** 2);
+  const scale = Math.min(Math.sqrt(WORKING_PIXELS.most / frame), 1);
+  const fitted = await resized(photo, Math.ceil(width * scale), Math.ceil(height * scale));
+  return toImage(edit(fitted).rotate(degrees, { background: 'white' }));
+}
 
 export const cropped = (photo: Image, region: Region) => toImage(edit(photo).extract(region));
 

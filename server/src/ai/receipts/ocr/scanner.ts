@@ -1,13 +1,17 @@
+import { Refusal } from '@tillnote/core/refusal';
 import type { Image } from 'paddleocr';
 import { joinPrints, legibilityOf, type Print } from '../print';
+import type { TextBox } from './boxes';
 import { loadDetector } from './detector';
 import { inked, openPhoto, resized } from './photo';
-import { loadRecogniser } from './recogniser';
+import { loadRecogniser, type Recogniser } from './recogniser';
 import { intoRows } from './rows';
-import { type Models, straighten } from './straighten';
+import { straighten } from './straighten';
 
 /** Below this, a run of print is a stain, a logo, or the back of the paper showing through. */
 const LEGIBLE = 0.6;
+/** For all looks together: about 200 rows of a till's print. */
+const MAX_PRINT_LENGTH = 3600;
 
 interface Look {
   pixels: number;
@@ -24,24 +28,35 @@ const LOOKS: Look[] = [
   { pixels: 500_000, prepare: async (photo) => inked(await widened(photo, 1.15)) },
 ];
 
-async function readRows(photo: Image, pixels: number, models: Models): Promise<Print[]> {
+/** Reading takes time in step with the length of the print, counted in line heights. */
+const lengthOf = (boxes: TextBox[]) =>
+  boxes.reduce((sum, { width, height }) => sum + width / height + 1, 0);
+
+async function readRows(photo: Image, boxes: TextBox[], recognise: Recogniser): Promise<Print[]> {
   const runs = [];
-  for (const box of await models.detect(photo, pixels)) {
-    runs.push(await models.recognise(photo, box));
-  }
+  for (const box of boxes) runs.push(await recognise(photo, box));
   return intoRows(runs.filter((run) => legibilityOf(run) >= LEGIBLE)).map(joinPrints);
 }
 
 export async function loadScanner(modelsDir?: string) {
-  const models = {
-    detect: await loadDetector(modelsDir),
-    recognise: await loadRecogniser(modelsDir),
-  };
+  const detect = await loadDetector(modelsDir);
+  const recognise = await loadRecogniser(modelsDir);
 
-  /** Yields the photo's rows of text, read afresh for as long as the caller asks again. */
+  /** Yields the photo's rows of text, read afresh each time that the caller asks again. */
   return async function* scan(bytes: Uint8Array): AsyncGenerator<Print[]> {
-    const photo = await straighten(await openPhoto(bytes), models);
-    if (!photo) return;
-    for (const { pixels, prepare } of LOOKS) yield readRows(await prepare(photo), pixels, models);
+    const upright = await straighten(await openPhoto(bytes), { detect, recognise });
+    if (!upright) return;
+
+    let lengthRead = 0;
+    for (const { pixels, prepare } of LOOKS) {
+      const photo = await prepare(upright);
+      const boxes = await detect(photo, pixels);
+      if (lengthRead + lengthOf(boxes) > MAX_PRINT_LENGTH) {
+        if (lengthRead > 0) return;
+        throw new Refusal('There is too much print in that photo. Take the part with the total.');
+      }
+      lengthRead += lengthOf(boxes);
+      yield readRows(photo, boxes, recognise);
+    }
   };
 }

@@ -6,12 +6,13 @@ import type { Detector } from './detector';
 import { cropped, turned } from './photo';
 import type { Recogniser } from './recogniser';
 
-const GLANCE_PIXELS = 300_000;
+/** A quick glance is enough unless the print is small, when its lines run together. */
+const GLANCE_PIXELS = { quick: 250_000, close: 800_000 };
 const TOLERATED_TILT_DEGREES = 3;
 const SAMPLED_LINES = 4;
-const PLAINLY_LEGIBLE = 0.93;
+const LEGIBILITY = { doubtful: 0.8, plain: 0.93 };
 
-export interface Models {
+interface Models {
   detect: Detector;
   recognise: Recogniser;
 }
@@ -19,7 +20,8 @@ export interface Models {
 /** The part of the photo that has print, with room for lines that a glance misses. */
 function printedRegion(photo: Image, boxes: TextBox[]): Region {
   const corners = boxes.flatMap(cornersOf);
-  const margin = 4 * median(boxes.map(({ width, height }) => Math.min(width, height)));
+  const lineHeight = median(boxes.map(({ width, height }) => Math.min(width, height)));
+  const margin = Math.min(4 * lineHeight, Math.max(photo.width, photo.height) / 6);
   const span = (values: number[], limit: number) => {
     const start = Math.max(0, Math.floor(Math.min(...values) - margin));
     return [start, Math.min(limit, Math.ceil(Math.max(...values) + margin)) - start] as const;
@@ -54,20 +56,30 @@ async function legibility(photo: Image, boxes: TextBox[], degrees: number, { rec
   return legibilityOf(joinPrints(prints));
 }
 
-/** The printed part of the photo, level and the right way up; null when nothing is printed. */
-export async function straighten(photo: Image, models: Models): Promise<Image | null> {
-  const boxes = await models.detect(photo, GLANCE_PIXELS);
+/** Cuts out the printed part of the photo, and finds the direction in which it reads. */
+async function glance(photo: Image, pixels: number, models: Models) {
+  const boxes = await models.detect(photo, pixels);
   if (boxes.length === 0) return null;
 
-  const direction = printDirection(boxes);
-  const forwards = await legibility(photo, boxes, direction, models);
-  const isUpsideDown =
-    forwards < PLAINLY_LEGIBLE &&
-    (await legibility(photo, boxes, direction + 180, models)) > forwards;
-  const degrees = direction + (isUpsideDown ? 180 : 0);
+  const degrees = printDirection(boxes);
+  const forwards = await legibility(photo, boxes, degrees, models);
+  const backwards =
+    forwards < LEGIBILITY.plain ? await legibility(photo, boxes, degrees + 180, models) : 0;
+  return {
+    printed: await cropped(photo, printedRegion(photo, boxes)),
+    degrees: backwards > forwards ? degrees + 180 : degrees,
+    isLegible: Math.max(forwards, backwards) > LEGIBILITY.doubtful,
+  };
+}
+
+/** The printed part of the photo, level and the right way up; null when nothing is printed. */
+export async function straighten(photo: Image, models: Models): Promise<Image | null> {
+  const quick = await glance(photo, GLANCE_PIXELS.quick, models);
+  const seen = quick?.isLegible ? quick : await glance(photo, GLANCE_PIXELS.close, models);
+  if (!seen) return null;
 
   // A quarter turn moves pixels without blurring them, so it is preferred when near enough.
-  const squared = Math.round(degrees / 90) * 90;
-  const turn = Math.abs(degrees - squared) <= TOLERATED_TILT_DEGREES ? squared : degrees;
-  return turned(await cropped(photo, printedRegion(photo, boxes)), -turn);
+  const squared = Math.round(seen.degrees / 90) * 90;
+  const isNearlySquare = Math.abs(seen.degrees - squared) <= TOLERATED_TILT_DEGREES;
+  return turned(seen.printed, -(isNearlySquare ? squared : seen.degrees));
 }

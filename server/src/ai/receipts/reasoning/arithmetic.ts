@@ -1,14 +1,19 @@
 import { type Line, readingsOf, valueOf } from './lines';
-import { isAdjustment, isPayment, isSum } from './roles';
+import { isAdjustment, isPayment } from './roles';
 
-const MAX_WAYS = 128;
+const MAX_RUNS = 64;
+const MAX_RUN_LENGTH = 250;
 
 export const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
-interface Way {
+/** Lines added up from the top one down, as a linked list so that runs share their tails. */
+interface Run {
   sum: number;
-  parts: Line[];
+  line: Line;
+  below: Run | null;
 }
+
+const linesIn = (run: Run | null): Line[] => (run ? [run.line, ...linesIn(run.below)] : []);
 
 /** What a line can add to a sum below it. A rounding's minus sign is too faint to rely on. */
 function termsOf(line: Line): number[] {
@@ -27,22 +32,23 @@ function termsOf(line: Line): number[] {
  * a subtotal, a tax or a discount can, since it may only repeat what other lines hold.
  */
 export function partsOf(value: number, above: Line[]): Line[] | null {
-  let ways: Way[] = [{ sum: 0, parts: [] }];
-  for (const line of above.toReversed()) {
+  let runs: (Run | null)[] = [null];
+  for (const line of above.slice(-MAX_RUN_LENGTH).reverse()) {
     const terms = termsOf(line);
     if (terms.length === 0) continue;
-    const longer = ways.flatMap(({ sum, parts }) =>
-      terms.map((term) => ({ sum: sum + term, parts: [line, ...parts] })),
-    );
-    const found = longer.find(({ sum, parts }) => sum === value && parts.length > 1);
-    if (found) return found.parts;
-    ways = [...longer, ...(line.role === 'plain' ? [] : ways)].slice(0, MAX_WAYS);
+    const longer: Run[] = [];
+    for (const below of runs) {
+      for (const term of terms) longer.push({ sum: (below?.sum ?? 0) + term, line, below });
+    }
+    const found = longer.find(({ sum, below }) => sum === value && below);
+    if (found) return linesIn(found);
+    runs = [...longer, ...(line.role === 'plain' ? [] : runs)].slice(0, MAX_RUNS);
   }
   return null;
 }
 
 /** The last subtotal with the taxes, fees and discounts printed under it, worked out afresh. */
-export function workedTotal(lines: Line[]): Way | null {
+export function workedTotal(lines: Line[]): { sum: number; parts: Line[] } | null {
   const priced = lines.filter((line) => valueOf(line) !== null || isAdjustment(line));
   const index = priced.findLastIndex((line, at) => {
     const next = priced[at + 1];

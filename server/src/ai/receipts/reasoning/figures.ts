@@ -1,4 +1,5 @@
 import { certaintyOfDigits, type Print } from '../print';
+import { moneyText, NUMBER } from './moneyText';
 
 /** A number on the receipt that could be money, in the receipt's own smallest unit. */
 export interface Figure {
@@ -12,49 +13,6 @@ export interface Figure {
 }
 
 const MAX_DIGITS = 10;
-
-const eitherOf = (flags: string, patterns: RegExp[]) =>
-  new RegExp(patterns.map(({ source }) => source).join('|'), flags);
-
-const NOT_MONEY = eitherOf('gi', [
-  /\d{1,2}(?:[.,] ?\d{1,4})? ?%/, // a rate
-  /\b\d{1,4}([/-])\d{1,2}\1\d{2,4}|\b\d{1,2}\.\d{1,2}\.\d{2,4}/, // a date
-  /\b\d{1,2}:\d\d(?::\d\d| ?[ap]m?\b)|\d{1,2}[.:]\d\d ?uhr/, // a time
-  /[#*x]{3,20} ?\d{4}\b(?![.,]\d)|#\d{1,20}\b(?![.,]\d)/, // a card's or an order's number
-]);
-
-const NUMBER = eitherOf('gu', [
-  /(?<![\d.,])\d{1,3}(?: \d{3})+(?:[.,]\d\d)?(?![.,]?\d)/u, // 1 250,00
-  /(?<![\d.,])\d{1,3}(?: {1,2}000| \d\d|[.,] {2}\d\d) ?$/u, // a mark lost in a gap, ending the row
-  /(?<![\p{L}\d.])\.\d\d\b/u, // .75
-  /\d+(?:(?: ?[.,] ?(?=\d\d)|[.,':-])\d+)*/u, // 1,250.00, and 10. 20 or 9-76 as misread
-]);
-
-const LOOK_ALIKES: Record<string, string> = {
-  O: '0',
-  o: '0',
-  I: '1',
-  l: '1',
-  L: '1',
-  Z: '2',
-  S: '5',
-  G: '6',
-  B: '8',
-};
-const MISREAD_PRICE = eitherOf('g', [
-  /(?:\d[\dOo]{0,8}|(?<!EUR)O)[.,][\dOo][\dOoS]{1,2}\b/,
-  /(?<=\$)\d[\dOoIlLZSGB]{0,4}\.[\dOoIlLZSGB]{2}/,
-]);
-
-/** Keeps every character in its place, so that certainties still line up. */
-function moneyText(text: string): string {
-  return text
-    .replace(MISREAD_PRICE, (price) =>
-      price.replace(/[a-z]/gi, (mark) => LOOK_ALIKES[mark] ?? mark),
-    )
-    .replace(/(?<=\d)[.,:]--? ?$/, ',00')
-    .replace(NOT_MONEY, (match) => ' '.repeat(match.length));
-}
 
 function guessesAt(digits: string, tail: number, decimals: number): string[] {
   const asWhole = digits + '0'.repeat(decimals);
@@ -99,5 +57,5 @@ export function decimalsPrinted(rows: Print[], ledgerDigits: number): number {
   const [two, three] = [countWith(/[.,] ?\d\d$/), countWith(/[.,] ?\d{3}$/)];
   if (ledgerDigits === 3 && three > 0 && three >= two) return 3;
   if (ledgerDigits === 0) return two > Math.max(three, 1) ? 2 : 0;
-  return two > 0 ? 2 : 0;
+  return two > 0 ? 2 : Math.min(countWith(/[.,]\d$/), 1);
 }

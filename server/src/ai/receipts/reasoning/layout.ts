@@ -1,10 +1,8 @@
 import { partsOf, signedValueOf } from './arithmetic';
+import { withAsides } from './asides';
 import { isDayReport } from './kind';
-import { type Line, pricesOf, readingsOf, valueOf } from './lines';
-import { isAdjustment, isSum, isPayment, isTotal, type Role } from './roles';
-
-const recast = (lines: Line[], role: Role, fits: (line: Line, index: number) => boolean) =>
-  lines.map((line, index) => (fits(line, index) ? { ...line, role } : line));
+import { type Line, recast, valueOf } from './lines';
+import { isAdjustment, isPayment, isSum } from './roles';
 
 /** "Birthday card" and "Steak tips" are items when the first sum needs them. */
 function withDisguisedItems(lines: Line[]): Line[] {
@@ -38,49 +36,15 @@ const isRound = (line: Line) => String(valueOf(line)).endsWith('00');
 /** In any language, a bill that ends 19.80, 50.00, 30.20 was paid in cash. */
 function withUnlabelledChange(lines: Line[]): Line[] {
   const priced = lines.filter(valueOf);
-  const start = Math.max(priced.findLastIndex(isSum), 0);
+  const lastSum = priced.findLastIndex(isSum);
   const change = priced.find((line, index) => {
     const [bill, given] = [priced[index - 2], priced[index - 1]];
-    if (index - 2 < start || !bill || !given || line.role !== 'plain') return false;
-    const isGiven = isPayment(given) || (given.role === 'plain' && isRound(given));
+    if (!bill || !given || !['plain', 'due'].includes(line.role)) return false;
+    const isGiven =
+      isPayment(given) || (given.role === 'plain' && isRound(given) && index > lastSum);
     return isGiven && signedValueOf(bill) + (valueOf(line) ?? 0) === valueOf(given);
   });
   return recast(lines, 'change', (line) => line === change);
-}
-
-const hasRate = (line?: Line) => !!line && line.role !== 'tax' && /\d ?%/.test(line.print.text);
-
-/** Tips to choose from come as a few rates close together, each perhaps with its own total. */
-function isTipSuggestion(lines: Line[], index: number): boolean {
-  const rateAt = (offset: number) => hasRate(lines[index + offset]);
-  if (rateAt(0)) return [-2, -1, 1, 2].some(rateAt) || lines[index - 1]?.role === 'aside';
-  return rateAt(-1) && !rateAt(-2) && (rateAt(1) || rateAt(-3));
-}
-
-/** The foot of a table, what is left after a part payment, or the bill with a suggested tip. */
-function isSideTotal(line: Line, bill: number, between: Line[]): boolean {
-  const value = valueOf(line);
-  if (!isTotal(line) || value === null || value === bill) return false;
-  const previous = between.at(-1);
-  return (
-    pricesOf(line).length > 1 ||
-    (value < bill && between.some(isPayment)) ||
-    (previous?.role === 'aside' && valueOf(previous) === value - bill)
-  );
-}
-
-function withAsides(lines: Line[]): Line[] {
-  const start = lines.findIndex((line) => isTotal(line) && readingsOf(line).some(Boolean));
-  const billLine = lines[start];
-  if (!billLine) return lines;
-  const bill = Math.min(...readingsOf(billLine));
-  return recast(
-    lines,
-    'aside',
-    (line, index) =>
-      index > start &&
-      (isTipSuggestion(lines, index) || isSideTotal(line, bill, lines.slice(start, index))),
-  );
 }
 
 /** A till's report has a grand total too, but that counts every day since the till was new. */

@@ -24,16 +24,20 @@ export function readingsOf({ figure }: Line): number[] {
 export const pricesOf = (line: Line) => line.figures.flatMap(({ value }) => value ?? []);
 
 /** Not counting a currency's sign or a tax code. */
-export const hasWords = ({ wording }: Line) =>
+export const hasWords = ({ wording }: Pick<Line, 'wording'>) =>
   /\p{L}{4}|\p{L}{3} \p{L}{2}|\p{Script=Han}{2}/u.test(wording);
 
 /** In a row of no special role, a number that words follow is a size, a code or an address. */
 const isInsideWords = ({ text }: Print, { start }: Figure) =>
   /\p{L}{4}/u.test(text.slice(start).split(COLUMN_GAP, 1).join());
 
+function labelOf({ text }: Print) {
+  const wording = wordingOf(text);
+  return { wording, role: roleOf(wording) };
+}
+
 function lineOf(print: Print, decimals: number): Line {
-  const wording = wordingOf(print.text);
-  const role = roleOf(wording);
+  const { wording, role } = labelOf(print);
   const figures = figuresIn(print, decimals).filter(
     (figure) => role !== 'plain' || !isInsideWords(print, figure),
   );
@@ -46,10 +50,12 @@ function lineOf(print: Print, decimals: number): Line {
 /** Some rows say two things: "Total 12.00 incl. VAT 2.00". */
 function statementsIn(row: Print): Print[] {
   for (const { index } of row.text.matchAll(/(?<=\d[.,]\d\d|\p{L}: ?\d{1,9};?) +(?=\p{L})/gu)) {
-    const rest = slicePrint(row, index);
-    if (/\d/.test(rest.text) && roleOf(wordingOf(rest.text)) !== 'plain') {
-      return [slicePrint(row, 0, index), ...statementsIn(rest)];
-    }
+    const [first, rest] = [slicePrint(row, 0, index), slicePrint(row, index)];
+    const [left, right] = [labelOf(first), labelOf(rest)];
+    const isAnother = right.role !== 'plain' || (isSum(left) && hasWords(right));
+    // A tip with a total beside it is one suggestion.
+    if (isAnother && /\d/.test(rest.text) && left.role !== 'tip')
+      return [first, ...statementsIn(rest)];
   }
   return [row];
 }
@@ -71,3 +77,6 @@ function withStrayFigures(lines: Line[]): Line[] {
 
 export const linesOf = (rows: Print[], decimals: number) =>
   withStrayFigures(rows.flatMap(statementsIn).map((row) => lineOf(row, decimals)));
+
+export const recast = (lines: Line[], role: Role, fits: (line: Line, index: number) => boolean) =>
+  lines.map((line, index) => (fits(line, index) ? { ...line, role } : line));

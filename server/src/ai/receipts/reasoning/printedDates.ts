@@ -49,8 +49,8 @@ const SHAPES = [
   ]),
   shape(`${DAY_AND_NAME}${YEAR_AFTER_NAME}`, ['dmy']),
   shape(`${PART}${MARK}${PART}${MARK}${FULL_YEAR}`, ['dmy', 'mdy'], 0.9),
-  shape(`${START}${PART}/${PART}[17 ]${YEAR}`, ['dmy', 'mdy'], 0.6),
-  shape(`${START}${PART}[17 ](\\d\\d)/${YEAR}`, ['dmy', 'mdy'], 0.6),
+  shape(`${START}${PART}/${PART}[17 ]${YEAR}`, ['dmy', 'mdy'], 0.7),
+  shape(`${START}${PART}[17 ](\\d\\d)/${YEAR}`, ['dmy', 'mdy'], 0.7),
   shape(`\\b${FULL_YEAR}(\\d\\d)(\\d\\d)(?=[ t]{0,2}[0-2]\\d:?[0-5]\\d)`, ['ymd'], 0.4),
 ];
 

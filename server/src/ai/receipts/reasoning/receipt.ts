@@ -43,7 +43,11 @@ export function understand(looks: Print[][], context: AiContext) {
     tax: total.value === null ? null : findTax(total.value, lines),
     paymentMethod: findPaymentMethod(lines, total.value),
     foreignCurrency: findForeignCurrency(lines, context.currency),
-    hasPrices: lines.some((line) => valueOf(line) && (decimals > 0 || line.role !== 'plain')),
+    hasPrices: linesByLook
+      .flat()
+      .some(
+        (line) => valueOf(line) && (line.role !== 'plain' || /\d[.,]\d\d/.test(line.print.text)),
+      ),
   };
 }
 

@@ -2,6 +2,7 @@ import * as labels from '../vocabulary/labels';
 import { anyOf } from './wording';
 
 const TOTAL = anyOf(labels.TOTAL);
+const TAX = anyOf(labels.TAX);
 
 /** The first that fits decides, so "total tax" is tax and "cash change" is change. */
 const ROLES = [
@@ -12,7 +13,7 @@ const ROLES = [
   ['rounding', anyOf(labels.ROUNDING)],
   ['tip', anyOf(labels.TIP)],
   ['discount', anyOf(labels.DISCOUNT)],
-  ['tax', anyOf(labels.TAX)],
+  ['tax', TAX],
   ['fee', anyOf(labels.FEE)],
   ['change', anyOf(labels.CHANGE)],
   ['transfer', anyOf(labels.TRANSFER)],
@@ -31,6 +32,8 @@ export function roleOf(wording: string): Role {
   const found = ROLES.find(([, ...patterns]) => patterns.every((each) => each.test(wording)));
   return found?.[0] ?? 'plain';
 }
+
+export const mentionsTax = (wording: string) => TAX.test(wording);
 
 const among =
   (...roles: Role[]) =>

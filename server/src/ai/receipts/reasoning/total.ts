@@ -63,7 +63,7 @@ export function findTotal(looks: Line[][]): Total {
   const weight = best.weight / looks.length;
   const lead = best.weight / (second?.weight ?? 0);
   const tipLines = looks.flatMap((lines) => tipBelow(best.value, lines));
-  const hasUnreadTip = tipLines.some((line) => line.figure);
+  const hasUnreadTip = tipLines.flatMap(readingsOf).some(Boolean);
   const isFound = weight >= ENOUGH && lead >= LEAD.enough && !hasUnreadTip;
   const isSure = weight >= CONFIRMED && lead >= LEAD.confirmed && tipLines.length === 0;
 

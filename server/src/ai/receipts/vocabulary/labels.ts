@@ -8,7 +8,7 @@ import { listOf } from '../../categories/phrases';
 export const ASIDE = listOf(`
   total item, total items, item total count, items sold, item count, total qty, tot qty,
   total quantity, total number, total units, total saving, total saved, you saved, your saved,
-  your savings, points, remaining balance, card balance, available balance, previous balance,
+  your savings, points, rewards, remaining balance, card balance, available balance, previous balance,
   new balance, ending balance, beginning balance, per person, per guest, average, gallons, litres,
   liters, price gal, opening float, suggested, suggestion, tip guide, anzahl, punkte, gespart,
   nombre d articles, total articles, total articulos, aantal, jumlah item, jumlah barang, hemat,
@@ -18,7 +18,7 @@ export const SUBTOTAL = listOf(`
   subtotal, sub tot, sub ttl, sbtl, subtl, stl, item total, food total, bar total, drink total,
   beverage total, merchandise total, total excl, sales excl, amount excl, amt excl, total ex,
   excluding, exclusive, before tax, pre tax, before rounding, before discount, taxable total,
-  total taxable, taxable amount, taxable sales, zwischensumme, zw summe, netto, nettobetrag,
+  total taxable, taxable amount, taxable sales, zwischensumme, zw summe, exkl, netto, nettobetrag,
   nettoumsatz, sous total, total partiel, ht, hors taxe, base imponible, imponibile, subtotaal,
   delsumma, mellemsum, valisumma, mezisoucet, sprzedaz opod, sprzed opod, sp op, osnovica,
   bez dph, zaklad, ara toplam, sub jumlah, jumlah kecil, 小计, 原价`);
@@ -34,7 +34,7 @@ export const DUE = listOf(`
   应收, 应付`);
 
 export const TOTAL = listOf(`
-  total, tot, ttl, tl, net amt, net amount, nett, bill amount, net sales, gross sales, fuel sale,
+  total, tot, ttl, tl, due, net amt, net amount, nett, bill amount, net sales, gross sales, fuel sale,
   takings, summe, gesamt, brutto, umsatz, ttc, totaal, summa, sum, i alt, yhteensa, samtals, suma,
   razem, celkem, celkom, spolu, ukupno, skupaj, osszesen, kokku, kopa, is viso, toplam, jumlah,
   tagihan, tong cong, tong tien, 合计, 总计, 总额, 总金额, 总价, 现价, 合計, 總計, eynoao, zynoao, ynoao`);
