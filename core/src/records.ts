@@ -21,8 +21,8 @@ export const paymentMethodSchema = z.enum(PAYMENT_METHODS);
 export const amountSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
 const amountOrZeroSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 const sumSchema = z.int().min(0);
-/** Milliseconds since 1970. */
-export const momentSchema = z.int().min(0);
+/** Milliseconds since 1970, up to the most that a Date can hold. */
+export const momentSchema = z.int().min(0).max(8.64e15);
 
 export const nameSchema = z
   .string()
