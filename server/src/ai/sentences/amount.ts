@@ -11,6 +11,8 @@ interface Readings {
   isOpen?: boolean;
 }
 
+export const MOST_AMOUNT_CHOICES = 3;
+
 const LARGE_SUMS = Phrases.from(LEAST_BY_WORD);
 
 /** The least that this clause's amount is likely to be, in whole units. */
@@ -84,7 +86,7 @@ export function amountOf(clause: Part[], builtInName: string, context: AiContext
   );
   return {
     amountMinor,
-    amountChoices: [...new Set(others)].slice(0, 3),
+    amountChoices: [...new Set(others)].slice(0, MOST_AMOUNT_CHOICES),
     foreignCurrency: foreign?.figure?.currency ?? null,
   };
 }

@@ -13,6 +13,7 @@ function startsCorrection(parts: Part[], index: number): boolean {
 function corrected(said: Part[], correction: Part[]): Part[] {
   const parts = [...said];
   const first = correction.find((part) => !is(part, ...GLUE));
+  const replaced = new Set<number>();
   for (const part of correction) {
     // In "two no three cakes", the first number was cut off before it showed itself a count.
     const resumes = part === first && part.figure && said.at(-1)?.figure;
@@ -21,8 +22,10 @@ function corrected(said: Part[], correction: Part[]): Part[] {
     const index = resumes ? said.length - 1 : said.findLastIndex((each) => is(each, ...kind));
     const isRepeated = !part.figure && said.some(({ word }) => word === part.word);
     if (isRepeated) continue;
-    if (index >= 0 && is(part, ...kind)) parts[index] = { ...part, gap: said[index]?.gap ?? ' ' };
+    if (index >= 0 && is(part, ...kind) && !replaced.has(index))
+      parts[index] = { ...part, gap: said[index]?.gap ?? ' ' };
     else parts.push({ ...part, gap: ' ' });
+    replaced.add(index);
   }
   return parts;
 }

@@ -30,7 +30,7 @@ const amidSilence: Hearing = (speech) => {
   return padded;
 };
 
-export const HEARINGS = [asRecorded, brighter, atSpeed(0.9), amidSilence, atSpeed(1.1)];
+const HEARINGS = [asRecorded, brighter, atSpeed(0.9), amidSilence, atSpeed(1.1)];
 
 export function* hearingsOf(speech: Float32Array) {
   const affordable = Math.max(1, (MOST_SECONDS * SAMPLE_RATE) / speech.length);

@@ -10,6 +10,7 @@ export type Favour = (words: string, isWhole: boolean) => number;
 const KINDS = Object.keys(WORD_KINDS) as Kind[];
 /** For letters that only begin a known word. */
 const UNFINISHED = -1.5;
+/** Once the model repeats itself it can go on for ever, and must earn nothing by that. */
 const ECHO = -0.5;
 
 const USUAL_PLACES = new Map(
@@ -56,10 +57,11 @@ export function shopTalkOf({ categories }: AiContext): Favour {
     const letters = words.pop();
     let before = 'start';
     let sum = 0;
+    const pairs = new Set<string>();
     for (const [index, word] of words.entries()) {
-      // Once the model repeats a word it goes on for ever, and must earn nothing by that.
-      const isEcho = word === words[index - 1] || word === words[index - 2];
-      sum += Math.min(favourOf(before, kindOf(word)), isEcho ? ECHO : Infinity);
+      const pair = `${words[index - 1]} ${word}`;
+      sum += Math.min(favourOf(before, kindOf(word)), pairs.has(pair) ? ECHO : Infinity);
+      pairs.add(pair);
       before = inPlace(before, kindOf(word));
     }
     if (!letters) return sum + (isWhole ? favourOf(before, 'end') : 0);

@@ -10,8 +10,9 @@ const LEAD = 64;
 
 /** The murmur of a room can be likely speech. Only a voice near the phone is certain. */
 const LIKELY = 0.5;
-const CERTAIN = 0.97;
-const LEAST_CERTAIN_FRAMES = 4;
+const CERTAIN = 0.95;
+/** The length of the shortest word. */
+const LEAST_FRAMES = 5;
 /** Kept on each side of speech, since the detector is late for a soft "s" or "f". */
 const MARGIN_FRAMES = 12;
 
@@ -41,7 +42,8 @@ export async function loadSpeechDetector(modelsDir?: string) {
 
   return async (samples: Float32Array): Promise<Float32Array | null> => {
     const chances = await chancesOfSpeech(samples);
-    if (chances.filter((chance) => chance > CERTAIN).length < LEAST_CERTAIN_FRAMES) return null;
+    const likely = chances.filter((chance) => chance > LIKELY);
+    if (likely.length < LEAST_FRAMES || Math.max(...likely) < CERTAIN) return null;
     const isKept = chances.map((_, frame) =>
       chances
         .slice(Math.max(0, frame - MARGIN_FRAMES), frame + MARGIN_FRAMES + 1)

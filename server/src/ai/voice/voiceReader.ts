@@ -22,15 +22,14 @@ export async function loadVoiceReader(modelsDir?: string) {
 
   async function understand(speech: Float32Array, context: AiContext) {
     const favour = shopTalkOf(context);
-    const readings: Reading[] = [];
+    const hearings: Reading[][] = [];
     for (const sound of hearingsOf(speech)) {
       const maxTokens = TOKENS_PER_SECOND * (1 + sound.length / SAMPLE_RATE);
-      readings.push(
-        ...readingsOf(await beamSearch(await listen(sound), favour, maxTokens), context),
-      );
-      if (vote(readings).isSure) break;
+      const transcripts = await beamSearch(await listen(sound), favour, maxTokens);
+      hearings.push(readingsOf(transcripts, context));
+      if (vote(hearings).isSettled) break;
     }
-    return vote(readings);
+    return vote(hearings);
   }
 
   return async (audio: Uint8Array, context: AiContext): Promise<VoiceResult> => {

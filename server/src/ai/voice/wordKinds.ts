@@ -42,7 +42,7 @@ export const WORD_KINDS = {
   },
   /** A digit after tens: the "five" of "forty five". */
   compound: { words: '', favour: 0.5, follows: 'tens' },
-  scale: { words: 'hundred, thousand, grand', favour: 1.5, follows: `${NUMBER}, a, share` },
+  scale: { words: 'hundred, thousand, grand', favour: 1.2, follows: `${NUMBER}, a, share` },
   share: { words: 'half, dozen, couple', favour: 1, follows: 'start, digit, a' },
   point: { words: 'point, oh', favour: 0, follows: `${NUMBER}, point` },
   currency: {
@@ -52,7 +52,7 @@ export const WORD_KINDS = {
   },
   change: { words: 'pence, cents', favour: 2.5, follows: 'digit, teen, tens, compound' },
   banknote: { words: [...BANKNOTES.keys()].join(), favour: 4, follows: 'a' },
-  a: { words: 'a, an', favour: 0.5, follows: OPENING },
+  a: { words: 'a, an', favour: 0.2, follows: OPENING },
   article: {
     words: 'the, some, my, our, his, her, this, last, next',
     favour: 0,
@@ -114,7 +114,7 @@ export const WORD_KINDS = {
   },
   rareUnit: {
     words: `k, lakh, lakhs, crore, million, ${SMALL_CHANGE}, ${UNITS.map(({ words }) => `${words}, ${words}s`)}`,
-    favour: 0,
+    favour: -0.7,
     follows: NUMBER,
   },
   other: { words: '', favour: -3, follows: `${OPENING}, digit, share, a, article, speaker` },
