@@ -29,6 +29,8 @@ export function useEntryPages(filter: EntryFilter) {
     getPreviousPageParam: (page) => page.newer,
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
+    // A write can cancel a page on its way, and FlashList asks again only once its data is new.
+    structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -3,6 +3,7 @@ import { can } from '@tillnote/core/roles';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../../../components/common/Loaded';
+import { ListCell } from '../../../components/layout/ListCell';
 import { useLedger } from '../../../context/ledgers';
 import { useMoney } from '../../../hooks/useMoney';
 import { useToday } from '../../../hooks/useToday';
@@ -66,6 +67,7 @@ export function EntryList({ pages, drawEntry, head, whenEmpty }: Props) {
       testID="entry-list"
       data={pages.error ? undefined : pages.data}
       renderItem={drawItem}
+      CellRendererComponent={ListCell}
       keyExtractor={keyOf}
       getItemType={kindOf}
       drawDistance={DRAWN_AHEAD_PX}

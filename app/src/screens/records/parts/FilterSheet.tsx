@@ -1,4 +1,3 @@
-import { monthOf, shiftMonths, weekOf, yearOf, type Day } from '@tillnote/core/days';
 import { PAYMENT_METHODS } from '@tillnote/core/records';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/common/Button';
@@ -8,9 +7,9 @@ import { Field } from '../../../components/forms/Field';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useRuntime } from '../../../context/runtime';
 import { useToday } from '../../../hooks/useToday';
-import { isSameRange } from '../../reports/period.model';
 import { CategoryChips } from '../../shared/CategoryChips';
 import { TYPE_OPTIONS } from '../../shared/entryLabels';
+import { isSameRange, NAMED_RANGES, type RangeName } from '../../shared/namedRanges';
 import { paymentName } from '../paymentName';
 import { chosenCategory } from '../records.model';
 import { TypeChips, type NarrowingProps } from './FilterChips';
@@ -23,19 +22,21 @@ function Choices({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-const usualRanges = (today: Day) => [
-  { label: 'This week', range: weekOf(today) },
-  { label: 'This month', range: monthOf(today) },
-  { label: 'Last month', range: monthOf(shiftMonths(today, -1)) },
-  { label: 'This year', range: yearOf(today) },
+const USUAL_RANGES: RangeName[] = [
+  'Today',
+  'This week',
+  'This month',
+  'Last month',
+  'This year',
+  'Last year',
 ];
 
 function DateChoices({ narrowing, onChange }: NarrowingProps) {
   const { locale } = useRuntime();
   const today = useToday();
   const { range } = narrowing;
-  const usual = usualRanges(today);
-  const matching = range && usual.find((each) => isSameRange(each.range, range));
+  const matching =
+    range && USUAL_RANGES.find((name) => isSameRange(NAMED_RANGES[name](today), range));
   const [isByHand, setByHand] = useState(!!range && !matching);
 
   function choose(next: typeof range, byHand: boolean) {
@@ -47,18 +48,18 @@ function DateChoices({ narrowing, onChange }: NarrowingProps) {
     <>
       <Choices label="Dates">
         <Chip label="Any time" chosen={!range} onPress={() => choose(undefined, false)} />
-        {usual.map((each) => (
+        {USUAL_RANGES.map((name) => (
           <Chip
-            key={each.label}
-            label={each.label}
-            chosen={!isByHand && each === matching}
-            onPress={() => choose(each.range, false)}
+            key={name}
+            label={name}
+            chosen={!isByHand && name === matching}
+            onPress={() => choose(NAMED_RANGES[name](today), false)}
           />
         ))}
         <Chip
           label="Pick dates"
           chosen={isByHand}
-          onPress={() => choose(range ?? monthOf(today), true)}
+          onPress={() => choose(range ?? NAMED_RANGES['This month'](today), true)}
         />
       </Choices>
       {isByHand && range && (
