@@ -36,6 +36,7 @@ export function ReportsScreen({ route }: BottomTabScreenProps<TabRoutes, 'Report
   const ledger = useLedger();
   const today = useToday();
   const [period, setPeriod] = usePeriod(today, route.params);
+  const cameForSummary = period.kind === 'week' && period.range.from === route.params?.weekStart;
   return (
     <TabPage
       title="Reports"
@@ -52,8 +53,9 @@ export function ReportsScreen({ route }: BottomTabScreenProps<TabRoutes, 'Report
       }
     >
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
+      {cameForSummary && <SummaryCard />}
       <PeriodReport key={`${ledger.id} ${ledger.minorDigits}`} period={period} today={today} />
-      <SummaryCard />
+      {!cameForSummary && <SummaryCard />}
     </TabPage>
   );
 }

@@ -1,8 +1,8 @@
 import { formatDay, formatDayRange } from '@tillnote/core/dayFormat';
 import { monthOf, yearOf, type Day } from '@tillnote/core/days';
 import { decimalMarkOf, formatMoney, type MoneyStyle } from '@tillnote/core/money/format';
+import { isSameRange } from '../shared/namedRanges';
 import type { Bar, BarUnit } from './bars.model';
-import { isSameRange } from './period.model';
 import { periodTitle } from './period.view';
 
 export function barName({ range }: Bar, locale: string): string {

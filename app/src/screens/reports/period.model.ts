@@ -33,8 +33,6 @@ export const periodAround = (kind: CalendarKind, day: Day): Period => ({
   range: CALENDAR_RANGES[kind](day),
 });
 
-export const isSameRange = (a: DayRange, b: DayRange) => a.from === b.from && a.to === b.to;
-
 const isWholeMonths = ({ from, to }: DayRange) =>
   from === monthOf(from).from && to === monthOf(to).to;
 
@@ -59,20 +57,4 @@ export function comparedDays(period: Period, today: Day): ComparedDays | null {
   if (!before || today < range.from) return null;
   if (today > range.to) return { now: range, before };
   return { now: { ...range, to: today }, before: { ...before, to: counterpart(today, range, -1) } };
-}
-
-export function customPresets(today: Day): { label: string; range: DayRange }[] {
-  const monthStart = monthOf(today).from;
-  const intoQuarter = noonOf(today).getMonth() % 3;
-  const months = (back: number, count: number) => ({
-    from: shiftMonths(monthStart, -back),
-    to: shiftDays(shiftMonths(monthStart, count - back), -1),
-  });
-  return [
-    { label: 'Today', range: { from: today, to: today } },
-    { label: 'Last 30 days', range: { from: shiftDays(today, -29), to: today } },
-    { label: 'This quarter', range: months(intoQuarter, 3) },
-    { label: 'Last quarter', range: months(intoQuarter + 3, 3) },
-    { label: 'Last 12 months', range: months(11, 12) },
-  ];
 }

@@ -5,7 +5,15 @@ import { Chip, Chips } from '../../../components/common/Chip';
 import { DayRangeFields } from '../../../components/forms/DayField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useRuntime } from '../../../context/runtime';
-import { customPresets, isSameRange } from '../period.model';
+import { isSameRange, NAMED_RANGES, type RangeName } from '../../shared/namedRanges';
+
+const ON_OFFER: RangeName[] = [
+  'Today',
+  'Last 30 days',
+  'This quarter',
+  'Last quarter',
+  'Last 12 months',
+];
 
 interface Props {
   range: DayRange;
@@ -26,12 +34,12 @@ export function CustomPeriodSheet({ range, today, onPick, onClose }: Props) {
   return (
     <Sheet title="Pick the days" onClose={onClose}>
       <Chips label="Common periods">
-        {customPresets(today).map((preset) => (
+        {ON_OFFER.map((name) => (
           <Chip
-            key={preset.label}
-            label={preset.label}
-            chosen={isSameRange(preset.range, picked)}
-            onPress={() => setPicked(preset.range)}
+            key={name}
+            label={name}
+            chosen={isSameRange(NAMED_RANGES[name](today), picked)}
+            onPress={() => setPicked(NAMED_RANGES[name](today))}
           />
         ))}
       </Chips>
