@@ -24,14 +24,24 @@ import { useCountForm } from './useCountForm';
 
 const TITLE = 'Close the day';
 
-function Steps({ till, onPickDay }: { till: TillDay; onPickDay(day: Day): void }) {
+interface StepsProps {
+  till: TillDay;
+  reread(): Promise<unknown>;
+  onPickDay(day: Day): void;
+}
+
+function Steps({ till, reread, onPickDay }: StepsProps) {
   const money = useMoney(useLedger());
-  const form = useCountForm(till, money);
+  const form = useCountForm(till, money, reread);
   const step = stepOf(till, useToday(), form.isRecounting);
+  const dayField = (
+    <DayField label="Day" hideLabel day={till.date} locale={money.locale} onPick={onPickDay} />
+  );
+  if (step === 'asking') return <AskMethods {...{ till, money, dayField }} />;
   // Each step starts at the top of the page.
   return (
     <PageBody key={step}>
-      <DayField label="Day" hideLabel day={till.date} locale={money.locale} onPick={onPickDay} />
+      {dayField}
       {step === 'tooEarly' && (
         <MessageCard
           icon={CalendarClock}
@@ -39,7 +49,6 @@ function Steps({ till, onPickDay }: { till: TillDay; onPickDay(day: Day): void }
           message="Pick today or an earlier day."
         />
       )}
-      {step === 'asking' && <AskMethods till={till} money={money} />}
       {step === 'counting' && <CountTill till={till} form={form} money={money} />}
       {step === 'closed' && till.close && (
         <ClosedDay till={till} close={till.close} money={money} onRecount={form.recount} />
@@ -78,7 +87,9 @@ function CloseDay({ openedOn }: { openedOn?: Day }) {
         )
       }
     >
-      <Loaded query={query}>{(till) => <Steps till={till} onPickDay={setDate} />}</Loaded>
+      <Loaded query={query}>
+        {(till) => <Steps till={till} reread={query.refetch} onPickDay={setDate} />}
+      </Loaded>
     </Page>
   );
 }

@@ -1,25 +1,22 @@
 import type { MoneyStyle } from '@tillnote/core/money/format';
 import { confirm } from '../../components/overlays/confirm';
-import { toast } from '../../components/overlays/toast';
 import { useLedger } from '../../context/ledgers';
 import { useRuntime } from '../../context/runtime';
-import { shareText } from '../../device/shareText';
 import { useTask } from '../../hooks/useTask';
 import { bookDifference, removeClose } from '../../services/closeDay/closeDay';
 import type { TillDay } from '../../services/closeDay/tillDay';
 import type { DayClose } from '../../storage/schema';
+import { useShareText } from '../shared/useShareText';
 import { closeAsText } from './closeDay.view';
 
 /** What can be done with a day once it is closed. */
 export function useClosedDay(till: TillDay, close: DayClose, money: MoneyStyle) {
   const runtime = useRuntime();
   const ledger = useLedger();
+  const shareText = useShareText();
   return {
     book: useTask(() => bookDifference(runtime, till)),
-    share: useTask(async () => {
-      const outcome = await shareText(closeAsText(ledger.name, till, close, money));
-      if (outcome === 'copied') toast('Copied. Paste it into a message.');
-    }),
+    share: () => shareText(closeAsText(ledger.name, till, close, money)),
     remove: useTask(async () => {
       const agreed = await confirm({
         title: 'Remove this close?',

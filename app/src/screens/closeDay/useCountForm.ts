@@ -9,7 +9,7 @@ import type { TillDay } from '../../services/closeDay/tillDay';
 import { readCount, startingTexts, type CountField, type CountTexts } from './count.model';
 
 /** What was typed outlasts a change of day, and a late entry that has to be asked about. */
-export function useCountForm(till: TillDay, money: MoneyStyle) {
+export function useCountForm(till: TillDay, money: MoneyStyle, reread: () => Promise<unknown>) {
   const runtime = useRuntime();
   const [typed, setTyped] = useState<Partial<CountTexts>>({});
   const [showsErrors, setShowsErrors] = useState(false);
@@ -20,20 +20,27 @@ export function useCountForm(till: TillDay, money: MoneyStyle) {
   const texts = { ...startingTexts(till, money), ...typed };
   const { count, errors } = readCount(texts, money);
 
+  function clear() {
+    setTyped({});
+    setShowsErrors(false);
+    setRecountedDay(null);
+  }
+
   const save = useTask(async () => {
     setShowsErrors(true);
     if (Object.keys(errors).length > 0) return;
     await closeDay(runtime, till, count);
     if (till.booking) toast('The over or short in your books now follows this count.');
-    setTyped({});
-    setShowsErrors(false);
-    setRecountedDay(null);
+    // The figures stay in their fields until the result is there to take their place.
+    await reread();
+    clear();
   });
 
   return {
     figures: { ...count, ...till.cash },
     errors,
     save,
+    clear,
     isRecounting: hasTyped || recountedDay === till.date,
     recount: () => setRecountedDay(till.date),
     field: (field: CountField) => ({

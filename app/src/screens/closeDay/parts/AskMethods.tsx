@@ -2,12 +2,13 @@ import type { MoneyStyle } from '@tillnote/core/money/format';
 import type { PaymentMethod } from '@tillnote/core/records';
 import { countOf } from '@tillnote/core/text';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Card, RowsCard } from '../../../components/common/Card';
 import { Loaded } from '../../../components/common/Loaded';
 import { Text } from '../../../components/common/Text';
+import { PageBody } from '../../../components/layout/PageBody';
 import { Row } from '../../../components/layout/Stack';
 import { useRuntime } from '../../../context/runtime';
 import { useCategoryBook } from '../../../hooks/useCategoryBook';
@@ -21,7 +22,13 @@ import { PaymentChips } from '../../shared/PaymentChips';
 
 const SHOWN_AT_ONCE = 25;
 
-export function AskMethods({ till, money }: { till: TillDay; money: MoneyStyle }) {
+interface Props {
+  till: TillDay;
+  money: MoneyStyle;
+  dayField: ReactNode;
+}
+
+export function AskMethods({ till, money, dayField }: Props) {
   const runtime = useRuntime();
   const categories = useCategoryBook(till.ledgerId);
   const [methods, setMethods] = useState<Record<string, PaymentMethod | null>>({});
@@ -37,7 +44,17 @@ export function AskMethods({ till, money }: { till: TillDay; money: MoneyStyle }
   const isPartWay = open.length > 0 && open.length < asked.length;
 
   return (
-    <>
+    <PageBody
+      footer={
+        <Button
+          label={open.length > 0 ? `${open.length} left to mark` : 'Count the till'}
+          disabled={open.length > 0}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      }
+    >
+      {dayField}
       <Card icon={Wallet} title="First, cash or card?">
         <Text variant="detail" tone="muted">
           {countOf(asked.length, 'entry has', 'entries have')} no payment method. A cash sale that
@@ -84,12 +101,6 @@ export function AskMethods({ till, money }: { till: TillDay; money: MoneyStyle }
           </RowsCard>
         )}
       </Loaded>
-      <Button
-        label={open.length > 0 ? `${open.length} left to mark` : 'Count the till'}
-        disabled={open.length > 0}
-        busy={save.busy}
-        onPress={save.run}
-      />
-    </>
+    </PageBody>
   );
 }

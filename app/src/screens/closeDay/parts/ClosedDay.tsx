@@ -68,13 +68,7 @@ export function ClosedDay({ till, close, money, onRecount }: Props) {
         ))}
       </Card>
       <Row wrap gap="sm">
-        <Button
-          kind="soft"
-          icon={Share}
-          label="Share"
-          onPress={share.run}
-          style={{ flexGrow: 1 }}
-        />
+        <Button kind="soft" icon={Share} label="Share" onPress={share} style={{ flexGrow: 1 }} />
         {mayChange && (
           <Button
             kind="neutral"

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import { Divider } from 'react-native-paper';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
 import { AmountField } from '../../../components/forms/AmountField';
 import { Stack } from '../../../components/layout/Stack';
 import type { TillDay } from '../../../services/closeDay/tillDay';
@@ -28,6 +29,12 @@ export function CountTill({ till, form, money }: Props) {
   const verdict = unread.length === 0 && verdictOf(figures, money);
   return (
     <>
+      {till.close && (
+        <Notice
+          message="This will replace the day’s earlier count."
+          offer={{ label: 'Keep that one', onPress: form.clear }}
+        />
+      )}
       <Card icon={Banknote} title="The day’s cash">
         <AmountField label="Opening float" hint={floatHint(till, money)} {...field('floatMinor')} />
         <FigureLine
