@@ -3,12 +3,12 @@ import { denominationOf } from '@tillnote/core/money/currency';
 import { ledgerSettingsSchema, nextStamp, type RecordOf } from '@tillnote/core/records';
 import { Refusal } from '@tillnote/core/refusal';
 import { can, type Ability } from '@tillnote/core/roles';
-import { eq } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 import { v4 as newId } from 'uuid';
 import { z } from 'zod';
 import type { Reader, Writer } from './database';
 import { putRecords, stateAfterEdit } from './records';
-import { ledgers, type Ledger } from './schema';
+import { ledgers, storedValues, type Ledger } from './schema';
 import { storedValue } from './storedValue';
 import { queueEdits } from './sync/outbox';
 
@@ -78,4 +78,5 @@ export async function editLedger(
 /** Takes the ledger and all its rows off this device. Its photos' files are cleared apart. */
 export async function dropLedger(tx: Writer, id: string): Promise<void> {
   await tx.delete(ledgers).where(eq(ledgers.id, id));
+  await tx.delete(storedValues).where(like(storedValues.key, `%.${id}`));
 }

@@ -9,7 +9,10 @@ export interface StoredValue<T> {
   write(tx: Writer, value: T): Promise<void>;
 }
 
-/** One small value of the app's own state, kept with the books so that they change together. */
+/**
+ * One small value of the app's own state, kept with the books so that they change together.
+ * A key that ends in a dot and a ledger's id goes when that ledger does.
+ */
 export function storedValue<T>(key: string, schema: z.ZodType<T>, initial: T): StoredValue<T> {
   const readJson = async (db: Reader) =>
     (await db.select().from(storedValues).where(eq(storedValues.key, key)))[0]?.value;
