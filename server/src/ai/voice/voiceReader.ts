@@ -5,10 +5,11 @@ import type { VoiceResult } from '@tillnote/core/wire/voice';
 import { loadAudioDecoder, SAMPLE_RATE } from './audioDecoder';
 import { beamSearch } from './beamSearch';
 import { hearingsOf } from './hearings';
+import { type Reading, readingsOf } from './readings';
 import { shopTalkOf } from './shopTalk';
 import { loadSpeechDetector } from './speechDetector';
 import { loadSpeechModel } from './speechModel';
-import { type Reading, readingsOf, vote } from './vote';
+import { vote } from './vote';
 
 const NO_SPEECH = 'No speech was heard. Hold the phone closer and try again.';
 /** More than the fastest talker needs. */
