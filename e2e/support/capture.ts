@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { chooseFile } from './archives';
 import { launchOptions } from './browser';
 import { button } from './steps';
 
@@ -54,11 +55,8 @@ export async function openWithConsent(page, way) {
   await button(page, 'Allow').click();
 }
 
-export async function choosePhoto(page, buttonName, buffer, mimeType = 'image/jpeg') {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await chooser).setFiles({ name: 'receipt', mimeType, buffer });
-}
+export const choosePhoto = (page, buttonName, buffer) =>
+  chooseFile(page, buttonName, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
 
 /** A list that gains every call that the page makes to the API. */
 export function apiCalls(page, part = '/v1/') {

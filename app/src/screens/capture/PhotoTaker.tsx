@@ -17,8 +17,15 @@ import { CaptureBar, SideButton } from './CaptureBar';
 import { NoAccess } from './NoAccess';
 import { useAccess } from './useAccess';
 
+interface Props {
+  hint?: string;
+  onPhoto(jpeg: Jpeg): unknown;
+}
+
+const AIMING_HINT = 'Lay it flat, with the total and date in view';
+
 /** The camera with its torch, and the library, which works whatever the camera is allowed. */
-export function PhotoTaker({ onPhoto }: { onPhoto(jpeg: Jpeg): unknown }) {
+export function PhotoTaker({ hint = AIMING_HINT, onPhoto }: Props) {
   const styles = useStyles();
   const { access, askAgain } = useAccess('camera');
   const shutter = useRef<Shutter>(null);
@@ -67,11 +74,7 @@ export function PhotoTaker({ onPhoto }: { onPhoto(jpeg: Jpeg): unknown }) {
         )}
         {(!camera || obtain.busy) && <Waiting />}
       </View>
-      <CaptureBar
-        hint="Lay it flat, with the total and date in view"
-        left={<SideButton {...library} label="Library" />}
-        right={torch}
-      >
+      <CaptureBar hint={hint} left={<SideButton {...library} label="Library" />} right={torch}>
         <Tap
           aria-label="Take photo"
           disabled={!camera}

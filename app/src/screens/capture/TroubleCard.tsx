@@ -21,7 +21,7 @@ export function TroubleCard({ trouble: { kind, message }, media, onRetry, childr
     quota: { icon: Sparkles, title: 'No AI actions left' },
     unreadable: {
       icon: CircleAlert,
-      title: media === 'photo' ? 'That could not be read' : 'That was not clear',
+      title: media === 'photo' ? 'That could not be read' : 'That was not understood',
     },
     failed: { icon: CircleAlert, title: 'That did not go through' },
   };

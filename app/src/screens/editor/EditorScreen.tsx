@@ -8,6 +8,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/layout/Page';
 import { useRuntime } from '../../context/runtime';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFontScale } from '../../theme/lettering';
 import { editorTitle, saveLabel } from './editor.view';
 import { readOpening, type Opening } from './opening.model';
 import { CaptureCard } from './parts/CaptureCard';
@@ -22,21 +23,26 @@ import { ReceiptCard } from './parts/ReceiptCard';
 import { useEditor } from './useEditor';
 import { useEditorExits } from './useEditorExits';
 
+const LARGE_TEXT = 1.2;
+
 function OpenEditor({ opening }: { opening: Opening }) {
   const amountField = useRef<TextInput>(null);
   const editor = useEditor(opening);
   const { save, remove, recordAgain } = useEditorExits(editor, () => amountField.current?.focus());
   const { original, capture } = opening;
   const { forms, destination } = editor;
+  // At large text a longer button would leave the title no room.
+  const saveWording =
+    useFontScale() > LARGE_TEXT
+      ? { label: 'Save' }
+      : { icon: Check, label: saveLabel(forms.length) };
 
   return (
     <Page
       isForm
       title={editorTitle(opening, forms.length)}
       subtitle={destination.ledger.name}
-      action={
-        <Button icon={Check} label={saveLabel(forms.length)} busy={save.busy} onPress={save.run} />
-      }
+      action={<Button {...saveWording} busy={save.busy} onPress={save.run} />}
     >
       <EditorNotices editor={editor} />
       {capture && <CaptureCard capture={capture} onRecordAgain={recordAgain.run} />}

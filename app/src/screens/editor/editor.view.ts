@@ -10,7 +10,7 @@ import type { Opening } from './opening.model';
 
 export function editorTitle({ original, capture }: Opening, count: number): string {
   if (original) return 'Edit entry';
-  if (count > 1) return `Check ${count} entries`;
+  if (count > 1) return `${count} entries`;
   return capture?.drafts.length ? 'Check entry' : 'New entry';
 }
 

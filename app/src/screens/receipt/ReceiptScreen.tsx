@@ -3,19 +3,18 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { Image } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Page } from '../../components/layout/Page';
-import { Stack } from '../../components/layout/Stack';
 import { useLedger } from '../../context/ledgers';
 import { imageSource } from '../../device/photo';
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { readReceipt } from '../../services/capture/readCapture';
-import { space } from '../../theme/look';
 import { PhotoTaker } from '../capture/PhotoTaker';
 import { editorParams } from '../capture/reading.model';
 import { ReadingProgress } from '../capture/ReadingProgress';
 import { TroubleCard } from '../capture/TroubleCard';
 import { useReading } from '../capture/useReading';
-import { OfflineNotice } from '../shared/OfflineNotice';
+
+const OFFLINE_HINT = 'Needs internet to be read. You can still keep the photo and type the total.';
 
 export function ReceiptScreen({ navigation }: ScreenProps<'Receipt'>) {
   const ledger = useLedger();
@@ -26,12 +25,7 @@ export function ReceiptScreen({ navigation }: ScreenProps<'Receipt'>) {
   if (reading.step === 'idle') {
     return (
       <Page isForm {...titles} scrolls={false}>
-        {!isOnline && (
-          <Stack style={{ padding: space.lg, paddingBottom: 0 }}>
-            <OfflineNotice toDo="read a receipt. You can still keep the photo and type the amount" />
-          </Stack>
-        )}
-        <PhotoTaker onPhoto={send} />
+        <PhotoTaker hint={isOnline ? undefined : OFFLINE_HINT} onPhoto={send} />
       </Page>
     );
   }
