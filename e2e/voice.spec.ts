@@ -98,7 +98,7 @@ test.describe('with the microphone denied', () => {
   test('acceptance 6: Voice explains itself and leads to settings', async ({ page, context }) => {
     await openApp(page);
     await openWithConsent(page, 'Voice');
-    await expect(heading(page, 'Tillnote may not use the microphone')).toBeVisible();
+    await expect(heading(page, 'Access to the microphone is off')).toBeVisible();
     await button(page, 'Browser settings').click();
     await expect(shown(page, /Set the microphone to Allow/)).toBeVisible();
 

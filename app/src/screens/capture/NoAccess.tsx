@@ -46,8 +46,8 @@ export function NoAccess({ sensor, access, onAskAgain, instead }: Props) {
           message: 'This device may have none, or another app may be using it.',
         }
       : {
-          title: `Tillnote may not use the ${sensor}`,
-          message: `It needs your permission ${purpose}.`,
+          title: `Access to the ${sensor} is off`,
+          message: `Tillnote needs it ${purpose}.`,
         };
 
   return (

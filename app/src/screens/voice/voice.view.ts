@@ -1,5 +1,6 @@
 import { MAX_RECORDING_SECONDS } from '@tillnote/core/limits';
 import type { Grip } from './useHoldOrTap';
+import type { Meter } from './useRecording';
 
 export const EXAMPLES = [
   'Sold a birthday cake for 28',
@@ -13,8 +14,13 @@ const WHILE_RECORDING: Record<Grip, string> = {
   away: 'Let go to cancel',
 };
 
-export const instruction = (isRecording: boolean, grip: Grip) =>
-  isRecording ? WHILE_RECORDING[grip] : 'Hold to talk, or tap to start';
+/** Words spoken before the microphone has opened are lost. */
+export const isOpening = (meter: Meter | null) => meter?.levels.length === 0;
+
+export function instruction(meter: Meter | null, grip: Grip): string {
+  if (!meter) return 'Hold to talk, or tap to start';
+  return isOpening(meter) ? 'Wait for the microphone' : WHILE_RECORDING[grip];
+}
 
 export const clock = (seconds: number) =>
   `0:${String(Math.floor(Math.min(seconds, MAX_RECORDING_SECONDS))).padStart(2, '0')}`;

@@ -5,20 +5,21 @@ import { Row, Stack } from '../../../components/layout/Stack';
 import { radius } from '../../../theme/look';
 import { stylesFor } from '../../../theme/useLook';
 import type { Meter } from '../useRecording';
-import { clock, latestLevels } from '../voice.view';
+import { clock, isOpening, latestLevels } from '../voice.view';
 
 const BARS = 33;
 const BAR = { width: 4, height: 96 };
 const WARNING_SECONDS = 5;
 
-export function Listening({ meter: { seconds, levels } }: { meter: Meter }) {
+export function Listening({ meter }: { meter: Meter }) {
+  const { seconds, levels } = meter;
   const styles = useStyles();
   const isNearlyOver = seconds >= MAX_RECORDING_SECONDS - WARNING_SECONDS;
   const title = isNearlyOver ? 'Nearly out of time' : 'Listening';
   return (
     <Stack center gap="section">
       <Text role="heading" aria-level={2} variant="heading" tone={isNearlyOver ? 'warn' : 'text'}>
-        {levels.length > 0 ? title : 'One moment'}
+        {isOpening(meter) ? 'One moment' : title}
       </Text>
       <Row role="img" aria-label="Sound level" gap="xs" style={{ height: BAR.height }}>
         {latestLevels(levels, BARS).map((level, index) => (

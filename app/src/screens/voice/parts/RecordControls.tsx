@@ -11,7 +11,7 @@ import { useLook } from '../../../theme/useLook';
 import { CaptureBar, SideButton } from '../../capture/CaptureBar';
 import { useHoldOrTap } from '../useHoldOrTap';
 import type { useRecording } from '../useRecording';
-import { instruction } from '../voice.view';
+import { instruction, isOpening } from '../voice.view';
 
 interface Props {
   recording: ReturnType<typeof useRecording>;
@@ -47,13 +47,16 @@ export function RecordControls({ recording, onType }: Props) {
   const icon = isRecording ? { free: Square, held: Mic, away: X }[grip] : Mic;
   return (
     <CaptureBar
-      hint={instruction(isRecording, grip)}
+      hint={instruction(recording.meter, grip)}
       left={isRecording && <SideButton icon={X} label="Cancel" onPress={recording.cancel} />}
       right={!isRecording && <SideButton icon={PenLine} label="Type it" onPress={onType} />}
     >
       <Tap {...handlers} aria-label={isRecording ? 'Finish recording' : 'Record'}>
         <View style={styles.face}>
-          <Dial seconds={recording.meter?.seconds ?? 0} isDimmed={grip === 'away'} />
+          <Dial
+            seconds={recording.meter?.seconds ?? 0}
+            isDimmed={isOpening(recording.meter) || grip === 'away'}
+          />
           <Icon icon={icon} tone="onAccent" size={34} />
         </View>
       </Tap>
