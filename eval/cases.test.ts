@@ -16,12 +16,9 @@ function missesOf(name, kind) {
     .filter((line) => !line.startsWith('right'));
 }
 
-test('every sample question is answered or declined rightly, but for four known misses', () => {
+test('every sample question is answered or declined rightly, but for one known blank', () => {
   expect(missesOf('questions', questions)).toEqual([
     'blank: how much cash did the business generate in june',
-    'blank: which day is normally dead',
-    'wrong: What does profit mean?',
-    'blank: What takes the biggest bite out of my income?',
   ]);
 });
 

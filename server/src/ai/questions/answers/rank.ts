@@ -1,8 +1,8 @@
 import { countOf } from '@tillnote/core/text';
+import { ORDINALS } from '../../sentences/vocabulary/numbers';
 import { naturalUnit } from '../periods/period';
 import type { Grouping, Order, Query, Scope } from '../query';
 import { Unanswerable } from '../unanswerable';
-import { ORDINALS } from '../vocabulary/calendar';
 import { listed, sentences, subjectName } from '../wording';
 import { nothingRecorded, soleScope, type Answer, type Desk } from './answer';
 import { figureOf, groupsOf, type Group } from './groups';
@@ -42,7 +42,7 @@ function rankOneWay(query: Query, order: Order, desk: Desk): Answer {
   if (!first) throw nothingRecorded(scope, desk);
 
   const nth =
-    place > 1 && (Object.keys(ORDINALS).find((key) => ORDINALS[key] === place) ?? `no. ${place}`);
+    place > 1 && ([...ORDINALS].find(([, number]) => number === place)?.[0] ?? `no. ${place}`);
   const standing = sentences(nth, highest ? 'highest' : 'lowest', subjectName(scope.subject));
   const kind = grouping === 'weekday' ? 'day of the week' : grouping;
   const amount = sentences(say.money(first.amountMinor), grouping === 'weekday' && 'on average');

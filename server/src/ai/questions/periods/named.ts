@@ -107,15 +107,18 @@ function taxYear(which: string | undefined, { today, locale }: Clock): Period {
 /** A period named in one piece: "last week", "3 March", "Q2", "the past 30 days". */
 export const readNamedPeriod = readerOf<Clock, Period>([
   ['day before yesterday', (_, { today }) => oneDay(shiftDays(today, -2))],
-  ['todays?|tonight', (_, { today }) => oneDay(today)],
-  ['yesterdays?|last night', (_, { today }) => oneDay(shiftDays(today, -1))],
+  ['today|tonight', (_, { today }) => oneDay(today)],
+  ['yesterday|last night', (_, { today }) => oneDay(shiftDays(today, -1))],
   [
-    'all time|ever|lifetime|on record|since (?:i|we) (?:started|opened|began)|since (?:opening|day one)|since the (?:start|beginning)(?! of)',
+    'all time|ever|lifetime|on record|since (?:i|we) (?:first )?(?:started|opened|began)(?: trading)?|since (?:opening|inception|day one)|from day one|since the (?:start|beginning)(?! of)',
     () => ALL_TIME,
   ],
   ['recently|lately|these days', (_, { today }) => endingOn(today, 30, 'day')],
   ['(?:(last|previous)|this|current) (?:tax|financial|fiscal) year', ([l], c) => taxYear(l, c)],
-  [`${UNIT} before last`, ([unit], { today }) => unitAround(today, unitNamed(unit), -2)],
+  [
+    `${UNIT} before last|last to last ${UNIT}`,
+    ([unit, other], { today }) => unitAround(today, unitNamed(unit ?? other), -2),
+  ],
   [
     `(?:${COUNT}|a) ${UNIT} (?:ago|back)`,
     ([count, unit], { today }) => unitAround(today, unitNamed(unit), -numberOf(count)),
@@ -159,7 +162,7 @@ export const readNamedPeriod = readerOf<Clock, Period>([
     `${ANY_WEEKDAY}${MONTH} (?:the )?${DAY_NUMBER}`,
     ([month, day], clock) => date(monthNumber(month), numberOf(day), clock),
   ],
-  [`(?:month of )?${MONTH}s?`, ([month], clock) => months(monthNumber(month), 1, clock)],
+  [`(?:month of )?${MONTH}`, ([month], clock) => months(monthNumber(month), 1, clock)],
   [
     `(?:q|quarter) ([1-4]|one|two|three|four)|${NTH} quarter`,
     ([number, nth], clock) => months(numberOf(number ?? nth) * 3 - 2, 3, clock),
@@ -170,10 +173,10 @@ export const readNamedPeriod = readerOf<Clock, Period>([
     oneOf(Object.keys(NAMED_DAYS)),
     ([name = ''], clock) => (NAMED_DAYS[name] ? date(...NAMED_DAYS[name], clock) : null),
   ],
-  [`last ${WEEKDAY}s?`, ([name], { today }) => oneDay(latestWeekday(name, shiftDays(today, -1)))],
+  [`last ${WEEKDAY}`, ([name], { today }) => oneDay(latestWeekday(name, shiftDays(today, -1)))],
   [`(?:this (?:past )?)?${WEEKDAY}`, ([name], { today }) => oneDay(latestWeekday(name, today))],
   [
-    `(?:(?:calendar )?year )?${YEAR}(?: s)?`,
+    `(?:(?:calendar )?year )?${YEAR}`,
     ([year], { today }) =>
       yearNumber(today) - Number(year) > OLDEST_BARE_YEAR ? null : yearOf(`${year}-01-01`),
   ],

@@ -99,6 +99,12 @@ const readNarrowing = readerOf<null, Narrow>([
         endingOn(to, 1, 'week'),
   ],
   [
+    'week (?:(after)|before|leading up to)',
+    ([after]) =>
+      ({ from, to }) =>
+        from === to ? startingOn(shiftDays(from, after ? 1 : -7), 1, 'week') : null,
+  ],
+  [
     'week of',
     () =>
       ({ from, to }) =>

@@ -91,7 +91,8 @@ function readOpenEnded(text: string, clock: Clock): Reading {
 
 /** "For the month", where no date follows to say which. */
 const FOR_THE_CURRENT = /^(?:for|of|over) (?=the \w+ (?!of|before|\d|start|end|commenc|beginn))/;
-const SO_FAR = /^(?:so far|to date|thus far|(?:up to|until|till) now) /;
+const SO_FAR =
+  /^(?:so far|to date|thus far|(?:up to|up until|up till|until|till|as of|as on|as at) (?:now|date)|as (?:of|on|at) today) /;
 
 /** Reads a period from the start of a text, however it is put together. */
 export function readPeriod(text: string, clock: Clock): Reading {

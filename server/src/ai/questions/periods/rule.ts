@@ -1,5 +1,6 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
-import { CARDINALS, MONTHS, ORDINALS, TIME_UNITS, WEEKDAYS } from '../vocabulary/calendar';
+import { CARDINALS, ORDINALS } from '../../sentences/vocabulary/numbers';
+import { MONTHS, TIME_UNITS, WEEKDAYS } from '../vocabulary/calendar';
 import type { TimeUnit } from './period';
 
 export type Clock = Pick<AiContext, 'today' | 'locale'>;
@@ -16,20 +17,23 @@ export const MONTH = oneOf(MONTHS);
 export const WEEKDAY = oneOf(WEEKDAYS);
 export const UNIT = `${oneOf(TIME_UNITS)}s?`;
 export const YEAR = '(19[5-9]\\d|20\\d\\d)';
-export const COUNT = oneOf(['[1-9]\\d{0,2}', ...Object.keys(CARDINALS)]);
-export const NTH = oneOf(['[1-9]\\d? (?:st|nd|rd|th)', ...Object.keys(ORDINALS)]);
-export const DAY_NUMBER = oneOf(['\\d\\d?(?: st| nd| rd| th)?', ...Object.keys(ORDINALS)]);
+export const COUNT = `(?!zero)${oneOf(['[1-9]\\d{0,2}', ...CARDINALS.keys()])}`;
+export const NTH = oneOf(['[1-9]\\d? (?:st|nd|rd|th)', ...ORDINALS.keys()]);
+export const DAY_NUMBER = oneOf(['\\d\\d?(?: st| nd| rd| th)?', ...ORDINALS.keys()]);
 
-export const numberOf = (text = 'one') => CARDINALS[text] ?? ORDINALS[text] ?? parseInt(text, 10);
+export const numberOf = (text = 'one') =>
+  CARDINALS.get(text) ?? ORDINALS.get(text) ?? parseInt(text, 10);
 export const monthNumber = (name = '') => MONTHS.indexOf(name) + 1;
 export const unitNamed = (name = ''): TimeUnit => TIME_UNITS.find((unit) => unit === name) ?? 'day';
+
+const POSSESSIVE = '(?: ?s)?';
 
 type Builder<Input, Value> = (groups: (string | undefined)[], input: Input) => Value | null;
 
 /** Makes a reader from patterns. The first that fits the start of the text wins. */
 export function readerOf<Input, Value>(rules: [pattern: string, build: Builder<Input, Value>][]) {
   const compiled = rules.map(([pattern, build]) => ({
-    pattern: new RegExp(`^(?:the )?(?:${pattern}) `),
+    pattern: new RegExp(`^(?:the )?(?:${pattern})${POSSESSIVE} `),
     build,
   }));
   return (text: string, input: Input): Read<Value> | null => {

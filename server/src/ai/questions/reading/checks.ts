@@ -85,7 +85,7 @@ const takesOffTwice = (terms: Term[], { subjects }: Query) =>
 
 /** "How many staff" counts people, not the entries under Wages. */
 const countsThings = (terms: Term[]) =>
-  !mentions(terms, 'entry') && terms.some(({ isPart }) => isPart !== undefined);
+  !mentions(terms, 'entry') && terms.some(({ isAlias }) => isAlias);
 
 /** Every word may be known, and the query still leave a part of the question out. */
 export function checkNothingDropped(terms: Term[], query: Query): void {

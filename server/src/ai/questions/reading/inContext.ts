@@ -1,6 +1,6 @@
 import { ALL_TIME } from '@tillnote/core/days';
 import { weekdayOf } from '../periods/period';
-import { ORDERS } from '../query';
+import { ORDERS, type Category } from '../query';
 import { TIME_UNITS, WEEKDAYS } from '../vocabulary/calendar';
 import { namesSubject } from './subjects';
 import { hasCue, mentions, says, type Term } from './terms';
@@ -11,6 +11,7 @@ type Rereading = (term: Term, at: number, terms: Term[]) => Term | Term[] | unde
 const textOf = (term: Term | undefined) => term?.words.join(' ').replace(/^the /, '') ?? '';
 const isOneOf = (term: Term | undefined, ...texts: string[]) => texts.includes(textOf(term));
 const isBareWeekday = (term: Term) => isOneOf(term, ...WEEKDAYS, 'weekend');
+const isExpense = ({ type }: Category) => type === 'expense';
 const namesCategory = (terms: Term[]) => terms.some(({ categories }) => categories);
 
 /** "A typical Saturday" is every Saturday, not the last one. */
@@ -93,6 +94,15 @@ const afterAllCosts: Rereading = (term, at, terms) => {
   if (at <= end && isAllCosts(terms[end])) return { ...term, cues: ['profit'] };
 };
 
+/** What "the staff earned", and what was "lost to bank fees", the shop paid. */
+const seenFromTheOtherSide: Rereading = (term, at, terms) => {
+  const payee = terms.findIndex(({ categories }) => categories?.every(isExpense));
+  if (payee < 0 || mentions(terms, 'versus', 'share', 'minus', 'except', 'and')) return;
+  const theyEarned = hasCue(term, 'earning') && payee === at - 1 && terms[payee]?.isAlias;
+  const weLost = hasCue(term, 'loss') && isOneOf(terms[at + 1], 'to', 'on', 'in') && payee > at;
+  if (theyEarned || weLost) return { ...term, cues: ['paying'] };
+};
+
 const REREADINGS = [
   everySuchWeekday,
   bestSoFar,
@@ -100,6 +110,7 @@ const REREADINGS = [
   comparedWith,
   upOrDown,
   guessedWinner,
+  seenFromTheOtherSide,
   anyLoss,
   includedAnyway,
   afterAllCosts,

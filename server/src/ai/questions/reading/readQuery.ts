@@ -66,6 +66,7 @@ function plainIntent(terms: Term[], { subjects, periods }: Said): Query['intent'
   if (subjects.length > 0) return 'total';
   const asksHowItWent = mentions(terms, 'how') && periods.length > 0;
   if (asksHowItWent || mentions(terms, 'overview')) return 'overview';
+  if (mentions(terms, 'getting') && periods.length > 0) return 'total';
   throw notAboutTheBooks();
 }
 

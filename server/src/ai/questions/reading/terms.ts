@@ -15,6 +15,8 @@ export interface Term {
   words: string[];
   cues?: Cue[];
   categories?: Category[];
+  /** The words are not the categories' own names: "staff" for Wages. */
+  isAlias?: boolean;
   /** The words name only a part of their categories. */
   isPart?: boolean;
   period?: Period;
@@ -68,6 +70,7 @@ function readings(words: string[], names: Phrases<Category>, context: AiContext)
     categories: context.categories.filter(({ builtInName }) =>
       aliases.some((alias) => alias.builtInName === builtInName),
     ),
+    isAlias: true,
     isPart: aliases.every(({ isPart }) => isPart),
   }));
   return found.filter(({ categories }) => categories?.length !== 0);

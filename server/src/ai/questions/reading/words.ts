@@ -3,20 +3,16 @@ import { toAsciiDigits } from '@tillnote/core/money/digits';
 import { fold } from '@tillnote/core/text';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { wordsOf } from '../../categories/phrases';
+import { CARDINALS, ORDINALS } from '../../sentences/vocabulary/numbers';
 import { tooTangled } from '../unanswerable';
-import {
-  CARDINALS,
-  MONTHS,
-  ORDINALS,
-  PERIOD_WORDS,
-  SEASONS,
-  WEEKDAYS,
-} from '../vocabulary/calendar';
+import { MONTHS, PERIOD_WORDS, SEASONS, WEEKDAYS } from '../vocabulary/calendar';
 import { CUES } from '../vocabulary/cues';
+import { IDIOMS } from '../vocabulary/idioms';
 import { OUT_OF_SCOPE } from '../vocabulary/outOfScope';
 import { SHORTHAND } from '../vocabulary/shorthand';
 import { ALIASES } from './categoryNames';
 import { mendSpelling } from './spelling';
+import { joinSpokenNumbers } from './spokenNumbers';
 
 const MOST_WORDS = 40;
 
@@ -26,7 +22,9 @@ const KNOWN_WORDS = new Set(
     ...WEEKDAYS,
     PERIOD_WORDS,
     ...Object.values(CUES),
-    ...Object.keys({ ...SEASONS, ...CARDINALS, ...ORDINALS }),
+    ...Object.keys(SEASONS),
+    ...CARDINALS.keys(),
+    ...ORDINALS.keys(),
     ...Object.values(OUT_OF_SCOPE),
     ...ALIASES.map(([phrase]) => phrase),
   ].flatMap(wordsOf),
@@ -56,21 +54,28 @@ function spellOut(question: string, locale: string): string {
     .replace(/\b(\d\d?)\/(\d\d?)()\b/g, localDate)
     .replace(/ ['’](\d\d)\b/g, ' 20$1')
     .replace(RANGE_DASH, ' to ')
-    .replace(/\b(last|this|in the|during the) fall\b/g, '$1 autumn')
-    .replace(/\b(more|less|better|worse|higher|lower) then\b/g, '$1 than')
     .replace(/[£$€¥₹] ?\d[\d,.]*/g, ' given amount ')
     .replace(/%/g, ' percent ')
     .replace(/\+|,(?! ?\d)/g, ' plus ');
 }
 
+const IDIOM_PATTERNS = IDIOMS.map(([pattern, plainer]) => ({
+  pattern: new RegExp(`\\b(?:${pattern})\\b`, 'g'),
+  plainer,
+}));
+
+const withoutIdioms = (text: string) =>
+  IDIOM_PATTERNS.reduce((current, { pattern, plainer }) => current.replace(pattern, plainer), text);
+
 /** The question as plain words, with abbreviations written out and slips of the thumb mended. */
 export function plainWords(question: string, { locale, categories }: AiContext): string[] {
   if (wordsOf(question).length > MOST_WORDS) throw tooTangled();
   const ownWords = categories.flatMap(({ name }) => wordsOf(name));
-  return wordsOf(spellOut(question, locale)).flatMap((word) => {
+  const mended = wordsOf(spellOut(question, locale)).flatMap((word) => {
     if (ownWords.includes(word)) return word;
     const inFull = SHORTHAND.get(word);
     if (inFull) return inFull.split(' ');
     return KNOWN_WORDS.has(word) ? word : mendSpelling(word, [...ownWords, ...KNOWN_WORDS]);
   });
+  return wordsOf(withoutIdioms(joinSpokenNumbers(mended.join(' '))));
 }

@@ -1,13 +1,11 @@
+import { listOf } from '../../categories/phrases';
+import * as spoken from '../../sentences/vocabulary/calendar';
 import type { TimeUnit } from '../periods/period';
 
-// prettier-ignore
-export const MONTHS = [
-  'january', 'february', 'march', 'april', 'may', 'june',
-  'july', 'august', 'september', 'october', 'november', 'december',
-];
+const fullName = (spellings: string) => listOf(spellings)[0] ?? '';
 
-// prettier-ignore
-export const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
+export const MONTHS = Object.values(spoken.MONTHS).map(fullName);
+export const WEEKDAYS = Object.values(spoken.WEEKDAYS).map(fullName);
 
 export const TIME_UNITS: TimeUnit[] = ['day', 'week', 'month', 'quarter', 'year'];
 
@@ -43,19 +41,6 @@ export const TAX_YEAR_STARTS: Record<string, [month: number, day: number]> = {
   US: [1, 1],
   CA: [1, 1],
   IE: [1, 1],
-};
-
-// prettier-ignore
-export const CARDINALS: Record<string, number> = {
-  one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10,
-  eleven: 11, twelve: 12, thirteen: 13, fourteen: 14, fifteen: 15, eighteen: 18, twenty: 20,
-  thirty: 30, forty: 40, sixty: 60, ninety: 90, 'couple of': 2, couple: 2, few: 3,
-};
-
-// prettier-ignore
-export const ORDINALS: Record<string, number> = {
-  first: 1, second: 2, third: 3, fourth: 4, fifth: 5, sixth: 6, seventh: 7, eighth: 8, ninth: 9,
-  tenth: 10, eleventh: 11, twelfth: 12, fifteenth: 15, twentieth: 20, thirtieth: 30,
 };
 
 /** Other words of the period rules that are worth mending when misspelt. */

@@ -2,16 +2,18 @@ import type { BuiltInName } from '@tillnote/core/categories';
 
 /** Other ways to name the whole of a built-in category. */
 export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
-  Sales: 'sell, sold, am i selling, are we selling, product sales',
+  Sales: 'sell, sold, am i selling, are we selling, product sales, merchandise sold',
   Tips: 'staff tips, customer tips, customers tip, tips from customers, gratuity, tipped, tip jar',
   Stock: 'inventory, stock purchases',
   Wages: `staff, staffing, staff wages, staff salary, staff pay, employee, employee wages, labour,
-    labor, team, workers, salary, payroll`,
+    labor, team, workers, salary, payroll, the girls, my girls, the lads, the boys, my boys,
+    the guys, my guys, crew, my people, personnel, paycheck, pay packet`,
   Rent: 'rental',
   Office: 'office supplies',
   Transport: 'transportation, travel, travelling, travel costs',
   Marketing: 'advertising',
-  'Bank fees': 'bank charge, bank charged, bank, banking, banking fee, bank take, fees',
+  'Bank fees': `bank charge, bank charged, bank, banking, banking fee, bank take, fees,
+    the bank took`,
   'Professional fees': 'professional services, fees',
   'Tax and licences': 'tax and licenses',
   Refunds: 'refunded, customer refunds, refund customers, refund to customers',
@@ -20,12 +22,12 @@ export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
 
 /** Beside the shared vocabulary's names: what makes up much of a category, if not all of it. */
 export const LARGE_PARTS: Partial<Record<BuiltInName, string>> = {
-  Stock:
-    'on goods, cost of goods, cost of goods sold, cogs, food costs, suppliers, restocking, wholesaler',
+  Stock: `merchandise, cost of merchandise sold, cogs, food costs, suppliers, restocking, wholesaler,
+    cash and carry`,
   Supplies: 'cleaning supplies',
   Utilities: 'lighting, lights',
   Transport: 'getting around, delivery, van, vehicle',
-  Repairs: 'fixing things, equipment repairs',
+  Repairs: `fixing things, equipment repairs, upkeep, fixing, fixing stuff, fixes, mending`,
   'Professional fees': 'accountant fees, accountancy fees, accounting fees, legal fees',
   'Tax and licences': 'tax, taxman',
 };

@@ -21,7 +21,9 @@ export const OUT_OF_SCOPE: Record<string, string> = {
 
   'I only see totals by category and day, not people, products or single entries. Search All records for those.': `who,
     whos, whom, customer, client, product, item, seller, selling, dish, single, receipt, invoice,
-    which supplier, which employee, which staff, staff member, member of staff, given amount, fixed costs, fixed expenses`,
+    which supplier, which employee, which staff, staff member, member of staff, given amount,
+    fixed costs, fixed expenses, which customer, what customer, which worker, each customer,
+    each employee`,
 
   'I am here for questions about your income, expenses and profit.':
     'are you, do you like, your name',
