@@ -87,6 +87,10 @@ test.each([
   expect(readText(text)).toMatchObject({ type, amountMinor, category });
 });
 
+test('a lone minus sign on the total puts the type in doubt', () => {
+  expect(readText('Kettle  12.00|Total  -12.00').unsure).toContain('type');
+});
+
 test('any text gives a valid draft', () => {
   const word = fc.constantFrom(
     ...'Total Subtotal Tax Tip Cash Change Visa Discount Rounding Refund EUR May 合计'.split(' '),

@@ -40,7 +40,7 @@ export function draftOf(receipt: Receipt, context: AiContext): ReceiptResult {
   const amountMinor = inLedger(total.value);
   const category = categoryOf(receipt, context);
   const isSure = {
-    type: kind !== 'refund',
+    type: kind !== 'refund' && !receipt.hasMinusSign,
     amount: total.isSure && amountMinor !== null && !foreignCurrency,
     category: category.sure,
     date: date.isSure,

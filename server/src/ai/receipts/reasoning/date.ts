@@ -22,7 +22,7 @@ const RECENT_DAYS = 45;
 /** A till across a time zone may be a day ahead. */
 const MAX_DAYS_AHEAD = 1;
 
-export interface ReceiptDate {
+interface ReceiptDate {
   day: Day | null;
   /** Whether another look at the photo could change it. */
   isClear: boolean;

@@ -6,6 +6,8 @@ import { isPayment, isSum } from './roles';
 import { anyOf } from './wording';
 
 const COLUMN_HEADING = anyOf(COLUMNS);
+const CODE_OR_LOOSE_END = /\d{6,}|\([^)]*$|[^\p{L}\d)%]+$/gu;
+const QUANTITY_OF_ONE = /^1 ?x? (?=\p{L})/iu;
 
 export interface Item {
   name: string;
@@ -36,8 +38,8 @@ function nameOn({ print, figures }: Line): string {
     .split(COLUMN_GAP)
     .filter((column) => /\p{L}{2}/u.test(column))
     .join(' ')
-    .replace(/\d{6,}|\([^)]*$|[^\p{L}\d)%]+$/gu, '')
-    .replace(/^1 ?x? (?=\p{L})/iu, '')
+    .replace(CODE_OR_LOOSE_END, '')
+    .replace(QUANTITY_OF_ONE, '')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -9,7 +9,7 @@ const POLICY_WORD = anyOf(POLICY);
 const FUEL_WORD = anyOf(FUEL);
 const MAX_TITLE_WORDS = 3;
 
-export type ReceiptKind = 'purchase' | 'refund' | 'dayReport';
+type ReceiptKind = 'purchase' | 'refund' | 'dayReport';
 
 const saysRefund = ({ wording }: Line) =>
   REFUND_WORD.test(wording) &&

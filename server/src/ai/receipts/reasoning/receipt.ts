@@ -1,6 +1,5 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
 import type { Print } from '../print';
-
 import { findForeignCurrency } from './currency';
 import { findDate } from './date';
 import { decimalsPrinted } from './figures';
@@ -9,6 +8,7 @@ import { isForFuel, kindOf } from './kind';
 import { withRolesByLayout } from './layout';
 import { type Line, linesOf, readingsOf, valueOf } from './lines';
 import { findPaymentMethod } from './payment';
+import { isTotal } from './roles';
 import { findShop } from './shop';
 import { findTax } from './tax';
 import { findTotal } from './total';
@@ -24,6 +24,10 @@ function plain({ text, certainties }: Print): Print {
   return { text: narrow, certainties };
 }
 
+/** A bare whole number could be a house number or a page. */
+const showsPrice = (line: Line) =>
+  valueOf(line) && (line.role !== 'plain' || /\d[.,]\d\d/.test(line.print.text));
+
 /** What one or more looks at a receipt say, with amounts in the receipt's own decimals. */
 export function understand(looks: Print[][], context: AiContext) {
   const rowsByLook = looks.map((rows) => rows.map(plain));
@@ -37,17 +41,16 @@ export function understand(looks: Print[][], context: AiContext) {
     total,
     date: findDate(linesByLook, context),
     kind: kindOf(lines, total.value),
+    hasMinusSign: lines.some(
+      (line) => isTotal(line) && showsTotal(line) && line.figure?.isNegative,
+    ),
     shop: findShop(lines),
     items: findItems(lines),
     isFuel: isForFuel(lines),
     tax: total.value === null ? null : findTax(total.value, lines),
     paymentMethod: findPaymentMethod(lines, total.value),
     foreignCurrency: findForeignCurrency(lines, context.currency),
-    hasPrices: linesByLook
-      .flat()
-      .some(
-        (line) => valueOf(line) && (line.role !== 'plain' || /\d[.,]\d\d/.test(line.print.text)),
-      ),
+    hasPrices: linesByLook.flat().some(showsPrice),
   };
 }
 

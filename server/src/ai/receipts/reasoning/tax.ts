@@ -59,7 +59,7 @@ export function findTax(total: number, lines: Line[]): number | null {
   if (!parts) return taxInTable(total, lines) ?? taxNamed(total, lines);
   // An unlabelled charge between a subtotal and the total may be another tax.
   const hasUnknownCharge = parts.some(isSum) && parts.some(({ role }) => role === 'plain');
-  return hasUnknownCharge
-    ? null
-    : sumOf(parts.filter(isTax).map((line) => valueOf(line) ?? NaN)) || null;
+  const taxes = parts.filter(isTax);
+  const tax = sumOf(taxes.map((line) => valueOf(line) ?? 0));
+  return !hasUnknownCharge && taxes.every(valueOf) && tax < total ? tax : null;
 }

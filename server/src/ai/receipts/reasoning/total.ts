@@ -10,7 +10,7 @@ const CONFIRMED = 3.8;
 /** How many times the runner-up's weight the winner needs. */
 const LEAD = { enough: 1.4, confirmed: 2 };
 
-export interface Total {
+interface Total {
   /** Null when nothing is believable, or two figures are too close to call. */
   value: number | null;
   isSure: boolean;

@@ -58,7 +58,7 @@ const labelled: Evidence = (lines) =>
   });
 
 /** The bill's largest figure may be a total that lost its label, unless more is to come below. */
-function lastWords(lines: Line[]): Line[] {
+function closingFigures(lines: Line[]): Line[] {
   const told = lines.filter((line) => line.role !== 'plain' || valueOf(line));
   const most = Math.max(...told.filter(isOfBill).map((line) => valueOf(line) ?? 0));
   if (told.every(({ role }) => role === 'plain')) return [];
@@ -70,14 +70,14 @@ function lastWords(lines: Line[]): Line[] {
   });
 }
 
-const addsUp: Evidence = (lines) =>
-  [
-    ...new Set([...lines.filter(lines.some(isTotal) ? isTotal : isPayment), ...lastWords(lines)]),
-  ].flatMap((line) =>
+const addsUp: Evidence = (lines) => {
+  const named = lines.filter(lines.some(isTotal) ? isTotal : isPayment);
+  return [...new Set([...named, ...closingFigures(lines)])].flatMap((line) =>
     readingsOf(line)
       .filter((value) => partsOf(value, lines.slice(0, lines.indexOf(line))))
       .map((value) => ({ value, weight: WEIGHTS.addsUp })),
   );
+};
 
 /** A figure that we worked out counts in full only if the receipt also seems to print it. */
 function derivedVote(value: number, weight: number, lines: Line[]): Vote<number> {
@@ -93,7 +93,7 @@ const workedOut: Evidence = (lines) => {
 };
 
 const largest: Evidence = (lines) =>
-  lastWords(lines)
+  closingFigures(lines)
     .filter((line) => !isTotal(line) && !isPayment(line))
     .flatMap((line) => votesOf(line, WEIGHTS.largest));
 
