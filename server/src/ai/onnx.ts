@@ -6,19 +6,13 @@ import type * as Runtime from 'onnxruntime-node';
 const THREADS = Math.min(2, availableParallelism());
 
 /**
- * ONNX Runtime reports to its makers unless this is in the process's environment. A worker's
- * environment is only a copy, so the main thread calls this before it starts one.
+ * The only way in to ONNX Runtime, which reports to its makers unless told not to before it loads.
+ * A worker thread's environment is only a copy, so a thread could not tell it.
  */
-export function turnOffTelemetry(): void {
-  if (isMainThread) process.env.ORT_DISABLE_TELEMETRY = '1';
-  if (process.env.ORT_DISABLE_TELEMETRY !== '1') {
-    throw new Error('Call turnOffTelemetry() on the main thread before starting a worker.');
-  }
-}
-
-/** The only way in to ONNX Runtime: a static import would load it with telemetry on. */
 export function loadRuntime(): typeof Runtime {
-  turnOffTelemetry();
+  if (!isMainThread)
+    throw new Error('The models must run in a process of their own, not a thread.');
+  process.env.ORT_DISABLE_TELEMETRY = '1';
   return createRequire(import.meta.url)('onnxruntime-node');
 }
 

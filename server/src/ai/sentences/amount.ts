@@ -14,27 +14,30 @@ interface Readings {
 export const MOST_AMOUNT_CHOICES = 3;
 
 const LARGE_SUMS = Phrases.from(LEAST_BY_WORD);
+const ALWAYS_HUNDREDS = 100n;
 
 /** The least that this clause's amount is likely to be, in whole units. */
 function leastLikely(clause: Part[], builtInName: string, context: AiContext): bigint {
   const { minorDigits, currency } = context;
-  if (minorDigits === 0 || WHOLE_PRICE_CURRENCIES.includes(currency.toLowerCase())) return 100n;
+  if (minorDigits === 0 || WHOLE_PRICE_CURRENCIES.includes(currency.toLowerCase()))
+    return ALWAYS_HUNDREDS;
   const byWord = LARGE_SUMS.findAll(wordsOf(textOf(clause))).flatMap(({ values }) => values);
   return BigInt(Math.max(Number(LEAST_BY_CATEGORY[builtInName] ?? 0), ...byWord.map(Number)));
 }
 
 /** "Two fifty" is 2.50 for a tea and 250 for the rent. */
-function valuesOf({ figure, word }: Part, least: bigint): Exact[] {
-  if (!figure?.asHundreds) return figure ? [figure.value] : [];
+function readingsOfPrice({ figure, word }: Part, least: bigint): Readings {
+  if (!figure?.asHundreds) return { values: figure ? [figure.value] : [] };
   const { value, asHundreds, currency } = figure;
-  // Nobody says "three eighty pounds" for 3.80, and a price tag ends in ninety nine.
+
   const isPriceTag = least < 20n && /(ninety nine|99)$/.test(word);
-  const isLarge = value < least * ONE || (currency && value < exact(10));
-  if (isLarge && !isPriceTag) return [asHundreds, value];
-  return value < exact(20) ? [value, asHundreds] : [value];
+  if (value < least * ONE && !isPriceTag) return { values: [asHundreds, value] };
+  if (value >= exact(20)) return { values: [value] };
+  // With a unit after it, the first digit may be no part of it: "two twenty pound vouchers".
+  return { values: [value, asHundreds], isOpen: !!currency && value < exact(10) && !isPriceTag };
 }
 
-/** How many of a thing a price is for one of. Null where the units do not agree. */
+/** How many of a thing a price is for one of. Null where that is not said, or not clear. */
 function quantityOf(clause: Part[], priceAt: number): Exact | null {
   const after = runOnFrom(clause, priceAt);
   const unit = is(after, 'per') ? clause[priceAt + 2] : undefined;
@@ -47,7 +50,10 @@ function quantityOf(clause: Part[], priceAt: number): Exact | null {
   const inSameUnit = unit && counts.find(({ of }) => stemOf(of?.word ?? '') === stemOf(unit.word));
   if (inSameUnit) return inSameUnit.value;
   const [count] = counts;
-  if (!count || is(unit, 'period')) return ONE;
+  if (!count) return has(clause, 'each') || is(unit, 'measure') ? null : ONE;
+  if (is(unit, 'period')) return ONE;
+  // "An hour and a half" is more than its half.
+  if (count.value < ONE && !is(count.of, ...UNITS, 'thing')) return null;
   if (is(unit, 'measure') && is(count.of, 'measure')) {
     // "Kg" and "kilo" are one unit, as are "hrs" and "hour". Grams and kilos are not.
     return count.of?.word[0] === unit?.word[0] ? count.value : null;
@@ -61,25 +67,25 @@ function readingsOf(clause: Part[], least: bigint): Readings {
   if (!first) return { values: [] };
   if (!second) {
     const quantity = quantityOf(clause, clause.indexOf(first));
-    if (quantity === null) return { values: [], isOpen: true };
+    if (quantity === null) return { ...readingsOfPrice(first, least), isOpen: true };
     // The price of one says nothing about the size of the whole.
-    const each = valuesOf(first, quantity === ONE || least >= 100n ? least : 0n);
-    return { values: each.map((value) => (value * quantity) / ONE) };
+    const each = readingsOfPrice(first, quantity === ONE || least === ALWAYS_HUNDREDS ? least : 0n);
+    return { ...each, values: each.values.map((value) => (value * quantity) / ONE) };
   }
 
-  const values = prices.flatMap((price) => valuesOf(price, least).slice(0, 1));
+  const values = prices.flatMap((price) => readingsOfPrice(price, least).values.slice(0, 1));
   const [a = 0n, b = 0n] = values;
   if (has(clause, 'total')) return { values: values.slice(-1) };
   if (prices.length === 2 && has(clause, 'less')) return { values: [a - b] };
   if (prices.length === 2 && has(clause, 'times') && !first.figure?.currency)
     return { values: [(a * b) / ONE] };
-  return { values, isOpen: true };
+  return { values, isOpen: new Set(values).size > 1 };
 }
 
 export function amountOf(clause: Part[], builtInName: string, context: AiContext) {
   const { values, isOpen } = readingsOf(clause, leastLikely(clause, builtInName, context));
   const amounts = values.map((value) => toMinor(value, context.minorDigits));
-  const amountMinor = isOpen && new Set(amounts).size > 1 ? null : (amounts[0] ?? null);
+  const amountMinor = isOpen ? null : (amounts[0] ?? null);
   const others = amounts.flatMap((each) => (each === null || each === amountMinor ? [] : [each]));
   const foreign = clause.find(
     (part) => is(part, 'price') && (part.figure?.currency ?? context.currency) !== context.currency,

@@ -1,4 +1,5 @@
-import { type Day, daySchema, shiftDays, shiftMonths, weekOf } from '@tillnote/core/days';
+import { dayFrom } from '@tillnote/core/dateOrder';
+import { type Day, shiftDays, shiftMonths, weekOf } from '@tillnote/core/days';
 
 /** Where to look for a day that is named only in part. */
 export interface Outlook {
@@ -6,17 +7,13 @@ export interface Outlook {
   looksAhead: boolean;
 }
 
-const twoDigits = (number: number) => String(number).padStart(2, '0');
-
-export function dayFrom(year: number, month: number, dayOfMonth: number): Day | undefined {
-  return daySchema.safeParse(`${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`).data;
-}
-
 /** The latest of these days up to today, or the first from today on when looking ahead. */
-function nearest(days: (Day | undefined)[], { today, looksAhead }: Outlook): Day | undefined {
-  return looksAhead
-    ? days.find((day) => day && day >= today)
-    : days.findLast((day) => day && day <= today);
+function nearest(days: (Day | null)[], { today, looksAhead }: Outlook): Day | null {
+  const real = days.filter((day) => day !== null);
+  const found = looksAhead
+    ? real.find((day) => day >= today)
+    : real.findLast((day) => day <= today);
+  return found ?? null;
 }
 
 /** Monday is 1. */
@@ -41,9 +38,4 @@ export function nearestDayOfYear(month: number, dayOfMonth: number, outlook: Out
   const year = Number(outlook.today.slice(0, 4));
   const days = [-1, 0, 1].map((shift) => dayFrom(year + shift, month, dayOfMonth));
   return nearest(days, outlook);
-}
-
-export function writesMonthFirst(locale: string): boolean {
-  const order = new Intl.DateTimeFormat(locale).formatToParts(0).map(({ type }) => type);
-  return order.indexOf('month') < order.indexOf('day');
 }

@@ -33,7 +33,7 @@ function shareOfFirst(head: Part[], between: Part[]): number {
 }
 
 /** "Took 500, 300 card and 200 cash" is 500 once. */
-function withoutRepeatedTotal(clauses: Part[][]): Part[][] {
+function withoutBreakdown(clauses: Part[][]): Part[][] {
   const [total = 0n, ...shares] = clauses.map(
     (clause) => clause.find((part) => is(part, 'price'))?.figure?.value ?? 0n,
   );
@@ -44,6 +44,12 @@ function withoutRepeatedTotal(clauses: Part[][]): Part[][] {
     rest.every((clause) => has(clause, ...PAYMENTS) && !has(clause, 'thing')) &&
     shares.reduce((sum, share) => sum + share, 0n) === total;
   return isBreakdown ? [first] : clauses;
+}
+
+/** In "milk 12 and bread 8, 20 in total" the last figure is no entry's. */
+function withoutClosingTotal(last: Part[]): Part[] {
+  const [, total] = last.filter((part) => is(part, 'price'));
+  return has(last, 'total') ? last.filter((part) => part !== total) : last;
 }
 
 /** Cuts a sentence into one clause for each entry in it. */
@@ -60,5 +66,6 @@ export function clausesOf(parts: Part[]): Part[][] {
     clauses.push(parts.slice(start, end));
     start = end;
   }
-  return withoutRepeatedTotal([...clauses, parts.slice(start)]);
+  if (clauses.length === 0) return [parts];
+  return withoutBreakdown([...clauses, withoutClosingTotal(parts.slice(start))]);
 }

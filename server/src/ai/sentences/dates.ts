@@ -99,7 +99,7 @@ export const readDate: DateReader = (sentence, at, outlook) => {
   for (const reader of READERS) {
     const date = reader(sentence, at, outlook);
     if (!date) continue;
-    const day = daySchema.safeParse(date.value.day).data;
+    const day = daySchema.safeParse(date.value.day).data ?? null;
     const end = skip(sentence, date.end, 'morning', 'afternoon', 'arvo', 'evening', 'night');
     return { value: { ...date.value, day }, end };
   }

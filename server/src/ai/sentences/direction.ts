@@ -3,7 +3,7 @@ import type { AiContext } from '@tillnote/core/wire/ai';
 import { Phrases, wordsOf } from '../categories/phrases';
 import { WEIGHTS } from '../categories/pickCategory';
 import { MERCHANDISE } from '../categories/vocabulary/goods';
-import { has, is, type Part, PAYMENTS, textOf } from './part';
+import { has, is, type Part, PAYMENTS, textOf, until } from './part';
 import { leaningOf, statedType } from './verbs';
 
 export interface Direction {
@@ -55,7 +55,10 @@ export function directionOf(
   }
 
   if (suggested) leaning[suggested] += WEIGHTS.names;
-  if (has(clause, 'customer', 'label')) leaning.income += WEIGHTS.things;
+  // The client in "taxi to the client" is not the one who pays.
+  const isForCustomer =
+    leaning.expense >= WEIGHTS.things && !has(until(clause, 'preposition'), 'customer', 'label');
+  if (has(clause, 'customer', 'label') && !isForCustomer) leaning.income += WEIGHTS.things;
   else if (isRetail(clause)) leaning.income += WEIGHTS.things;
   else if (clause.some(({ word }) => word === 'got')) leaning.expense += WEIGHTS.hints;
   const lead = leaning.income - leaning.expense;

@@ -1,11 +1,6 @@
+import { dateOrderOf, dayFrom } from '@tillnote/core/dateOrder';
 import { Phrases } from '../categories/phrases';
-import {
-  dayFrom,
-  nearestDayOfMonth,
-  nearestDayOfYear,
-  type Outlook,
-  writesMonthFirst,
-} from './calendar';
+import { nearestDayOfMonth, nearestDayOfYear, type Outlook } from './calendar';
 import { exact, isWholeBetween, ONE } from './exact';
 import { readFigure } from './figures';
 import { readNumber } from './numbers';
@@ -97,7 +92,7 @@ export const readDigitDate: DateReader = ({ words, context }, at, outlook) => {
     return { value: { day: dayFrom(first, second, third ?? 0) }, end: at + 1 };
   if (!YEAR_LAST_OR_NONE.test(word) || phraseIs(words, at + 1, 'measure')) return null;
 
-  const isMonthFirst = second > 12 || (first <= 12 && writesMonthFirst(context.locale));
+  const isMonthFirst = second > 12 || (first <= 12 && dateOrderOf(context.locale) !== 'dmy');
   const [month, dayOfMonth] = isMonthFirst ? [first, second] : [second, first];
   const day =
     third === undefined

@@ -21,8 +21,8 @@ export interface Figure {
 }
 
 export interface SaidDate {
-  /** Missing where the words name a day that does not exist. */
-  day: Day | undefined;
+  /** Null where the words name a day that does not exist. */
+  day: Day | null;
   isVague?: boolean;
 }
 

@@ -44,6 +44,8 @@ function entriesOf(clauses: Part[][], context: AiContext): Entry[] {
 function draftOf({ clause, subject, direction, date }: Entry, context: AiContext): Draft {
   const category = categoryOf(subject, direction, context);
   const amount = amountOf(clause, category.builtInName ?? '', context);
+  const day = date ? date.day : context.today;
+  const otherDays = clause.flatMap((part) => part.date?.day ?? []).filter((each) => each !== day);
   const doubts = {
     type: !direction.isSure,
     amount:
@@ -57,12 +59,8 @@ function draftOf({ clause, subject, direction, date }: Entry, context: AiContext
     type: direction.type,
     ...amount,
     category: category.name,
-    date: date ? (date.day ?? null) : context.today,
-    dateChoices: clause.flatMap((part) =>
-      part.date?.day && part.date !== date && part.date.day !== (date?.day ?? context.today)
-        ? [part.date.day]
-        : [],
-    ),
+    date: day,
+    dateChoices: [...new Set(otherDays)],
     note: noteOf(subject, dateOf(subject)),
     paymentMethod: PAYMENT_METHODS.find((method) => has(clause, method)) ?? null,
     unsure: (['type', 'amount', 'category', 'date'] as const).filter((field) => doubts[field]),

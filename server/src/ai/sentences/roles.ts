@@ -55,7 +55,9 @@ function countsThing(setting: Setting): boolean {
   if (is(before, 'known')) return false;
   if (is(after, 'sum')) return isFew && has(phrase, 'price');
   if (has(phrase, 'price') || (is(before, 'preposition') && earlier[1]?.figure)) return true;
-  if (is(before, 'pay', 'cost', 'charge', 'earn')) return false;
+  // "Paid 60 cleaners" and "made 190 doing nails".
+  if (is(before, 'pay', 'cost', 'charge', 'earn') || (!isFew && after?.word.endsWith('ing')))
+    return false;
   const noun = until(phrase, 'preposition', 'date', 'article').filter((part) => is(part, 'thing'));
   return isFew || noun.some((part) => /[^s]s$/.test(part.word) && !is(part, 'sum'));
 }

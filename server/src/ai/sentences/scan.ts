@@ -13,7 +13,9 @@ const NOUNS: Tag[] = ['sum', 'numbered', 'customer', 'payee', 'refund', 'income'
 function readWords({ words }: Sentence, at: number): Found {
   const grammar = WORD_PHRASES.at(words, at);
   const thingEnd = endOfThing(words, at) ?? 0;
-  if (!grammar || thingEnd > grammar.end) {
+  // "A card" and "cards" are what was sold, not how it was paid for.
+  const isGoods = words[at] === 'cards' || (words[at] === 'card' && words[at - 1] === 'a');
+  if (!grammar || thingEnd > grammar.end || (isGoods && grammar.end === at + 1)) {
     return thingEnd
       ? { tags: ['thing', 'known'], end: thingEnd }
       : { tags: ['thing'], end: at + 1 };

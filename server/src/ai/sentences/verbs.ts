@@ -36,8 +36,16 @@ function doerOf({ verb, earlier, categories }: Setting): 'shop' | 'customer' | '
 const typeOfEarning = ({ earlier }: Setting): EntryType =>
   earlier.some(({ word }) => word.endsWith('bill')) ? 'expense' : 'income';
 
-function typeOfPaying(setting: Setting): EntryType {
+function typeOfPaying(setting: Setting): EntryType | undefined {
   const { earlier, later } = setting;
+  // A closing "paid by card" says how, not who.
+  if (
+    has(earlier, 'price') &&
+    has(later, ...PAYMENTS) &&
+    !objectOf(setting) &&
+    !has(earlier, 'speaker')
+  )
+    return undefined;
   const isToUs = is(later[0], 'us') || (later[0]?.word === 'out' && is(earlier.at(-1), 'thing'));
   const isByCustomer = later[0]?.word === 'by' && is(objectOf(setting), 'customer');
   return isToUs || isByCustomer || doerOf(setting) === 'customer' ? 'income' : 'expense';
@@ -60,6 +68,8 @@ function typeOfGetting(setting: Setting): EntryType | undefined {
   const isOfMoney = is(objectOf(setting), 'price') || is(before, 'price');
   if (is(before, 'customer')) return isOfMoney ? 'expense' : 'income';
   if (!isOfMoney) return undefined;
+  const isFee = setting.later.some(({ word }) => /^(fees?|charges?|commission)$/.test(word));
+  if (isFee && is(before, 'thing', ...PAYMENTS)) return 'expense';
   return is(before, 'payee') ? 'expense' : 'income';
 }
 

@@ -19,7 +19,7 @@ const SENSE = {
   doubt: -0.8,
   foreignCurrency: -3,
   wordInNote: -0.6,
-  numberInNote: -1.7,
+  strayNumber: -1.7,
 };
 
 export const sumOf = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
@@ -29,6 +29,10 @@ const isRound = ({ amountMinor }: Draft) => /^\d\d?0*$|50$/.test(String(amountMi
 
 function senseOf(drafts: Draft[]): number {
   const noteWords = drafts.flatMap(({ note }) => wordsOf(note));
+  // The number in "four scarves" has a use.
+  const strays = noteWords.filter(
+    (word, index) => CARDINALS.has(word) && !noteWords[index + 1]?.endsWith('s'),
+  );
   const doubts = drafts.flatMap(({ unsure }) => unsure).filter((field) => field !== 'amount');
   return sumOf([
     drafts[0]?.amountMinor ? SENSE.amount : 0,
@@ -37,7 +41,7 @@ function senseOf(drafts: Draft[]): number {
     SENSE.doubt * doubts.length,
     SENSE.foreignCurrency * drafts.filter(({ foreignCurrency }) => foreignCurrency).length,
     SENSE.wordInNote * noteWords.length,
-    SENSE.numberInNote * noteWords.filter((word) => CARDINALS.has(word)).length,
+    SENSE.strayNumber * strays.length,
   ]);
 }
 

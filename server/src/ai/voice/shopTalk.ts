@@ -52,22 +52,30 @@ export function shopTalkOf({ categories }: AiContext): Favour {
   const own = lexiconOf([['thing', categories.map(({ name }) => name).join()]]);
   const kindOf = (word: string) => LEXICON.kinds.get(word) ?? own.kinds.get(word) ?? 'other';
 
-  return (text, isWhole) => {
-    const words = text.split(' ');
-    const letters = words.pop();
-    let before = 'start';
-    let sum = 0;
+  // Many paths share their finished words, so those are scored once.
+  const scored = new Map([['', { sum: 0, last: 'start' }]]);
+  function scoreFinished(text: string) {
+    const words = text.trimEnd().split(' ');
     const pairs = new Set<string>();
+    const score = { sum: 0, last: 'start' };
     for (const [index, word] of words.entries()) {
       const pair = `${words[index - 1]} ${word}`;
-      sum += Math.min(favourOf(before, kindOf(word)), pairs.has(pair) ? ECHO : Infinity);
+      score.sum += Math.min(favourOf(score.last, kindOf(word)), pairs.has(pair) ? ECHO : Infinity);
+      score.last = inPlace(score.last, kindOf(word));
       pairs.add(pair);
-      before = inPlace(before, kindOf(word));
     }
-    if (!letters) return sum + (isWhole ? favourOf(before, 'end') : 0);
+    scored.set(text, score);
+    return score;
+  }
+
+  return (text, isWhole) => {
+    const finished = text.slice(0, text.lastIndexOf(' ') + 1);
+    const letters = text.slice(finished.length);
+    const { sum, last } = scored.get(finished) ?? scoreFinished(finished);
+    if (!letters) return sum + (isWhole ? favourOf(last, 'end') : 0);
 
     const longer = [...(LEXICON.beginnings.get(letters) ?? own.beginnings.get(letters) ?? [])];
-    const hopes = longer.map((kind) => favourOf(before, kind) + UNFINISHED);
-    return sum + Math.max(favourOf(before, kindOf(letters)), ...hopes);
+    const hopes = longer.map((kind) => favourOf(last, kind) + UNFINISHED);
+    return sum + Math.max(favourOf(last, kindOf(letters)), ...hopes);
   };
 }

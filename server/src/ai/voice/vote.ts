@@ -7,13 +7,14 @@ const OFFERED = 0.05;
 const SURE = 0.9;
 
 /**
- * How well the words fit the sound, as a log probability a word. The worse the fit, the more of the
- * vote an amount needs to be filled in, and to end the listening after each hearing.
+ * How well the words fit the sound, as a log probability a word. The worse the fit, the longer the
+ * lead that an amount needs to be filled in, and the greater its share of the vote to end the
+ * listening after the first hearing, the second and so on.
  */
-const CLEAR = { fit: -0.8, filledIn: 0.55, settled: [0.98, 0.92, 0.85, 0.8] };
-const BLURRED = { fit: -1.2, filledIn: 0.55, settled: [Infinity, 0.97, 0.9, 0.8] };
-const MUFFLED = { fit: -4, filledIn: 0.7, settled: [Infinity, Infinity, 0.9, 0.9] };
-const GUESSED = { fit: -Infinity, filledIn: Infinity, settled: [Infinity, 0] };
+const CLEAR = { fit: -0.8, leastLead: 0.1, settled: [0.98, 0.92, 0.85, 0.8] };
+const BLURRED = { fit: -1.2, leastLead: 0.1, settled: [Infinity, 0.97, 0.9, 0.8] };
+const MUFFLED = { fit: -4, leastLead: 0.25, settled: [Infinity, Infinity, 0.9, 0.9] };
+const GUESSED = { fit: -Infinity, leastLead: Infinity, settled: [Infinity, 0] };
 
 function clarityOf({ transcript: { logProb, words } }: Reading) {
   const fit = logProb / words.split(' ').length;
@@ -35,10 +36,12 @@ function tally(readings: Reading[], nth: number) {
 type Tally = ReturnType<typeof tally>;
 
 const winningShare = ([winner]: Tally) => winner?.share ?? 0;
+const leadOf = (votes: Tally) => winningShare(votes) - winningShare(votes.slice(1));
 
-function withDoubts(draft: Draft, votes: Tally, filledIn: number): Draft {
-  if (winningShare(votes) >= Math.max(SURE, filledIn)) return draft;
-  const amountMinor = winningShare(votes) >= filledIn ? draft.amountMinor : null;
+function withDoubts(draft: Draft, votes: Tally, leastLead: number): Draft {
+  const isFilledIn = leadOf(votes) >= leastLead;
+  if (isFilledIn && winningShare(votes) >= SURE) return draft;
+  const amountMinor = isFilledIn ? draft.amountMinor : null;
   const offered = votes.flatMap(({ amount, share }) =>
     amount && share >= OFFERED ? [amount] : [],
   );
@@ -65,10 +68,10 @@ export function vote(hearings: Reading[][]) {
   const [best] = voters.toSorted((a, b) => b.weight - a.weight);
   if (!best) return { transcript: '', drafts: [], isSettled: false };
 
-  const { filledIn, settled } = clarityOf(best);
+  const { leastLead, settled } = clarityOf(best);
   return {
     transcript: best.transcript.text.trim(),
-    drafts: best.drafts.map((draft, nth) => withDoubts(draft, tallies[nth] ?? [], filledIn)),
+    drafts: best.drafts.map((draft, nth) => withDoubts(draft, tallies[nth] ?? [], leastLead)),
     isSettled: tallies.every((votes) => winningShare(votes) >= (settled[hearings.length - 1] ?? 0)),
   };
 }

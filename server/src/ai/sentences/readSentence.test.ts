@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { signedAmount } from '@tillnote/core/records';
+import { draftSchema } from '@tillnote/core/wire/ai';
+import { listOf } from '../categories/phrases';
+import { readSentence } from './readSentence';
+import { contextIn } from './testing/context';
+import { CARDINALS, SCALES } from './vocabulary/numbers';
+import { WORDS } from './vocabulary/words';
+
+const read = (text: string) => readSentence(text, contextIn());
+
+test('a plain sale gives a whole draft with no doubts', () => {
+  expect(read('Sold a jar of honey for £6 by card yesterday.')).toEqual([
+    {
+      type: 'income',
+      amountMinor: 600,
+      category: 'Sales',
+      date: '2027-01-06',
+      note: 'Jar of honey',
+      paymentMethod: 'card',
+      unsure: [],
+      amountChoices: [],
+      dateChoices: [],
+      foreignCurrency: null,
+    },
+  ]);
+});
+
+test.each([
+  ['a lady bought a scarf for 20', 'income', 'Sales'],
+  ['Mrs Lee paid 20 for a trim', 'income', 'Services'],
+  ['haircut 20 paid by card', 'income', 'Services'],
+  ['rent paid 20', 'expense', 'Rent'],
+  ['paid Sam 20', 'expense', 'Wages'],
+  ['took 20', 'income', 'Sales'],
+  ['took a taxi 20', 'expense', 'Transport'],
+  ['got 20 for a lesson', 'income', 'Services'],
+  ['got milk for 20', 'expense', 'Stock'],
+  ['bought kohlrabi for 20', 'expense', 'Stock'],
+  ['charged 20 for a hem', 'income', 'Services'],
+  ['the bank charged us 20', 'expense', 'Bank fees'],
+  ['fixed a boiler for 20', 'income', 'Services'],
+  ['fixed the boiler for 20', 'expense', 'Repairs'],
+  ['a customer got a refund of 20', 'expense', 'Refunds'],
+  ['refund from the supplier 20', 'income', 'Other'],
+  ['sales tax 20', 'expense', 'Tax and licences'],
+  ['spent 20', 'expense', 'Other'],
+])('"%s" is %s under %s', (text, type, category) => {
+  expect(read(text)).toMatchObject([{ type, category, amountMinor: 2000 }]);
+});
+
+test('a bare amount leaves its type and category in doubt', () => {
+  expect(read('forty')).toMatchObject([{ amountMinor: 4000, unsure: ['type', 'category'] }]);
+});
+
+test.each([
+  ['took 240 and paid 30 for the pitch', [24000, -3000]],
+  ['milk 3 eggs 4', [-300, -400]],
+  ['20 for petrol 4 for parking', [-2000, -400]],
+  ['salt and pepper 3 and fish 12', [-300, -1200]],
+  ['sold a mug 8 and a candle 5', [800, 500]],
+  ['took 240 and rent 30', [24000, -3000]],
+  ['took 5k and 200 in tips', [500000, 20000]],
+  ['took forty pounds and twenty in tips', [4000, 2000]],
+  ['took 500, 300 card and 200 cash', [50000]],
+  ['milk 12 and bread 8, 20 in total', [-1200, -800]],
+])('"%s" gives the entries %j', (text, amounts) => {
+  expect(read(text).map(signedAmount)).toEqual(amounts);
+});
+
+test('entries in one breath share what only one of them says', () => {
+  expect(read('milk 3 and eggs 4 yesterday').map(({ date }) => date)).toEqual([
+    '2027-01-06',
+    '2027-01-06',
+  ]);
+  expect(read('tips 20 on Monday and 15 on Tuesday')).toMatchObject([
+    { category: 'Tips', date: '2027-01-04' },
+    { category: 'Tips', date: '2027-01-05' },
+  ]);
+});
+
+test.each([
+  ['took cash 200 card 300', ['cash', 'card']],
+  ['rent 500 by bank transfer', ['transfer']],
+  ['sold a tea for 3 cash, sorry, card', ['card']],
+  ['cash and carry 80', [null]],
+  ['card machine 80', [null]],
+  ['sold a card for 3', [null]],
+  ['sold two cards for 6', [null]],
+])('"%s" was paid by %j', (text, methods) => {
+  expect(read(text).map(({ paymentMethod }) => paymentMethod)).toEqual(methods);
+});
+
+test.each([
+  ['um, so I paid, like, forty quid for, uh, bin bags', 'Bin bags'],
+  ['3 hours of tutoring at 25 an hour', '3 hours of tutoring'],
+  ["gave Tom 80 for Saturday's shift", "Tom for Saturday's shift"],
+  ['A4 paper & envelopes 11.49', 'A4 paper & envelopes'],
+  ['bought milk, sorry, cream 4', 'Cream'],
+  ['took 300 today', ''],
+])('"%s" is noted as "%s"', (text, note) => {
+  expect(read(text)).toMatchObject([{ note }]);
+});
+
+test("any jumble of words gives valid drafts in the ledger's categories", () => {
+  const word = fc.oneof(
+    fc.constantFrom(...Object.values(WORDS).flatMap(listOf)),
+    fc.constantFrom(...CARDINALS.keys(), ...SCALES.keys()),
+    fc.constantFrom(
+      ',',
+      ...listOf('£, pounds, p, a, and, half, point, at, dozen, tenner, cakes, rent'),
+    ),
+    fc.constantFrom(...listOf('on, the, 31st, of, feb, last, monday, days, ago, 99/99, 1.2.3')),
+    fc.oneof(fc.nat(3000), fc.double()).map(String),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const contexts = fc.constantFrom(
+    contextIn(),
+    contextIn('JPY', 'ja-JP'),
+    contextIn('KWD', 'ar-KW'),
+  );
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 30, size: 'max' }), contexts, (words, context) => {
+      for (const draft of draftSchema
+        .array()
+        .min(1)
+        .parse(readSentence(words.join(' '), context))) {
+        const names = context.categories
+          .filter(({ type }) => type === draft.type)
+          .map(({ name }) => name);
+        expect(names).toContain(draft.category);
+      }
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
