@@ -9,3 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-network', () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));

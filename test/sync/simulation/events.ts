@@ -41,7 +41,9 @@ async function syncBadly(world, phone, { isKilled = false } = {}) {
     const fault = world.chance(0.25) ? world.pick(FAULTS) : ONLINE;
     const shortPage = isPull(request) &&
       world.chance(0.2) && { params: { ...request.params, span: 2 } };
-    if (!isKilled && world.chance(0.2)) await saveSomething(world, phone);
+    // A later pull travels while a page is written, which may take away what is being edited.
+    const isIdle = !isKilled && (requests.length === 0 || !isPull(request));
+    if (isIdle && world.chance(0.25)) await saveSomething(world, phone);
     return fault(async () => {
       const reply = await deliver(shortPage);
       if (isEntryOnly) assertNothingLeaks(phone, reply);

@@ -27,10 +27,10 @@ function shareOf(books, role, uid) {
 async function assertSeesItsShare(world, phone, books) {
   const role = await world.trueRole(phone);
   if (!role)
-    return assert.deepEqual([await phone.ledger(), await phone.records('entry')], [undefined, []]);
+    return expect([await phone.ledger(), await phone.records('entry')]).toEqual([undefined, []]);
 
   const share = shareOf(books, role, phone.uid);
-  assert.deepEqual(await booksOn(phone), share);
+  expect(await booksOn(phone)).toEqual(share);
   const { waiting, refused } = await phone.status();
   assert.equal(waiting + refused, 0, `${phone.name} still has unsent rows`);
   const { incomeMinor, expenseMinor } = await phone.read((db, ledgerId) =>

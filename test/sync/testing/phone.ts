@@ -18,7 +18,7 @@ import { addEntry } from '../../../app/src/storage/testing/shop';
 import { openDevice } from '../../../dev/node/device';
 
 /** A network stands between a phone and the server. `deliver` gives the server's reply. */
-export const ONLINE = (deliver, _request?) => deliver();
+export const ONLINE = (deliver) => deliver();
 export const OFFLINE = () => Promise.reject(new AxiosError('No connection'));
 export const LOSING_REPLIES = (deliver) => deliver().then(OFFLINE, OFFLINE);
 

@@ -6,6 +6,7 @@ import { useRuntime } from '../../context/runtime';
 import { useStoredValue } from '../../hooks/useStored';
 import { useTask } from '../../hooks/useTask';
 import { joinLedger, lastDisplayName } from '../../services/sharing/joinLedger';
+import { useSyncStatus } from '../sharing/useSyncStatus';
 
 export function useJoinForm(onJoined: () => void) {
   const runtime = useRuntime();
@@ -17,8 +18,9 @@ export function useJoinForm(onJoined: () => void) {
   const name = typedName ?? lastName ?? '';
   const join = useTask(() => joinLedger(runtime, code, name).then(setJoinedId), { inline: true });
 
-  // Home must not be shown while it still holds the ledger that came with the install.
-  const hasJoined = useLedger().id === joinedId;
+  // Home waits for the first page, which brings the categories that a first sale is filed under.
+  const link = useSyncStatus(useLedger().id).data?.link;
+  const hasJoined = link?.ledgerId === joinedId && (link.head !== null || link.problem !== null);
   const finish = useEffectEvent(onJoined);
   useEffect(() => {
     if (hasJoined) finish();

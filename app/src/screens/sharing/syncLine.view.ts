@@ -47,8 +47,9 @@ function transferOf(
     const message = `Sending records: ${waiting.toLocaleString('en')} to go`;
     return { kind: 'transfer', message, share: 1 - waiting / Math.max(mostWaiting, waiting) };
   }
-  if (head !== null && head - cursor < WORTH_A_BAR) return null;
-  return { kind: 'transfer', message: 'Fetching records', share: head ? cursor / head : undefined };
+  if (head === null) return { kind: 'transfer', message: 'Connecting' };
+  if (head - cursor < WORTH_A_BAR) return null;
+  return { kind: 'transfer', message: 'Fetching records', share: cursor / head };
 }
 
 /** The one thing most worth saying about a shared ledger, or null when all is well. */

@@ -2,7 +2,7 @@ import type { EntryVersion } from '@tillnote/core/history';
 import type { RecordOf } from '@tillnote/core/records';
 import { ROLE_LABELS } from '@tillnote/core/roles';
 import { beats } from '@tillnote/core/syncRules';
-import { nameAmong } from '@tillnote/core/wire/sharing';
+import { nameAmong, type Member } from '@tillnote/core/wire/sharing';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import type { Reader } from '../database';
@@ -52,13 +52,21 @@ export async function unsentVersions(db: Reader, ledger: Ledger, entryIds?: stri
   });
 }
 
+/** This device also knows the authors from earlier spells of sharing, whom the server forgot. */
+function withAuthor(version: EntryVersion, members: Member[]): EntryVersion {
+  const author =
+    version.receivedAt === null && members.find(({ uid }) => uid === version.entry.authorUid);
+  return author ? { ...version, editorName: author.displayName } : version;
+}
+
 /** Every version of an entry that this device knows, oldest first. */
 export async function readEntryHistory(
   db: Reader,
   ledger: Ledger,
   entryId: string,
 ): Promise<EntryVersion[]> {
-  const sent = await versionsOf(db, ledger.id, entryId);
+  const members = await listMembers(db, ledger.id);
+  const sent = (await versionsOf(db, ledger.id, entryId)).map((each) => withAuthor(each, members));
   const rank = (a: EntryVersion, b: EntryVersion) => Number(beats('entry', a.entry, b.entry));
   sent.sort((a, b) => rank(a, b) - rank(b, a) || b.updatedAt - a.updatedAt);
   const stamps = new Set(sent.map(({ entry }) => entry.updatedAt));
@@ -69,8 +77,7 @@ export async function readEntryHistory(
   if (!entry || unsent.length > 0 || stamps.has(entry.updatedAt)) return [...sent, ...unsent];
 
   // Never changed, or last changed while the ledger was not shared.
-  const author = nameAmong(await listMembers(db, ledger.id), entry.authorUid);
-  return [...sent, localVersion(ledger, entry, author, null)];
+  return [...sent, localVersion(ledger, entry, nameAmong(members, entry.authorUid), null)];
 }
 
 /** By when the server heard of them, which no device's clock can move down the list. */

@@ -12,10 +12,6 @@ import { ReceiptScreen } from '../../receipt/ReceiptScreen';
 import { VoiceScreen } from '../../voice/VoiceScreen';
 
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-jest.mock('expo-network', () => ({
-  useNetworkState: () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 
 // Queries then settle inside the step that caused them.
 notifyManager.setScheduler(queueMicrotask);

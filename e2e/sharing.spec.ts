@@ -1,0 +1,135 @@
+import {
+  button,
+  choice,
+  completeSignIn,
+  entryRows,
+  field,
+  goBack,
+  heading,
+  newEmail,
+  openSetting,
+  openTab,
+  setPlan,
+  shown,
+  totalCard,
+  typeEntry,
+} from './support/steps';
+import { expect, openApp, test } from './support/test';
+
+const tab = (page, name) => page.getByRole('tab', { name });
+const historySteps = (page) => page.getByTestId('history-step').filter({ visible: true });
+
+async function goHome(page) {
+  await goBack(page);
+  await openTab(page, 'Home');
+}
+
+/** Leaves the owner on Sharing, with one sale of their own, and gives Sam's phone on Home. */
+async function shareWithSam(owner, newPhone) {
+  await openApp(owner);
+  await typeEntry(owner, { type: 'Income', amount: '900', note: 'Wedding order' });
+  await setPlan(owner, 'Pro');
+  await openSetting(owner, 'Sharing');
+  await button(owner, 'Turn on sharing').click();
+  await completeSignIn(owner, newEmail());
+  const code = await owner.getByTestId('share-code').innerText();
+
+  const sam = await newPhone();
+  await button(sam, /^Join a shop/).click();
+  await field(sam, 'Share code').fill('000000');
+  await field(sam, 'Your name').fill('Sam');
+  await button(sam, 'Join').click();
+  await expect(shown(sam, 'Code not found')).toBeVisible();
+  await field(sam, 'Share code').fill(code.toLowerCase());
+  await button(sam, 'Join').click();
+  await expect(heading(sam, 'Recent records')).toBeVisible();
+  await expect(choice(owner, 'Entry only')).toBeChecked();
+  return sam;
+}
+
+test("acceptance 8: a member's entry reaches the owner within 10 s of going online", async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await shareWithSam(owner, newPhone);
+  await goHome(owner);
+  await sam.context().setOffline(true);
+  await typeEntry(sam, { type: 'Income', amount: '7', note: 'Two coffees' });
+  await expect(entryRows(sam)).toHaveText([/Two coffees.*Waiting/]);
+  await expect(shown(sam, '1 change not sent yet. Needs internet')).toBeVisible();
+
+  await sam.context().setOffline(false);
+  await expect(entryRows(owner).first()).toHaveText(/Two coffees.*Sam.*7\.00/, { timeout: 10_000 });
+  await expect(totalCard(owner, 'Income')).toContainText('907.00');
+  await expect(shown(sam, /Waiting|not sent yet/)).toHaveCount(0);
+});
+
+test('acceptance 9: Entry only has no totals, Reports or Ask AI', async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await shareWithSam(owner, newPhone);
+  await choice(owner, 'Full access').click();
+  await expect(totalCard(sam, 'Income')).toContainText('900.00');
+  await openTab(sam, 'Reports');
+  await expect(heading(sam, 'Reports')).toBeVisible();
+
+  await choice(owner, 'Entry only').click();
+  await expect(tab(sam, /Reports|Ask AI/)).toHaveCount(0);
+  await expect(heading(sam, 'No records yet')).toBeVisible();
+  await expect(totalCard(sam, 'Income')).toHaveCount(0);
+  await expect(sam.getByText(/900\.00|Wedding order/)).toHaveCount(0);
+  await openTab(sam, 'Settings');
+  await expect(button(sam, /^Ledgers/)).toBeVisible();
+  await expect(button(sam, /^(Sharing|Day closes|Categories)/)).toHaveCount(0);
+});
+
+test('acceptance 10: after Stop sharing, staff lose the ledger and the owner has every entry', async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await shareWithSam(owner, newPhone);
+  await typeEntry(sam, { type: 'Income', amount: '7', note: 'Two coffees' });
+  await expect(entryRows(sam)).toHaveText([/7\.00$/]);
+  await sam.context().setOffline(true);
+  await typeEntry(sam, { type: 'Income', amount: '3', note: 'Late scone' });
+
+  await button(owner, 'Stop sharing').click();
+  await button(owner.getByRole('dialog'), 'Stop sharing').click();
+  await expect(button(owner, 'Turn on sharing')).toBeVisible();
+  await goHome(owner);
+  await expect(entryRows(owner)).toHaveText([/Two coffees.*Sam/, /Wedding order/]);
+
+  await sam.context().setOffline(false);
+  await expect(heading(sam, 'No records yet')).toBeVisible();
+  await button(sam, 'See the list').click();
+  await expect(sam.getByRole('dialog').getByTestId('figure-line')).toHaveText([
+    /3\.00.*Late scone/,
+  ]);
+});
+
+test('the owner sees, also offline, who lowered and deleted a sale before it was sent', async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await shareWithSam(owner, newPhone);
+  await sam.context().setOffline(true);
+  await typeEntry(sam, { type: 'Income', amount: '50', note: 'Birthday cake' });
+  await entryRows(sam).click();
+  await field(sam, 'Amount').fill('5');
+  await button(sam, 'Save').click();
+  await entryRows(sam).click();
+  await button(sam, 'Delete entry').click();
+  await button(sam, 'Delete').click();
+  await sam.context().setOffline(false);
+
+  await button(owner, /^Who changed what/).click();
+  await expect(historySteps(owner)).toHaveCount(2);
+  await owner.context().setOffline(true);
+  await button(owner, /^Deleted by Sam/).click();
+  await expect(historySteps(owner)).toHaveText([
+    /Deleted by Sam/,
+    /Changed by Sam.*Amount: \+.50\.00 → \+.5\.00/,
+    /Recorded by Sam.*Birthday cake.*50\.00/,
+  ]);
+});
