@@ -125,7 +125,9 @@ export async function fillBooks(shop) {
 export const BOOK_TABLES = [
   'categories',
   'day_closes',
-  'day_totals',
+  'day_sums',
+  'category_day_sums',
+  'category_month_sums',
   'entries',
   'entry_versions',
   'ledgers',

@@ -12,6 +12,8 @@ export interface ZipMember {
 // JSZip writes no ZIP64, and past these limits it would make a broken file without a word.
 const MAX_MEMBERS = 0xfffe;
 const MAX_BYTES = 0xfffffffe;
+/** A megabyte. */
+const CHUNKS_A_WRITE = 64;
 
 function deferred<Value>() {
   let resolve: (value: Value) => void = () => undefined;
@@ -46,12 +48,12 @@ function startZip(names: string[]) {
   });
   stream.resume();
 
-  return async function packNext(bytes: Uint8Array): Promise<Uint8Array> {
+  return async function packNext(bytes: Uint8Array): Promise<Uint8Array[]> {
     emitted = deferred();
     turns.shift()?.(bytes);
     const error = await emitted.promise;
     if (error) throw error;
-    return concatBytes(...chunks.splice(0));
+    return chunks.splice(0);
   };
 }
 
@@ -68,10 +70,10 @@ export async function writeZip(
     }
     const packNext = startZip(members.map(({ name }) => name));
     await stepThrough(watcher, 'Writing the file', members, async (member) => {
-      const packed = await packNext(await member.read());
-      size += packed.length;
+      const chunks = await packNext(await member.read());
+      for (const chunk of chunks) size += chunk.length;
       if (size > MAX_BYTES) throw new Refusal(`One file can hold up to 4 GB. ${whenTooLarge}`);
-      await file.append(packed);
+      while (chunks.length > 0) await file.append(concatBytes(...chunks.splice(0, CHUNKS_A_WRITE)));
     });
     stopIfCancelled(watcher);
     return size;

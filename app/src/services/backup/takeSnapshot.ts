@@ -16,7 +16,7 @@ import { gatherPhotos, readGatheredPhoto } from '../archive/photos';
 import { stepThrough, type Watcher } from '../archive/steps';
 import type { ZipMember } from '../archive/writeZip';
 import type { Runtime } from '../runtime';
-import { gzipText } from './format/gzip';
+import { gzip } from './format/gzip';
 import { FORMAT, MANIFEST_PART, manifestSchema, pagePart, photoPart } from './format/manifest';
 import type { Manifest, Page, Theme } from './format/manifest';
 
@@ -47,7 +47,7 @@ async function freezeLedger(db: Reader, ledger: Ledger) {
   for (const kind of KEPT_KINDS) {
     for (const group of kind === 'entry' ? entryGroups : [undefined]) {
       for (const { json } of await freezeRecords(db, ledgerId, kind, group)) {
-        frozen.push({ kind, json });
+        frozen.push({ kind, bytes: utf8ToBytes(json) });
       }
     }
   }
@@ -85,11 +85,10 @@ export async function takeSnapshot(
 
   for (const { ledger, frozen, photoUses, ...details } of own) {
     const pages: Page[] = [];
-    await stepThrough(watcher, 'Reading your books', frozen, async ({ kind, json }) => {
-      const bytes = utf8ToBytes(json);
+    await stepThrough(watcher, 'Reading your books', frozen, async ({ kind, bytes }) => {
       const page = { kind, sha256: bytesToHex(await cipher.sha256(bytes)), size: bytes.length };
       pages.push(page);
-      parts.set(pagePart(page), () => gzipText(json));
+      parts.set(pagePart(page), () => gzip(bytes));
     });
     for (const id of await gatherPhotos(runtime, ledger, photoUses, watcher)) photoIds.add(id);
     ledgers.push({ ...details, settings: ledger, createdAt: ledger.createdAt, pages });
@@ -105,7 +104,7 @@ export async function takeSnapshot(
     photoIds: [...photoIds],
   } satisfies Manifest);
   for (const id of photoIds) parts.set(photoPart(id), () => readGatheredPhoto(runtime, id));
-  parts.set(MANIFEST_PART, () => gzipText(JSON.stringify(manifest)));
+  parts.set(MANIFEST_PART, () => gzip(utf8ToBytes(JSON.stringify(manifest))));
 
   const uses = own.flatMap(({ photoUses }) => photoUses);
   return {

@@ -1,10 +1,9 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { toDecimalText } from '@tillnote/core/money/format';
 import { signedAmount, type RecordOf } from '@tillnote/core/records';
 import type { ZipMember } from '../archive/writeZip';
 import { csvLines, guardText } from './csv';
 import type { ExportedBooks } from './exportedBooks';
-import { textMember } from './textMember';
+import { encodeText, textMember } from './textMember';
 
 // Programs read these, not Excel, so in every region they have commas, a decimal point, the year
 // first, one line to an entry and no byte-order mark.
@@ -50,7 +49,9 @@ export type AccountingProgram = keyof typeof ACCOUNTING_PROGRAMS;
 export function accountingFiles(program: AccountingProgram, { ledger, book }: ExportedBooks) {
   const { columns, cells, maxLines, maxBytes } = ACCOUNTING_PROGRAMS[program];
   const header = csvLines([columns]);
-  const files: { lines: string[]; size: number }[] = [];
+  const files: Uint8Array[] = [];
+  let lines: string[] = [];
+  let size = header.length;
 
   function lineOf(entry: RecordOf<'entry'>): string {
     const amount = toDecimalText(signedAmount(entry), ledger.minorDigits);
@@ -58,23 +59,26 @@ export function accountingFiles(program: AccountingProgram, { ledger, book }: Ex
     return csvLines([cells({ entry, amount, description })]);
   }
 
+  function finishFile() {
+    if (lines.length > 0) files.push(encodeText(header + lines.join('')));
+    [lines, size] = [[], header.length];
+  }
+
   return {
     add(entries: RecordOf<'entry'>[]) {
       for (const line of entries.map(lineOf)) {
-        const size = utf8ToBytes(line).length;
-        const file = files.at(-1);
-        if (file && file.lines.length < maxLines && file.size + size <= maxBytes) {
-          file.lines.push(line);
-          file.size += size;
-        } else {
-          files.push({ lines: [header, line], size: header.length + size });
-        }
+        const lineSize = encodeText(line).length;
+        if (lines.length + 1 >= maxLines || size + lineSize > maxBytes) finishFile();
+        lines.push(line);
+        size += lineSize;
       }
     },
-    members: (): ZipMember[] =>
-      files.map(({ lines }, index) => {
+    finish(): ZipMember[] {
+      finishFile();
+      return files.map((bytes, index) => {
         const number = files.length > 1 ? `-${index + 1}-of-${files.length}` : '';
-        return textMember(`${program}${number}.csv`, lines);
-      }),
+        return textMember(`${program}${number}.csv`, bytes);
+      });
+    },
   };
 }

@@ -15,7 +15,7 @@ import { recordCells, RECORDS_COLUMNS } from './recordsCsv';
 import { closeRows, historyRows, ruleRows } from './sideTables';
 import { statementHtml } from './statement';
 import { summaryRows } from './summaryCsv';
-import { textMember } from './textMember';
+import { encodeText, textMember } from './textMember';
 
 export interface ExportRequest {
   ledgerId: string;
@@ -34,11 +34,12 @@ async function csvMembers(
 ): Promise<ZipMember[]> {
   const { delimiter, decimalMark } = csvDialectOf(locale);
   const style = { ...books.ledger, decimalMark };
-  const records = [BYTE_ORDER_MARK, csvLines([RECORDS_COLUMNS], delimiter)];
+  const records = [encodeText(BYTE_ORDER_MARK + csvLines([RECORDS_COLUMNS], delimiter))];
   const withoutPhoto: string[][] = [[...RECORDS_COLUMNS]];
   const forPrograms = programs.map((program) => accountingFiles(program, books));
 
-  await stepThrough(watcher, 'Listing the entries', books.entryPages, ({ json }) => {
+  // Taken out, so that their memory is free again before the photos are read.
+  await stepThrough(watcher, 'Listing the entries', books.entryPages.splice(0), ({ json }) => {
     const entries = thawRows<RecordOf<'entry'>>(json);
     const rows = entries.map((entry) => {
       const receipt = receiptCells.get(entry.id) ?? '';
@@ -46,7 +47,7 @@ async function csvMembers(
       if (receipt === MISSING_PHOTO) withoutPhoto.push(row);
       return row;
     });
-    records.push(csvLines(rows, delimiter));
+    records.push(encodeText(csvLines(rows, delimiter)));
     forPrograms.forEach((files) => files.add(entries));
   });
 
@@ -58,11 +59,11 @@ async function csvMembers(
     'history.csv': await historyRows(books, style, watcher),
   };
   return [
-    textMember('records.csv', records),
+    textMember('records.csv', ...records),
     ...Object.entries(tables)
       .filter(([, rows]) => rows.length > 1)
-      .map(([name, rows]) => textMember(name, [BYTE_ORDER_MARK, csvLines(rows, delimiter)])),
-    ...forPrograms.flatMap((files) => files.members()),
+      .map(([name, rows]) => textMember(name, BYTE_ORDER_MARK, csvLines(rows, delimiter))),
+    ...forPrograms.flatMap((files) => files.finish()),
   ];
 }
 
@@ -85,7 +86,7 @@ export const exportBooks = (
 
     const members = [
       ...(await csvMembers(books, receiptCells, { locale, programs }, watcher)),
-      textMember('profit-and-loss.html', [statementHtml(books, locale, todayOn(runtime))]),
+      textMember('profit-and-loss.html', statementHtml(books, locale, todayOn(runtime))),
       ...receipts.map(({ name, photoId }) => ({
         name,
         read: () => readGatheredPhoto(runtime, photoId),

@@ -1,6 +1,11 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { ZipMember } from '../archive/writeZip';
 
-export const textMember = (name: string, pieces: readonly string[]): ZipMember => ({
+/** A long file is encoded as it grows: joined strings take many times the memory. */
+export const encodeText = (text: string) => new TextEncoder().encode(text);
+
+export const textMember = (name: string, ...pieces: (string | Uint8Array)[]): ZipMember => ({
   name,
-  read: () => new TextEncoder().encode(pieces.join('')),
+  read: () =>
+    concatBytes(...pieces.map((piece) => (typeof piece === 'string' ? encodeText(piece) : piece))),
 });

@@ -5,8 +5,7 @@ import { damagedBackup } from './refusals';
 /** So little unpacks to a few megabytes at most, however it was made. */
 const BYTES_A_PUSH = 2 ** 13;
 
-export const gzipText = (text: string) =>
-  gzipSync(new TextEncoder().encode(text), { level: 3, mtime: 0 });
+export const gzip = (bytes: Uint8Array) => gzipSync(bytes, { level: 3, mtime: 0 });
 
 export function gunzipUpTo(maxBytes: number, packed: Uint8Array): Uint8Array {
   const pieces: Uint8Array[] = [];
