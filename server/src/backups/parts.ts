@@ -47,7 +47,7 @@ async function requireRoom(tx: Db, uid: string, sizeBytes: number) {
 }
 
 export async function storePart(services: Services, uid: string, id: string, source: Readable) {
-  const { db, media, now } = services;
+  const { media, now } = services;
   const key = { uid, id, file: randomUUID() };
   const path = `${backupFolderOf(uid)}/${key.file}`;
   await media.write(path, source, {
