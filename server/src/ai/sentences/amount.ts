@@ -66,6 +66,12 @@ function readingsOf(clause: Part[], least: bigint): Readings {
   const [first, second] = prices;
   if (!first) return { values: [] };
   if (!second) {
+    // "Table five forty two" may be 42 from table five.
+    const runTogether =
+      is(clause[0], 'numbered') && clause[1] === first && first.figure?.asHundreds;
+    if (runTogether) {
+      return { values: [runTogether % exact(100), runTogether, runTogether / 100n], isOpen: true };
+    }
     const quantity = quantityOf(clause, clause.indexOf(first));
     if (quantity === null) return { ...readingsOfPrice(first, least), isOpen: true };
     // The price of one says nothing about the size of the whole.

@@ -9,7 +9,11 @@ export const SAMPLE_RATE = 16_000;
 /** A recorder that is stopped at the limit runs a little over. */
 const LONGEST_SECONDS = MAX_RECORDING_SECONDS + 2;
 
+/** FFmpeg plays what there is of a file that is cut off, but "forty" is not "forty five". */
+const CUT_OFF = /ended prematurely|partial file|moov atom not found/i;
+
 const COMMAND = [
+  '-loglevel warning',
   // Other formats, such as playlists, can name further files to open.
   '-format_whitelist mov,matroska,ogg,wav',
   '-codec_whitelist aac,opus,vorbis,pcm_s16le,pcm_s24le,pcm_f32le',
@@ -33,7 +37,13 @@ export async function loadAudioDecoder() {
       instantiateWasm: (imports, ready) => ready(new WebAssembly.Instance(compiled, imports)),
     });
     ffmpeg.FS.writeFile('recording', audio);
-    if (ffmpeg.exec(...COMMAND) !== 0) {
+    const warnings: string[] = [];
+    ffmpeg.setLogger(({ message }) => warnings.push(message));
+    const exitCode = ffmpeg.exec(...COMMAND);
+    if (warnings.some((warning) => CUT_OFF.test(warning))) {
+      throw new Refusal('That recording was cut off. Please record it again.');
+    }
+    if (exitCode !== 0) {
       throw new Refusal('That recording could not be played. Please record it again.');
     }
 

@@ -9,6 +9,7 @@ declare module '@ffmpeg/core' {
 
   interface Ffmpeg {
     FS: { writeFile(path: string, bytes: Uint8Array): void; readFile(path: string): Uint8Array };
+    setLogger(log: (line: { message: string }) => void): void;
     /** Runs the command line and gives its exit code. */
     exec(...args: string[]): number;
   }

@@ -22,7 +22,7 @@ beforeEach(async () => {
 afterAll(() => server.close());
 
 const clipOf = (sentence: string) => spoken(sentence, server.dataDir);
-/** "Sold a scarf for eighteen dollars", in flite's voice, as a phone and a browser record it. */
+/** "Sold a scarf for eighteen dollars", in flite's voice, as a phone and Chromium record it. */
 const recorded = (extension: string) => readFileSync(join(__dirname, `testing/scarf.${extension}`));
 const send = (audio: Buffer) =>
   client.post('/v1/ai/voice', { ...CONTEXT, audio: audio.toString('base64') });
@@ -35,6 +35,7 @@ test.each([
   ['sold tea 3', { type: 'income', amount: '3.00' }],
   ['sold cake 5', { type: 'income', amount: '5.00' }],
   ['bought milk 6 yesterday', { amount: '6.00', date: '2026-09-29' }],
+  ['bought milk 60 yesterday', { amount: '60.00', date: '2026-09-29' }],
   ['paid nineteen dollars and fifteen cents', { drafts: [{ amountMinor: 1915 }] }],
   ['paid eight dollars twenty nine', { drafts: [{ amountMinor: 829 }] }],
   ['paid one cent', { drafts: [{ amountMinor: 1 }] }],
@@ -80,8 +81,8 @@ test.each([
     () => Buffer.from('ffconcat version 1.0\nfile recording\n'),
     'could not be played',
   ],
-  ['half an m4a', () => recorded('m4a').subarray(0, 6000), 'could not be played'],
-  ['half a WebM', () => recorded('webm').subarray(0, 4000), 'could not be played'],
+  ['half an m4a', () => recorded('m4a').subarray(0, 6000), 'cut off'],
+  ['half a WebM', () => recorded('webm').subarray(0, 4000), 'cut off'],
   ['an hour of speech', () => anHourLong(clipOf('sold tea')), 'too long'],
   ['silence', () => clipOf('sold tea').fill(0, WAV_HEADER_SIZE), 'No speech'],
 ])('%s gets a plain message and costs no AI action', async (_, audio, message) => {
