@@ -9,7 +9,7 @@ export const localPurchaseVerifier = (now = Date.now): PurchaseVerifier => ({
   async verify(proof) {
     const plan = PROOF.exec(proof)?.[1];
     if (!plan) throw new Refusal('That purchase could not be verified.');
-    if (plan === 'free') return null;
-    return { expiresAt: now() + (plan === 'pro' ? 365 * DAY : -DAY) };
+    const expiresAt = plan === 'free' ? null : now() + (plan === 'pro' ? 365 * DAY : -DAY);
+    return { subscriptionId: 'local', expiresAt };
   },
 });

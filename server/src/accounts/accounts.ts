@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { carryPurchase } from '../pro/purchases';
+import { carryPurchases } from '../pro/purchases';
 import { carryActions } from '../quota/quota';
 import type { Services } from '../services';
 import { issueToken } from './tokens';
@@ -15,7 +15,7 @@ export function openSession({ db, now }: Services, email: string, installId: str
       .executeTakeFirstOrThrow();
     if (installId) {
       await carryActions(tx, installId, uid);
-      await carryPurchase(tx, installId, uid);
+      await carryPurchases(tx, installId, uid);
     }
     const token = await issueToken(tx, { kind: 'account', holderId: uid, installId }, now());
     return { token, uid, email };

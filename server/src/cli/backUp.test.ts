@@ -1,20 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openTill } from '../faults/testing/till';
 import { openSharedShop } from '../sharing/testing/shop';
-import { emptyPostgresDatabase } from '../testing/postgres';
+import { restoredFrom } from '../testing/postgres';
 import { atOnce, serverPerTest } from '../testing/serverPerTest';
 import { ENGINES } from '../testing/testServer';
 import { backUp } from './backUp';
 
 const start = serverPerTest();
-
-async function loadDump(folder: string) {
-  const url = await emptyPostgresDatabase();
-  execFileSync('pg_restore', ['--no-owner', '--dbname', url, join(folder, 'tillnote.dump')]);
-  return url;
-}
 
 test.each(ENGINES)(
   'a backup of a busy server on %s restores its entries and photos',
@@ -30,8 +23,7 @@ test.each(ENGINES)(
       backUp(server.services.settings, folder),
     ]);
 
-    const DATABASE_URL = engine === 'postgres' ? await loadDump(folder) : undefined;
-    const restored = await start({ env: { DATA_DIR: folder, DATABASE_URL } });
+    const restored = await start({ env: await restoredFrom(folder) });
     expect(await before.lostBy(restored)).toEqual([]);
     await expect(backUp(server.services.settings, folder)).rejects.toThrow('already exists');
   },

@@ -1,9 +1,10 @@
-import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { clientFor } from '../testing/client';
+import { restoredFrom } from '../testing/postgres';
 import { serverPerTest } from '../testing/serverPerTest';
-import type { TestServer } from '../testing/testServer';
+import { ENGINES, type TestServer } from '../testing/testServer';
 import { openDatabase } from './openDatabase';
 
 const RELEASED = join(__dirname, 'testing/released');
@@ -11,20 +12,20 @@ const start = serverPerTest();
 
 const tablesOf = (server: TestServer) => server.services.db.introspection.getTables();
 
-test.each(readdirSync(RELEASED))(
-  'the data of version %s opens, and gives the answers that it gave',
-  async (version) => {
-    const { now, calls } = JSON.parse(
-      readFileSync(join(RELEASED, version, 'answers.json'), 'utf8'),
-    );
-    const server = await start({ now: () => now });
-    const tablesWhenNew = await tablesOf(server);
-    await server.restart(() => {
-      rmSync(server.dataDir, { recursive: true });
-      cpSync(join(RELEASED, version), server.dataDir, { recursive: true });
-    });
+const KEPT = readdirSync(RELEASED).flatMap((version) =>
+  ENGINES.map((engine) => ({ version, engine })),
+);
 
-    expect(await tablesOf(server)).toEqual(tablesWhenNew);
+test.each(KEPT)(
+  'the $engine data of version $version opens, and gives the answers that it gave',
+  async ({ version, engine }) => {
+    const empty = await start({ engine });
+    const copy = join(empty.dataDir, 'released');
+    cpSync(join(RELEASED, version, engine), copy, { recursive: true });
+    const { now, calls } = JSON.parse(readFileSync(join(copy, 'answers.json'), 'utf8'));
+    const server = await start({ now: () => now, env: await restoredFrom(copy) });
+
+    expect(await tablesOf(server)).toEqual(await tablesOf(empty));
     expect(calls).not.toEqual([]);
     for (const { token, route, answer } of calls) {
       const { body, bytes } = await clientFor(server, token).get(route);

@@ -2,7 +2,7 @@ import type { Entitlement } from '@tillnote/core/wire/account';
 import type { Caller } from '../accounts/tokens';
 import type { Db } from '../db/schema';
 
-/** The later of a purchase and a grant. An install has no address, and so no grant. */
+/** The last end of any purchase or grant. An install has no address, and so no grant. */
 async function proUntil(db: Db, holderId: string): Promise<number | null> {
   const rows = await db
     .selectFrom('purchases')
@@ -16,7 +16,8 @@ async function proUntil(db: Db, holderId: string): Promise<number | null> {
         .where('uid', '=', holderId),
     )
     .execute();
-  return rows.length ? Math.max(...rows.map((row) => row.expiresAt)) : null;
+  const ends = rows.flatMap(({ expiresAt }) => expiresAt ?? []);
+  return ends.length > 0 ? Math.max(...ends) : null;
 }
 
 /** Whether the account has Pro at this moment. */

@@ -46,6 +46,18 @@ describe.each(ENGINES)('Pro on %s', (engine) => {
     expect(await isPro(await signIn(server, owner.email, oldPhone))).toBe(true);
   });
 
+  test("one store's lapsed subscription does not end another's", async () => {
+    const verify = async (proof: string) => JSON.parse(proof);
+    const owner = await signIn(await start({ purchaseVerifier: { verify } }));
+    const show = (subscriptionId: string, expiresAt: number | null) =>
+      owner.post('/v1/purchases', { proof: JSON.stringify({ subscriptionId, expiresAt }) });
+    await show('new phone', Date.parse('2999-01-01'));
+    await show('old phone', Date.parse('2020-01-01'));
+    expect(await isPro(owner)).toBe(true);
+    await show('new phone', null);
+    expect(await isPro(owner)).toBe(false);
+  });
+
   test('a claim of Pro is worth nothing unless it is verified', async () => {
     const unchecked = await newInstall(await start({ purchaseVerifier: undefined }));
     await expect(setPlan(unchecked, 'pro')).rejects.toThrow('takes no purchases');
@@ -57,7 +69,7 @@ describe.each(ENGINES)('Pro on %s', (engine) => {
   test('while the store cannot be reached, Pro stays as it was', async () => {
     const verify = jest
       .fn()
-      .mockResolvedValueOnce({ expiresAt: Date.parse('2999-01-01') })
+      .mockResolvedValueOnce({ subscriptionId: 'a', expiresAt: Date.parse('2999-01-01') })
       .mockRejectedValue(new Error());
     const install = await newInstall(await start({ purchaseVerifier: { verify } }));
     await setPlan(install, 'pro');

@@ -1,7 +1,10 @@
 import type { Caller } from '../accounts/tokens';
 import type { Db } from '../db/schema';
+import type { Subscription } from './purchaseVerifier';
 
 type Buyer = Extract<Caller, { kind: 'install' | 'account' }>;
+
+const KEY = ['holderId', 'subscriptionId'] as const;
 
 /** The install, and the account that is signed in on it. */
 async function holdersFor(db: Db, buyer: Buyer): Promise<string[]> {
@@ -15,37 +18,30 @@ async function holdersFor(db: Db, buyer: Buyer): Promise<string[]> {
   return [...sessions.map((session) => session.holderId), buyer.installId];
 }
 
-/** The store's latest word replaces its earlier one, so a refund or a lapse takes effect. */
-export async function recordPurchase(db: Db, buyer: Buyer, purchase: { expiresAt: number } | null) {
+/** The store's latest word on a subscription replaces its earlier one, and touches no other. */
+export async function recordPurchase(db: Db, buyer: Buyer, subscription: Subscription) {
+  const { subscriptionId, expiresAt } = subscription;
   const holders = await holdersFor(db, buyer);
-  if (!purchase) {
-    await db.deleteFrom('purchases').where('holderId', 'in', holders).execute();
-    return;
-  }
-  const { expiresAt } = purchase;
   await db
     .insertInto('purchases')
-    .values(holders.map((holderId) => ({ holderId, expiresAt })))
-    .onConflict((conflict) => conflict.column('holderId').doUpdateSet({ expiresAt }))
+    .values(holders.map((holderId) => ({ holderId, subscriptionId, expiresAt })))
+    .onConflict((conflict) => conflict.columns(KEY).doUpdateSet({ expiresAt }))
     .execute();
 }
 
 /** Signing in from an old phone never shortens what the account already has. */
-export async function carryPurchase(db: Db, installId: string, uid: string) {
-  const purchase = await db
-    .selectFrom('purchases')
-    .select('expiresAt')
-    .where('holderId', '=', installId)
-    .executeTakeFirst();
-  if (!purchase) return;
-  await db
-    .insertInto('purchases')
-    .values({ holderId: uid, ...purchase })
-    .onConflict((conflict) =>
-      conflict
-        .column('holderId')
-        .doUpdateSet(purchase)
-        .where('purchases.expiresAt', '<', purchase.expiresAt),
-    )
-    .execute();
+export async function carryPurchases(db: Db, installId: string, uid: string) {
+  const bought = db.selectFrom('purchases').selectAll().where('holderId', '=', installId);
+  for (const purchase of await bought.execute()) {
+    await db
+      .insertInto('purchases')
+      .values({ ...purchase, holderId: uid })
+      .onConflict((conflict) =>
+        conflict
+          .columns(KEY)
+          .doUpdateSet({ expiresAt: purchase.expiresAt })
+          .where('purchases.expiresAt', '<', purchase.expiresAt),
+      )
+      .execute();
+  }
 }

@@ -1,7 +1,7 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync } from 'node:fs';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -69,4 +69,13 @@ let shared: ReturnType<typeof startPostgres> | undefined;
 export async function emptyPostgresDatabase(): Promise<string> {
   shared ??= startPostgres();
   return (await shared).createDatabase();
+}
+
+/** The settings of a server that is restored from a folder written by `tillnote backup`. */
+export async function restoredFrom(folder: string) {
+  const dump = join(folder, 'tillnote.dump');
+  if (!existsSync(dump)) return { DATA_DIR: folder };
+  const DATABASE_URL = await emptyPostgresDatabase();
+  execFileSync('pg_restore', ['--no-owner', '--dbname', DATABASE_URL, dump]);
+  return { DATA_DIR: folder, DATABASE_URL };
 }
