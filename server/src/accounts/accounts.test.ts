@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { signOut } from '../cli/signOut';
 import { MINUTE } from '../durations';
 import { ApiError } from '../http/apiError';
 import { grantPro } from '../pro/entitlements';
@@ -79,6 +80,15 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await phone.post('/v1/sign-out')).status).toBe(204);
     await expect(statusOf(phone)).rejects.toThrow('unauthenticated');
     await expect(statusOf(tablet)).resolves.toHaveProperty('usage');
+  });
+
+  test("the operator can end all of one address's sessions", async () => {
+    const server = await start();
+    const [lost, neighbour] = [await signIn(server), await signIn(server)];
+    await signIn(server, lost.email);
+    expect(await signOut(server.services.settings, lost.email)).toContain('2 sessions');
+    await expect(statusOf(lost)).rejects.toThrow('unauthenticated');
+    await expect(statusOf(neighbour)).resolves.toHaveProperty('usage');
   });
 
   test('the database holds no token and no code', async () => {

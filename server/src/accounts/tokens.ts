@@ -29,6 +29,15 @@ export async function revokeToken(db: Db, { tokenHash }: Caller): Promise<void> 
   await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute();
 }
 
+/** Gives the number of sessions that it ended. */
+export async function revokeTokensOf(db: Db, email: string): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('tokens')
+    .where('holderId', 'in', db.selectFrom('accounts').select('uid').where('email', '=', email))
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
+
 /** Null for a token that is not known. A former staff member is refused as `removed`. */
 export async function findCaller(db: Db, token: string): Promise<Caller | null> {
   const tokenHash = digest(token);

@@ -1,15 +1,14 @@
 import { daySchema } from '@tillnote/core/days';
 import { Refusal } from '@tillnote/core/refusal';
-import { emailSchema } from '@tillnote/core/wire/account';
 import { openDatabase } from '../db/openDatabase';
 import { DAY } from '../durations';
 import { grantPro } from '../pro/entitlements';
 import type { Settings } from '../settings';
+import { parseEmail } from './parseEmail';
 
 /** Pro lasts until `lastDay` has ended in UTC. Returns what to tell the operator. */
 export async function grant(settings: Settings, address: string, lastDay: string) {
-  const { data: email } = emailSchema.safeParse(address);
-  if (!email) throw new Refusal(`"${address}" is not an email address.`);
+  const email = parseEmail(address);
   if (!daySchema.safeParse(lastDay).success) {
     throw new Refusal(`"${lastDay}" is not a date such as 2030-12-31.`);
   }

@@ -8,6 +8,7 @@ import { describeSettings, readSettings } from '../settings';
 import { backUp } from './backUp';
 import { grant } from './grant';
 import { runCommand, serve } from './serve';
+import { signOut } from './signOut';
 
 /** The build puts the web app, the models and the AI worker beside this program. */
 const packaged = (name: string) => fileURLToPath(new URL(name, import.meta.url));
@@ -47,9 +48,17 @@ program
   .action(async (email, until) => console.log(await grant(existingServer(), email, until)));
 
 program
+  .command('sign-out')
+  .description('end the sessions of an email address on every device')
+  .argument('<email>', 'the address that the owner signs in with')
+  .action(async (email) => console.log(await signOut(existingServer(), email)));
+
+program
   .command('backup')
   .description("copy the server's data, even while it runs")
   .argument('<folder>', 'a new folder to write')
   .action(async (folder) => console.log(await backUp(existingServer(), folder)));
 
+// No other user of the machine may read the books, whoever made the folder.
+process.umask(0o077);
 await runCommand(() => program.parseAsync());

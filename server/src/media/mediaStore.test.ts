@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -32,11 +31,7 @@ beforeEach(async () => {
 afterEach(() => rm(root, { recursive: true }));
 
 test('a file of exactly the limit is stored, listed, read and removed', async () => {
-  const sha256 = createHash('sha256').update('0123456789').digest('hex');
-  expect(await media.write('a/b/c', streamOf('01234', '56789'), LIMIT)).toEqual({
-    size: 10,
-    sha256,
-  });
+  expect(await media.write('a/b/c', streamOf('01234', '56789'), LIMIT)).toEqual({ size: 10 });
   expect(await media.list('a/b')).toMatchObject([{ name: 'c', size: 10 }]);
   expect(await contentOf('a/b/c')).toBe('0123456789');
   await media.remove('a');

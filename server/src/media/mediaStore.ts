@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -12,8 +12,6 @@ const KEY = /^[\w-]+(\/[\w-]+)*$/;
 
 interface Received {
   size: number;
-  /** In hexadecimal. */
-  sha256: string;
 }
 
 interface WriteOptions {
@@ -25,19 +23,17 @@ interface WriteOptions {
 export type MediaStore = ReturnType<typeof createMediaStore>;
 
 async function receive(source: Readable, file: string, maxBytes: number): Promise<Received> {
-  const hash = createHash('sha256');
   let size = 0;
   async function* measured() {
     // The source is left open, so that a refusal can still reach the sender.
     for await (const chunk of source.iterator({ destroyOnReturn: false })) {
       size += chunk.length;
       if (size > maxBytes) throw new ApiError('too_large', 'That file is too large.');
-      hash.update(chunk);
       yield chunk;
     }
   }
-  await writeFile(file, measured(), { flush: true, mode: 0o600 });
-  return { size, sha256: hash.digest('hex') };
+  await writeFile(file, measured(), { flush: true });
+  return { size };
 }
 
 /** A new name only survives a power cut once each folder that changed has been flushed. */
@@ -74,7 +70,7 @@ export function createMediaStore(root: string) {
     async write(key: string, source: Readable, { maxBytes, accept }: WriteOptions) {
       const path = pathOf(key);
       const partial = join(incoming, randomUUID());
-      await mkdir(incoming, { recursive: true, mode: 0o700 });
+      await mkdir(incoming, { recursive: true });
       try {
         const received = await receive(source, partial, maxBytes);
         await accept?.(received);

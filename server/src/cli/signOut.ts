@@ -1,0 +1,13 @@
+import { countOf } from '@tillnote/core/text';
+import { revokeTokensOf } from '../accounts/tokens';
+import { openDatabase } from '../db/openDatabase';
+import type { Settings } from '../settings';
+import { parseEmail } from './parseEmail';
+
+/** For an owner who has lost a phone. Returns what to tell the operator. */
+export async function signOut(settings: Settings, address: string) {
+  const email = parseEmail(address);
+  const { db } = await openDatabase(settings);
+  const ended = await revokeTokensOf(db, email).finally(() => db.destroy());
+  return `Ended ${countOf(ended, 'session')} of ${email}.`;
+}
