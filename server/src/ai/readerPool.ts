@@ -42,7 +42,13 @@ export function createReaderPool(worker: AiWorker, size: number, modelsDir: stri
     const child = fork(worker.file, {
       execArgv: worker.nodeOptions ?? [],
       // A worker opens strangers' files, so it is told none of the server's passwords.
-      env: { ...process.env, DATABASE_URL: '', SMTP_URL: '', MODELS_DIR: modelsDir },
+      env: {
+        ...process.env,
+        DATABASE_URL: '',
+        PGPASSWORD: '',
+        SMTP_URL: '',
+        MODELS_DIR: modelsDir,
+      },
       serialization: 'advanced',
     });
     const forget = () => workers.delete(child);
@@ -64,10 +70,15 @@ export function createReaderPool(worker: AiWorker, size: number, modelsDir: stri
     return outcome.reading;
   }
 
+  function refuseIfFull() {
+    if (admitted >= size * TASKS_PER_WORKER) throw serverBusy();
+  }
+
   return {
+    refuseIfFull,
     /** A task that is no longer wanted when its turn comes is dropped. */
     async read<Kind extends keyof Readings>(task: ReaderTask<Kind>, isWanted: () => boolean) {
-      if (admitted >= size * TASKS_PER_WORKER) throw serverBusy();
+      refuseIfFull();
       admitted++;
       return turns
         .runExclusive(() => (isWanted() ? run(task) : Promise.reject(serverBusy())))

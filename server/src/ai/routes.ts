@@ -22,10 +22,6 @@ import { summariseWeek } from './summary/summariseWeek';
 
 const config = { callers: ANY_TOKEN, perMinute: 60 };
 
-const takesFile = (maxBytes: number) => ({
-  config,
-  bodyLimit: base64Length(maxBytes) + DEFAULT_BODY_BYTES,
-});
 const TAKES_AGGREGATES = { config: { ...config, maxJsonValues: 250_000 }, bodyLimit: 2 * 2 ** 20 };
 
 function askerOf(request: FastifyRequest) {
@@ -37,6 +33,13 @@ function askerOf(request: FastifyRequest) {
 }
 
 export function aiRoutes(api: Api, services: Services) {
+  const takesFile = (maxBytes: number) => ({
+    config,
+    bodyLimit: base64Length(maxBytes) + DEFAULT_BODY_BYTES,
+    // Saying "busy" then takes no memory for the file, and no write.
+    preParsing: async () => services.readers.refuseIfFull(),
+  });
+
   /** A reading costs nothing if the caller has cancelled by the time it is ready. */
   function read<Kind extends keyof Readings>(request: FastifyRequest, task: ReaderTask<Kind>) {
     const action = { caller: callerOf(request, ANY_TOKEN), today: task.context.today };
