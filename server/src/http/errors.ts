@@ -5,7 +5,8 @@ import { ApiError } from './apiError';
 
 /** From the file system, SQLite and PostgreSQL. */
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
-const DATABASE_AWAY = /^(ECONN\w+|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08\w{3}|57P0\d|53300|40P01)$/;
+const DATABASE_AWAY =
+  /^(ECONN\w+|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08\w{3}|57P0\d|53300|40P01)$/;
 /** These errors of the PostgreSQL driver have no code. */
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered|timeout exceeded)/;
 const TEXT_WITH_NUL = '22021';
