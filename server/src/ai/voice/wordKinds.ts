@@ -124,8 +124,8 @@ export const WORD_KINDS = {
 /** For a word after a kind that it does not usually follow. */
 export const ODD_PLACE = -3.5;
 
-/** The model hears the start of the next word twice, so "six yesterday" becomes sixty. */
-export const RUN_ON = { pair: /^(six|seven|eigh|nine)ty (y|ea|t[eo])/, odds: -3.5 };
+/** The model takes a "y" for the end of the number before it, and "six yesterday" for sixty. */
+export const RUN_ON = { pair: /(ty|teen) y/, odds: -3.5 };
 
 /** Only the words around them can tell these apart, and the model leans the wrong way. */
 export const SOUND_ALIKES = [
