@@ -1,12 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { deleteAccount, signOut } from '../../app/src/services/account/account';
+import { signOut } from '../../app/src/services/account/account';
+import { deleteAccount } from '../../app/src/services/account/deleteAccount';
 import { storedAccount } from '../../app/src/services/account/tokens';
-import {
-  forgetBackup,
-  rememberCode,
-  turnOffBackup,
-} from '../../app/src/services/backup/cloud/enrolment';
+import { rememberCode, turnOffBackup } from '../../app/src/services/backup/cloud/enrolment';
 import { savedRecoveryCode } from '../../app/src/services/backup/cloud/recoveryCode';
 import { exported } from '../../app/src/services/export/testing/exported';
 import { dropLedger } from '../../app/src/storage/ledgers';
@@ -153,7 +150,6 @@ test('deleting the account turns backup off', async () => {
   const phone = await backingUpPhone(server);
   await phone.backUp();
   await deleteAccount(phone.runtime);
-  await forgetBackup(phone.runtime);
   expect(await phone.state()).toBeNull();
 });
 

@@ -108,12 +108,19 @@ describe('leaving', () => {
     expect(await owner.amounts()).toEqual([3]);
   });
 
-  it('offline keeps what is waiting as a list', async () => {
+  it('offline keeps what is waiting as a list, which tells a correction from a new sale', async () => {
     const { sam } = await staffedShop(server);
-    await sam.add(3);
+    const { id } = await sam.add(5000, { date: '2026-05-03' });
+    await sam.sync();
     sam.network = OFFLINE;
+    await sam.add(3, { date: '2026-05-04' });
+    await sam.edit(id, { amountMinor: 500 });
     await sam.run(leaveLedger);
-    expect(await sam.news()).toMatchObject([{ leftovers: { lines: [{ amountMinor: -3 }] } }]);
+    const [{ leftovers }] = await sam.news();
+    expect(leftovers.lines).toMatchObject([
+      { amountMinor: -500, description: 'Other · replaces 50.00' },
+      { amountMinor: -3, description: 'Other' },
+    ]);
   });
 });
 

@@ -6,6 +6,7 @@ import { clientFor, succeed } from '../testing/client';
 import { eventually } from '../testing/eventually';
 import { atOnce } from '../testing/serverPerTest';
 import { ENGINES, startTestServer, type TestServer } from '../testing/testServer';
+import { MAX_LEDGER_CHANGES } from './vetting';
 
 const REFUSED = { refusal: expect.any(String) };
 const copied = (value: object, kind = 'entry') => ({ kind, value, edit: null });
@@ -96,6 +97,14 @@ describe.each(ENGINES)('sync on %s', (engine) => {
     expect(outcomes).toMatchObject([REFUSED, REFUSED, { stamp: expect.any(Number) }]);
     expect((await push(owner, [yen])).outcomes).toEqual([REFUSED]);
     expect((await pull(owner)).records.ledger).toEqual([settings]);
+  });
+
+  it('takes no more once a ledger is full', async () => {
+    const { owner, remoteId, push } = await openSharedShop(server);
+    const ledger = server.services.db.updateTable('ledgers').where('id', '=', remoteId);
+    await ledger.set({ seq: MAX_LEDGER_CHANGES - 1 }).execute();
+    const save = async () => (await push(owner, [edited(entry())])).outcomes[0];
+    expect([await save(), await save()]).toMatchObject([{ stamp: expect.any(Number) }, REFUSED]);
   });
 
   it('records a change that is passed off as a copy, and lets no member write the history', async () => {

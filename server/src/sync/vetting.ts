@@ -9,12 +9,18 @@ export interface Refused {
 
 export const isRefused = (result: object): result is Refused => 'refusal' in result;
 
+/** Of the sequence, which so also bounds the bytes of a ledger's records, history and marks. */
+export const MAX_LEDGER_CHANGES = 5_000_000;
+
 export function readChange(
-  { role }: Access,
+  { role, ledger }: Access,
   change: PushRequest['changes'][number],
 ): Change | Refused {
   const { schema, send } = SYNCED[change.kind];
   if (!can(role, send)) return { refusal: 'Your access to this ledger does not allow that.' };
+  if (ledger.seq >= MAX_LEDGER_CHANGES) {
+    return { refusal: 'This shared ledger is full. Its owner can carry on in a new one.' };
+  }
   const parsed = schema.safeParse(change.value);
   if (parsed.success) return { ...change, value: parsed.data };
   const [fault] = parsed.error.issues;

@@ -15,7 +15,7 @@ import { useAccountExits } from './useAccountExits';
 export function AccountScreen() {
   const navigation = useNavigator();
   const account = useStoredValue(storedAccount);
-  const { leave, erase } = useAccountExits(account?.uid);
+  const { leave, erase } = useAccountExits();
   const signIn = {
     label: 'Sign in',
     onPress: () => navigation.navigate('SignIn', { reason: 'again' }),

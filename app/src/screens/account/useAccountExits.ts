@@ -1,20 +1,14 @@
 import { confirm } from '../../components/overlays/confirm';
 import { toast } from '../../components/overlays/toast';
-import { useLedgers } from '../../context/ledgers';
 import { useRuntime } from '../../context/runtime';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useTask } from '../../hooks/useTask';
-import { deleteAccount, signOut } from '../../services/account/account';
-import { forgetBackup } from '../../services/backup/cloud/enrolment';
-import { stopSharing } from '../../services/sharing/stopSharing';
-import { isOwn } from '../../storage/ledgers';
+import { signOut } from '../../services/account/account';
+import { deleteAccount } from '../../services/account/deleteAccount';
 
-export function useAccountExits(uid?: string) {
+export function useAccountExits() {
   const runtime = useRuntime();
   const signIn = useSignIn();
-  const shared = useLedgers().filter(
-    (ledger) => ledger.shared && isOwn(ledger) && ledger.ownerUid === uid,
-  );
 
   const leave = useTask(async () => {
     const agreed = await confirm({
@@ -35,9 +29,7 @@ export function useAccountExits(uid?: string) {
       danger: true,
     });
     if (!agreed || !(await signIn('again'))) return;
-    for (const { id } of shared) await stopSharing(runtime, id);
     await deleteAccount(runtime);
-    await forgetBackup(runtime);
     toast('Account deleted. Your books are still here.');
   });
 

@@ -1,10 +1,5 @@
 import { emailSchema, NO_PRO } from '@tillnote/core/wire/account';
-import {
-  deleteAccountData,
-  postCodeRequest,
-  postSignIn,
-  postSignOut,
-} from '../../backend/account/accountApi';
+import { postCodeRequest, postSignIn, postSignOut } from '../../backend/account/accountApi';
 import { refreshOwnPlan } from '../plan/plan';
 import { storedEntitlement } from '../plan/standing';
 import type { Runtime } from '../runtime';
@@ -23,7 +18,7 @@ export async function signIn(runtime: Runtime, email: string, code: string): Pro
   await refreshOwnPlan(runtime).catch(() => undefined);
 }
 
-async function forgetAccount(runtime: Runtime): Promise<void> {
+export async function forgetAccount(runtime: Runtime): Promise<void> {
   await runtime.database.write(async (tx) => {
     await storedAccount.write(tx, null);
     await storedEntitlement().write(tx, NO_PRO);
@@ -37,10 +32,4 @@ export async function signOut(runtime: Runtime): Promise<void> {
   await forgetAccount(runtime);
   if (token) await postSignOut(runtime.api, token).catch(() => undefined);
   await refreshOwnPlan(runtime).catch(() => undefined);
-}
-
-/** The server refuses while a ledger is shared, so that no staff entry is left behind. */
-export async function deleteAccount(runtime: Runtime): Promise<void> {
-  await asAccount(runtime, (token) => deleteAccountData(runtime.api, token));
-  await forgetAccount(runtime);
 }

@@ -28,12 +28,14 @@ type Authorised<T> = (token: string) => Promise<T>;
 export const readSecret = (runtime: Runtime, key: string) =>
   runtime.secrets.get(key).catch(() => null);
 
+const signInFirst = () => new ApiError('unauthenticated', 'Sign in to continue.');
+
 /** Calls the API as the signed-in owner, and notes when they have to sign in again. */
 export async function asAccount<T>(runtime: Runtime, call: Authorised<T>): Promise<T> {
   const account = await runtime.database.read(storedAccount.read);
   const token = account && (await readSecret(runtime, ACCOUNT_TOKEN));
   try {
-    if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
+    if (!token) throw signInFirst();
     return await call(token);
   } catch (error) {
     const hasEnded = failedWith(error, 'unauthenticated');
@@ -76,4 +78,10 @@ export async function asMember<T>(runtime: Runtime, ledger: Ledger, call: Author
 export async function isSignedIn(runtime: Runtime): Promise<boolean> {
   const account = await runtime.database.read(storedAccount.read);
   return !!account && !account.needsSignIn && !!(await readSecret(runtime, ACCOUNT_TOKEN));
+}
+
+export async function signedInUid({ database }: Runtime): Promise<string> {
+  const account = await database.read(storedAccount.read);
+  if (!account) throw signInFirst();
+  return account.uid;
 }

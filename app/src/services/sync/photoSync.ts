@@ -17,6 +17,9 @@ import type { Runtime } from '../runtime';
 import { inTurn, readLinked, withRemote } from './session';
 import { syncLedger } from './syncLedger';
 
+/** The count of photos still to send goes down by this many at a time. */
+const PHOTOS_A_STEP = 10;
+
 /** A fault of one photo holds up no other. */
 function skipIfOwnFault(error: unknown): null {
   if (failedWith(error, 'not_found', 'too_large', 'invalid')) return null;
@@ -74,12 +77,15 @@ async function upload(runtime: Runtime, remote: Remote, ids: string[]): Promise<
 
 async function sendPhotos(runtime: Runtime, linked: Linked): Promise<void> {
   const ledgerId = linked.ledger.id;
-  const ids = await runtime.database.read((db) => unsentPhotoIds(db, ledgerId));
-  const sent = await withRemote(runtime, linked, (remote) => upload(runtime, remote, ids));
-  if (sent.length === 0) return;
-  // Only a device that has pulled since would notice if the server lost them.
-  await syncLedger(runtime, ledgerId);
-  await runtime.database.write((tx) => markPhotosSent(tx, sent));
+  const unsent = await runtime.database.read((db) => unsentPhotoIds(db, ledgerId));
+  while (unsent.length > 0) {
+    const ids = unsent.splice(0, PHOTOS_A_STEP);
+    const sent = await withRemote(runtime, linked, (remote) => upload(runtime, remote, ids));
+    if (sent.length === 0) continue;
+    // Only a device that has pulled since would notice if the server lost them.
+    await syncLedger(runtime, ledgerId);
+    await runtime.database.write((tx) => markPhotosSent(tx, sent));
+  }
 }
 
 /** Photos follow their entries, and never make an entry wait. The owner's device keeps them all. */
@@ -88,5 +94,6 @@ export async function syncPhotos(runtime: Runtime, ledgerId: string): Promise<vo
   if (!linked) return;
   const { ledger, link } = linked;
   if (isOwn(ledger)) await fetchMissingPhotos(runtime, linked);
-  if (!ledger.readOnly && !link.isStopping) await sendPhotos(runtime, linked);
+  if (ledger.readOnly || link.isStopping) return;
+  await inTurn(runtime, `uploads ${ledgerId}`, () => sendPhotos(runtime, linked));
 }

@@ -5,6 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { Text } from '../../../components/common/Text';
+import { confirm } from '../../../components/overlays/confirm';
 import { toast } from '../../../components/overlays/toast';
 import { useRuntime } from '../../../context/runtime';
 import { startOutgoingFile } from '../../../device/outgoingFile';
@@ -16,12 +17,25 @@ import { describeMissingPhotos } from '../../shared/fileWording';
 import { TaskProgress } from '../../shared/TaskProgress';
 import { deviceKit } from '../deviceKit';
 
+const WAS_IT_SAVED = {
+  title: 'Did you save the file?',
+  message: 'It counts as a backup once it is somewhere other than this device.',
+  yes: 'Yes, it is saved',
+  no: 'Not yet',
+};
+
+/** Android's share sheet does not say whether an app took the file, so there the user is asked. */
+const startFile: typeof startOutgoingFile = async (name, type) => {
+  const file = await startOutgoingFile(name, type);
+  return { ...file, handOver: async () => (await file.handOver()) ?? confirm(WAS_IT_SAVED) };
+};
+
 export function BackupFileCard() {
   const runtime = useRuntime();
   const savedAt = useStoredValue(lastFileAt);
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
   const save = useLongTask(async (watcher) => {
-    const saved = await saveBackupFile(runtime, deviceKit, startOutgoingFile, watcher);
+    const saved = await saveBackupFile(runtime, deviceKit, startFile, watcher);
     setMissingPhotoCount(saved.missingPhotoCount);
     if (saved.isSaved) toast('Backup file saved');
   });

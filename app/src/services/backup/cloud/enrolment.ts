@@ -1,17 +1,10 @@
-import { Refusal } from '@tillnote/core/refusal';
 import { backupApi } from '../../../backend/backup/backupApi';
-import { asAccount, storedAccount } from '../../account/tokens';
+import { asAccount, signedInUid } from '../../account/tokens';
 import type { Runtime } from '../../runtime';
 import { withBackupStopped } from './backUp';
 import { keyIdOf } from './keys';
 import { forgetRecoveryCode, saveRecoveryCode } from './recoveryCode';
 import { readBackupState, storedBackupState } from './state';
-
-async function signedInUid({ database }: Runtime): Promise<string> {
-  const account = await database.read(storedAccount.read);
-  if (!account) throw new Refusal('Sign in to continue.');
-  return account.uid;
-}
 
 /** For when the owner has confirmed that they have saved the code. */
 export const turnOnBackup = (runtime: Runtime, code: string) =>
@@ -39,9 +32,10 @@ export const turnOffBackup = (runtime: Runtime, { deleteCopies }: { deleteCopies
   });
 
 /** For when the account has been deleted, and its backups with it. */
-export const forgetBackup = (runtime: Runtime) =>
+export const forgetBackup = (runtime: Runtime, uid: string) =>
   withBackupStopped(runtime, async () => {
-    const state = await runtime.database.read(storedBackupState.read);
-    await runtime.database.write((tx) => storedBackupState.write(tx, null));
-    if (state) await forgetRecoveryCode(runtime, state.uid);
+    await runtime.database.write(async (tx) => {
+      if ((await storedBackupState.read(tx))?.uid === uid) await storedBackupState.write(tx, null);
+    });
+    await forgetRecoveryCode(runtime, uid);
   });
