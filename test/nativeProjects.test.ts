@@ -48,7 +48,6 @@ test('Android asks for what the app uses and no more, its libraries included', (
     'RECORD_AUDIO',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
-    'VIBRATE',
   ]);
 });
 
