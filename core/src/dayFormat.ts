@@ -14,15 +14,21 @@ const STYLES = {
 
 export type DayStyle = keyof typeof STYLES;
 
+/** The locale with the calendar that the books follow. iOS heeds only a tag, not Intl's option. */
+export function inGregorian(locale: string): string {
+  const digits = /-nu-\w+/.exec(locale)?.[0] ?? '';
+  return `${locale.replace(/-\w-.*/, '')}-u-ca-gregory${digits}`;
+}
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** The day as the locale writes it, in the Gregorian calendar that the books' months follow. */
+/** The day as the locale writes it. */
 export function formatDay(day: Day, locale: string, style: DayStyle = 'date'): string {
   const key = `${locale} ${style}`;
   // A kept formatter remembers its zone, so it gets a fixed one and a moment in that zone.
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(locale, { ...STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
+    new Intl.DateTimeFormat(inGregorian(locale), { ...STYLES[style], timeZone: 'UTC' });
   formatters.set(key, formatter);
   return formatter.format(new Date(`${day}T12:00:00Z`));
 }
@@ -43,11 +49,6 @@ export function formatDayRange({ from, to }: DayRange, locale: string): string {
 
 /** A moment, in milliseconds, as a date and time on the device's clock. */
 export function formatMoment(moment: number, locale: string): string {
-  const options = {
-    ...STYLES.date,
-    calendar: 'gregory',
-    hour: 'numeric',
-    minute: '2-digit',
-  } as const;
-  return new Intl.DateTimeFormat(locale, options).format(moment);
+  const options = { ...STYLES.date, hour: 'numeric', minute: '2-digit' } as const;
+  return new Intl.DateTimeFormat(inGregorian(locale), options).format(moment);
 }

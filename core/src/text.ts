@@ -8,6 +8,9 @@ export function fold(text: string): string {
     .trim();
 }
 
+/** For sorting. On Android, `localeCompare` builds a collator for every comparison. */
+export const compareText = new Intl.Collator().compare;
+
 /** "1 entry", "2 entries". Hermes has no Intl.PluralRules. */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
