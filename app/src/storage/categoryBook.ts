@@ -1,6 +1,6 @@
 import { OTHER, STARTER_CATEGORIES } from '@tillnote/core/categories';
 import type { EntryType } from '@tillnote/core/records';
-import { fold } from '@tillnote/core/text';
+import { compareText, fold } from '@tillnote/core/text';
 import { NIL } from 'uuid';
 import type { Reader } from './database';
 import { selectRecords } from './records';
@@ -50,7 +50,7 @@ export function categoryBook(all: Category[]): CategoryBook {
   const byId = new Map(all.map((category) => [category.id, category]));
   const live = all
     .filter(({ deleted }) => !deleted)
-    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+    .sort((a, b) => rank(a) - rank(b) || compareText(a.name, b.name));
   const ofType = (type: EntryType) => live.filter((category) => category.type === type);
   const other = (type: EntryType) => ofType(type).find(isOther) ?? awaitedOther(type);
 
