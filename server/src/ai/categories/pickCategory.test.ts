@@ -13,6 +13,7 @@ test.each([
   ['coffee machine repair', 'Repairs'],
   ['card machine fees', 'Bank fees'],
   ['van insurance', 'Insurance'],
+  ['travel insurance', 'Insurance'],
   ['software licence', 'Office'],
   ['flour\neggs\nbin bags', 'Stock'],
 ])('%j is filed under %s', (text, name) => {

@@ -44,9 +44,14 @@ export function endOfThing(words: string[], start: number): number | undefined {
 
 function mentionsIn(words: string[]) {
   return VOCABULARY.findAll(words).flatMap(({ end, values }) => {
-    const describes = words[end] === 'of' || endOfThing(words, end) !== undefined;
+    const next = VOCABULARY.at(words, end)?.values ?? [];
+    const describes = {
+      names: next.some(({ strength }) => strength === 'names'),
+      things: words[end] === 'of' || next.some(({ strength }) => strength !== 'hints'),
+      hints: words[end] === 'of' || next.length > 0,
+    };
     return values.map(({ strength, ...topic }) => {
-      const share = describes && strength !== 'names' ? DESCRIBING_SHARE : 1;
+      const share = describes[strength] ? DESCRIBING_SHARE : 1;
       return { ...topic, weight: WEIGHTS[strength] * share };
     });
   });

@@ -14,6 +14,7 @@ test.each([
   ['one twenty nine ninety nine', 12999],
   ['three eighty six pounds twenty', 38620],
   ['a hundred and twelve fifty', 11250],
+  ['a hundred and, uh, twenty', 12000],
   ['twelve hundred and six', 120600],
   ['two hundred and fifty thousand', 25000000],
   ['nine pounds and five pence', 905],
@@ -39,21 +40,21 @@ test.each([
 test.each([
   ['sold 5 buns at 1.30 each', 650],
   ['sold two teas, two forty each', 480],
+  ['3 x soup @ 4.50', 1350],
   ['3 x 4.50 soup', 1350],
   ['2.5 kg of beans at £18 a kilo', 4500],
   ['two and a half hours at 30 an hour', 7500],
-
   ['half a dozen eggs at 30p each', 180],
   ['2 dozen eggs at 3 a dozen', 600],
-
   ['2 phones 30 a month', 3000],
+  ['sold 3 £10 vouchers', 3000],
+  ['sold a pie for 8, paid with a twenty', 800],
   ['sold 3 for 10', 1000],
   ['sold 3 pies at 4 each, 11 in total', 1100],
   ['sold a hat for 50 less 5', 4500],
   ['5 pounds of potatoes for 3.50', 350],
   ['forty pounds of petrol', 4000],
   ['table 6 paid 54.30', 5430],
-
   ['a size 10 dress for 35 at 3pm', 3500],
   ['A4 paper 6', 600],
   ['shelves 120 including 20 VAT', 12000],
@@ -72,6 +73,8 @@ test.each([
   ['KWD', 'en-KW', 'taxi 750 fils', 750],
   ['INR', 'en-IN', 'auto one fifty', 15000],
   ['INR', 'en-IN', 'two lakh fifty thousand', 25000000],
+  ['CHF', 'de-CH', "rent 1'450.50", 145050],
+  ['EUR', 'de-DE', 'milk 3,20 on 5.1.', 320],
   ['EUR', 'de-DE', 'rent 1.450', 145000],
 ])('in %s (%s), "%s" is %i minor units', (currency, locale, text, amountMinor) => {
   expect(amountsIn(text, contextIn(currency, locale))).toEqual([amountMinor]);
@@ -82,6 +85,7 @@ test.each([
   'bought napkins',
   'sold 3 cakes',
   'paid the rent on the 3rd',
+  'paid thirty um thirty five for milk',
   'paid 0',
   'paid 12.345',
   'paid 99999999999',

@@ -42,7 +42,9 @@ function quantityOf(clause: Part[], priceAt: number): Exact | null {
   const after = runOnFrom(clause, priceAt);
   const unit = is(after, 'per') ? clause[priceAt + 2] : undefined;
   const isRate = after?.word === 'per' || is(unit, ...UNITS, 'thing');
-  if (!isRate && !has(clause, 'each') && !is(clause[priceAt - 1], 'times')) return ONE;
+  const before = clause[priceAt - 1];
+  const isOfOne = is(before, 'times') || (is(before, 'count') && is(after, 'thing'));
+  if (!isRate && !isOfOne && !has(clause, 'each')) return ONE;
 
   const counts = clause.flatMap(({ figure }, index) =>
     figure && is(clause[index], 'count') ? [{ value: figure.value, of: clause[index + 1] }] : [],

@@ -2,23 +2,37 @@ import { OTHER } from '@tillnote/core/categories';
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { pickCategory } from '../categories/pickCategory';
 import type { Direction } from './direction';
-import { has, is, type Part } from './part';
+import { has, is, type Part, textOf } from './part';
 import { LOCAL_MEANINGS } from './vocabulary/words';
 
 /** The built-in category that a clause's shape points to, where its words point to none. */
 function usualCategory(clause: Part[], { type, isStated }: Direction) {
   if (type === 'income') return has(clause, 'work') ? 'Services' : 'Sales';
   if (has(clause, 'buy', 'measure', 'container') && has(clause, 'thing')) return 'Stock';
-  // "Paid Sam 85".
-  const [name, price] = clause.filter((part) => !is(part, 'pay', 'speaker', 'joiner', 'date'));
-  const isToPerson = isStated && is(name, 'thing') && !is(name, 'sum') && is(price, 'price');
+  // "Paid Sam 85" or "paid Sam for the week".
+  const [name, next] = clause.filter(
+    (part) => !is(part, 'pay', 'speaker', 'joiner', 'article', 'date'),
+  );
+  const isToPerson =
+    isStated &&
+    is(name, 'thing') &&
+    !is(name, 'sum') &&
+    (is(next, 'price') || next?.word === 'for');
   return isToPerson ? 'Wages' : OTHER;
 }
 
-/** The words that say what a clause is about. "Including 20 VAT" does not make it tax. */
+/** What a clause is about. "Including 20 VAT" does not make it tax, nor "a box of" packaging. */
 function topicOf(clause: Part[], currency: string): string {
-  const topic = clause.filter((_, index) => !is(clause[index - 1], 'aside', 'including'));
-  return topic.map(({ word, text }) => LOCAL_MEANINGS.get(`${currency} ${word}`) ?? text).join(' ');
+  const topic = clause.filter((part, index) => {
+    const isPackaging = is(part, 'container') && clause[index + 1]?.word === 'of';
+    return !isPackaging && !is(clause[index - 1], 'aside', 'including');
+  });
+  return textOf(
+    topic.map((part) => ({
+      ...part,
+      text: LOCAL_MEANINGS.get(`${currency} ${part.word}`) ?? part.text,
+    })),
+  );
 }
 
 export function categoryOf(

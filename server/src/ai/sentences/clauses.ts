@@ -1,12 +1,16 @@
 import { has, is, type Part, PAYMENTS, type Tag, until, VERBS } from './part';
 import { isPause } from './sentence';
+import { HESITATIONS } from './vocabulary/numbers';
 
 /** What can follow a price and still belong to it, unless its clause has one already. */
 const TRAILERS: Tag[][] = [['date'], PAYMENTS, ['each']];
+const SECOND_THOUGHTS = [...HESITATIONS, 'or', 'maybe', 'now'];
 
 /** Whether a second price works on the first, as its total, its discount or a second guess. */
 function isSameEntry(between: Part[], after: Part[]): boolean {
   if (is(between.at(-1), 'less', 'times') && between.length === 1) return true;
+  if (between.length > 0 && between.every(({ word }) => SECOND_THOUGHTS.includes(word)))
+    return true;
   if (has(between, 'thing')) return false;
   if (has(between, 'total', 'less') || is(after[0], 'total')) return true;
   return !has([...between, ...after], 'thing', 'joiner', 'date', ...VERBS, ...PAYMENTS);

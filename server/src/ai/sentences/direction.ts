@@ -3,8 +3,8 @@ import type { AiContext } from '@tillnote/core/wire/ai';
 import { Phrases, wordsOf } from '../categories/phrases';
 import { WEIGHTS } from '../categories/pickCategory';
 import { MERCHANDISE } from '../categories/vocabulary/goods';
-import { has, is, type Part, PAYMENTS, textOf, until } from './part';
-import { leaningOf, statedType } from './verbs';
+import { has, is, type Part, PAYMENTS, says, textOf, until } from './part';
+import { type Leaning, leaningOf, statedType } from './verbs';
 
 export interface Direction {
   type: EntryType;
@@ -23,7 +23,8 @@ function suggestedType(clause: Part[]): EntryType | undefined {
   const linkAt = clause.findIndex(({ word }) => ['from', 'to', 'on'].includes(word));
   const object = clause[linkAt + 1];
   // "Milk from the farm" says where goods came from, not money.
-  const isOfGoods = clause.slice(0, linkAt).some((part) => is(part, 'thing') && !is(part, 'sum'));
+  const noun = clause.slice(0, linkAt).findLast((part) => is(part, 'thing'));
+  const isOfGoods = noun && !is(noun, 'sum') && !has(clause.slice(linkAt), 'customer');
   if (linkAt < 0 || isOfGoods || !object || is(object, 'date', ...PAYMENTS)) return undefined;
   if (clause[linkAt]?.word === 'from') return 'income';
   return priceAt < linkAt ? 'expense' : undefined;
@@ -32,8 +33,33 @@ function suggestedType(clause: Part[]): EntryType | undefined {
 /** "A scarf 18" is a sale. A shop's own buying is by the box or the kilo. */
 function isRetail(clause: Part[]): boolean {
   const isOnShelf = SHELF_GOODS.findAll(wordsOf(textOf(clause))).length > 0;
-  const isCounted = clause.some((part) => is(part, 'count') || ['a', 'an'].includes(part.word));
+  const isCounted = has(clause, 'count') || says(clause, 'a', 'an');
   return isOnShelf && isCounted && !has(clause, 'measure', 'container', 'payee', 'get');
+}
+
+/** "Table 4, 30" names who paid. The client in "taxi to the client" did not. */
+function isFromCustomer(clause: Part[], { income, expense }: Leaning): boolean {
+  const namesPayer = (parts: Part[]) =>
+    has(parts, 'customer') || (has(parts, 'label') && has(parts, 'numbered', 'numbering'));
+  const isOurCost = expense >= WEIGHTS.things && income < WEIGHTS.things;
+  return namesPayer(isOurCost ? until(clause, 'preposition') : clause);
+}
+
+/** "Got twine 4", "4 for the twine", or any unclear thing: a shop buys more kinds than it sells. */
+function isOddPurchase(clause: Part[], { income, expense }: Leaning): boolean {
+  const isByThePiece = has(clause, 'count') && !has(clause, 'measure', 'container');
+  const isUnclear =
+    has(clause, 'thing') && income < WEIGHTS.things && !isByThePiece && income === expense;
+  const isForOurs =
+    is(clause[0], 'price') && clause[1]?.word === 'for' && clause[2]?.word === 'the';
+  return isUnclear || isForOurs || says(clause, 'got');
+}
+
+/** "Sold a tea 3 and a stool for 20" carries its verb on. "Took 240 and rent 30" does not. */
+function continues(previous: Direction, clause: Part[], leaning: Leaning): boolean {
+  const strongest = Math.max(leaning.income, leaning.expense);
+  const fits = leaning[previous.type] > 0 || says(until(clause, 'price'), 'for');
+  return strongest === 0 || (previous.isSure && fits && strongest < WEIGHTS.names);
 }
 
 /** Whether money came in or went out. */
@@ -47,20 +73,12 @@ export function directionOf(
 
   const leaning = leaningOf(clause, categories);
   const suggested = suggestedType(clause);
-  if (previous && !suggested) {
-    // "Sold a tea 3 and a bun 2" carries its verb on. "Took 240 and rent 30" does not.
-    const strongest = Math.max(leaning.income, leaning.expense);
-    const fitsVerb = previous.isStated && leaning[previous.type] > 0 && strongest < WEIGHTS.names;
-    if (fitsVerb || strongest === 0) return previous;
-  }
+  if (previous && !suggested && continues(previous, clause, leaning)) return previous;
 
   if (suggested) leaning[suggested] += WEIGHTS.names;
-  // The client in "taxi to the client" is not the one who pays.
-  const isForCustomer =
-    leaning.expense >= WEIGHTS.things && !has(until(clause, 'preposition'), 'customer', 'label');
-  if (has(clause, 'customer', 'label') && !isForCustomer) leaning.income += WEIGHTS.things;
-  else if (isRetail(clause)) leaning.income += WEIGHTS.things;
-  else if (clause.some(({ word }) => word === 'got')) leaning.expense += WEIGHTS.hints;
+  if (isFromCustomer(clause, leaning) || isRetail(clause)) leaning.income += WEIGHTS.things;
+  else if (has(clause, 'payee')) leaning.expense += WEIGHTS.things;
+  else if (isOddPurchase(clause, leaning)) leaning.expense += WEIGHTS.hints;
   const lead = leaning.income - leaning.expense;
   return {
     type: lead >= 0 ? 'income' : 'expense',

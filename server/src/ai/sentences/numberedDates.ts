@@ -14,6 +14,7 @@ export type DateReader = (sentence: Sentence, at: number, outlook: Outlook) => R
 const MONTH_NAMES = Phrases.from(MONTHS);
 const YEAR_FIRST = /^\d{4}([/-])\d\d?\1\d\d?$/;
 const YEAR_LAST_OR_NONE = /^\d\d?(\/\d\d?|([/.-])\d\d?\2(\d\d){1,2})$/;
+const DOTTED = /^\d\d?\.\d\d?\./;
 
 /** "3rd" or "twenty first". */
 function readOrdinal(sentence: Sentence, at: number): Read<number> {
@@ -84,13 +85,15 @@ export const readMonthAndDay: DateReader = (sentence, at, outlook) => {
   return day && withYear(Number(month.value), day.value)(sentence, day.end, outlook);
 };
 
-/** "4/1", "04.01.2027" or "2027-01-04", but not "1/2 kilo". */
-export const readDigitDate: DateReader = ({ words, context }, at, outlook) => {
+/** "4/1", "on 4.1.", "04.01.2027" or "2027-01-04", but not "1/2 kilo". */
+export const readDigitDate: DateReader = ({ words, gaps, context }, at, outlook) => {
   const word = words[at] ?? '';
   const [first = 0, second = 0, third] = word.split(/\D/).map(Number);
   if (YEAR_FIRST.test(word))
     return { value: { day: dayFrom(first, second, third ?? 0) }, end: at + 1 };
-  if (!YEAR_LAST_OR_NONE.test(word) || phraseIs(words, at + 1, 'measure')) return null;
+  const isDotted = words[at - 1] === 'on' && DOTTED.test(word + gaps[at + 1]);
+  if (!(isDotted || YEAR_LAST_OR_NONE.test(word)) || phraseIs(words, at + 1, 'measure'))
+    return null;
 
   const isMonthFirst = second > 12 || (first <= 12 && dateOrderOf(context.locale) !== 'dmy');
   const [month, dayOfMonth] = isMonthFirst ? [first, second] : [second, first];

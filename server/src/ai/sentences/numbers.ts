@@ -2,7 +2,7 @@ import { parseAmount } from '@tillnote/core/money/parse';
 import { Phrases } from '../categories/phrases';
 import { type Exact, exact, ONE } from './exact';
 import { type Read, readPhrase, runOn, type Sentence, skip } from './sentence';
-import { CARDINALS, FRACTIONS, SCALES, ZEROS } from './vocabulary/numbers';
+import { CARDINALS, FRACTIONS, HESITATIONS, SCALES, ZEROS } from './vocabulary/numbers';
 
 const FRACTION_PHRASES = Phrases.from(FRACTIONS);
 /** Stands for digits that are no sum of money. It becomes a blank. */
@@ -83,7 +83,7 @@ function readImpliedOne({ words }: Sentence, at: number): Read<Exact> {
 function readRemainder(sentence: Sentence, at: number, scale: bigint): Read<Exact> {
   const fraction = readAddedFraction(sentence, at);
   if (fraction) return { value: fraction.value * scale, end: fraction.end };
-  const start = skip(sentence, at, 'and');
+  const start = skip(sentence, skip(sentence, at, 'and'), ...HESITATIONS);
   // Digits are a number of their own: "5k and 200 in tips".
   const isSpelt = runOn(sentence, at) && CARDINALS.has(sentence.words[start] ?? '');
   const rest = isSpelt ? readNumber(sentence, start, scale) : null;

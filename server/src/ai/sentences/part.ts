@@ -52,6 +52,9 @@ export const is = (part: Part | undefined, ...tags: Tag[]) =>
 
 export const has = (parts: Part[], ...tags: Tag[]) => parts.some((part) => is(part, ...tags));
 
+export const says = (parts: Part[], ...words: string[]) =>
+  parts.some(({ word }) => words.includes(word));
+
 /** The part after this one, unless a pause comes between them. */
 export const runOnFrom = (parts: Part[], index: number) =>
   isPause(parts[index + 1]?.gap) ? undefined : parts[index + 1];
@@ -62,4 +65,6 @@ export function until(parts: Part[], ...tags: Tag[]): Part[] {
   return end < 0 ? parts : parts.slice(0, end);
 }
 
-export const textOf = (parts: Part[]) => parts.map(({ text }) => text).join(' ');
+/** With a new line at each pause, which no phrase runs over. */
+export const textOf = (parts: Part[]) =>
+  parts.map(({ gap, text }) => (isPause(gap) ? '\n' : ' ') + text).join('');

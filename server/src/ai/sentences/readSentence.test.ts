@@ -44,6 +44,16 @@ test.each([
   ['a customer got a refund of 20', 'expense', 'Refunds'],
   ['refund from the supplier 20', 'income', 'Other'],
   ['sales tax 20', 'expense', 'Tax and licences'],
+  ['grommets 20', 'expense', 'Other'],
+  ['two grommets 20', 'income', 'Sales'],
+  ['two kilos of grommets 20', 'expense', 'Stock'],
+  ['a box of grommets 20', 'expense', 'Stock'],
+  ['summer order, paid 20', 'expense', 'Other'],
+  ['hinge repair 20 from a customer', 'income', 'Services'],
+  ['room rent from Jo 20', 'income', 'Other'],
+  ['paid the new girl 20', 'expense', 'Wages'],
+  ['Acme refunded 20', 'income', 'Other'],
+  ['wrong order, refunded 20', 'expense', 'Refunds'],
   ['spent 20', 'expense', 'Other'],
 ])('"%s" is %s under %s', (text, type, category) => {
   expect(read(text)).toMatchObject([{ type, category, amountMinor: 2000 }]);
@@ -59,6 +69,8 @@ test.each([
   ['20 for petrol 4 for parking', [-2000, -400]],
   ['salt and pepper 3 and fish 12', [-300, -1200]],
   ['sold a mug 8 and a candle 5', [800, 500]],
+  ['sold a mug for 8 and a ladder for 5', [800, 500]],
+  ['took 240 and milk 30', [24000, -3000]],
   ['took 240 and rent 30', [24000, -3000]],
   ['took 5k and 200 in tips', [500000, 20000]],
   ['took forty pounds and twenty in tips', [4000, 2000]],
@@ -132,5 +144,18 @@ test("any jumble of words gives valid drafts in the ledger's categories", () => 
       }
     }),
     { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('a few words said over and over, as a confused model writes them, are read to the end', () => {
+  const word = fc.constantFrom(
+    ...listOf('one, twenty, hundred, thousand, and, a, point, 3, sorry'),
+  );
+  fc.assert(
+    fc.property(fc.array(word, { minLength: 1, maxLength: 4 }), (words) => {
+      const drafts = read(`${`${words.join(' ')} `.repeat(100)}, and then paid 7 for rent`);
+      expect(drafts.at(-1)).toMatchObject({ amountMinor: 700, category: 'Rent' });
+    }),
+    { seed: 1, numRuns: 40 },
   );
 });

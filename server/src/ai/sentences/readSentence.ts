@@ -6,7 +6,7 @@ import { clausesOf } from './clauses';
 import { withCorrections } from './corrections';
 import { type Direction, directionOf } from './direction';
 import { noteOf } from './note';
-import { has, is, type Part, type SaidDate } from './part';
+import { has, is, type Part, type SaidDate, says } from './part';
 import { withRoles } from './roles';
 import { partsOf } from './scan';
 import { sentenceOf } from './sentence';
@@ -23,7 +23,7 @@ interface Entry {
 /** The day on which a clause happened. "Bought flour for Saturday" does not say. */
 function dateOf(clause: Part[]): SaidDate | undefined {
   const isPurpose = (index: number) =>
-    clause[index - 1]?.word === 'for' && has(clause, 'buy', 'pay');
+    clause[index - 1]?.word === 'for' && (has(clause, 'buy', 'pay') || says(clause, 'deposit'));
   return clause.find((part, index) => part.date && !isPurpose(index))?.date;
 }
 
@@ -33,7 +33,9 @@ function entriesOf(clauses: Part[][], context: AiContext): Entry[] {
   const entries: Entry[] = [];
   for (const clause of clauses) {
     const previous = entries.at(-1);
-    const direction = directionOf(clause, context, previous?.direction);
+    // "Took 240 and milk 30" is no list of things taken.
+    const isList = previous && (has(previous.subject, 'thing') || !has(clause, 'thing'));
+    const direction = directionOf(clause, context, isList ? previous.direction : undefined);
     const continues = previous?.direction === direction && !has(clause, 'thing');
     const date = dateOf(clause) ?? previous?.date ?? closingDate;
     entries.push({ clause, subject: continues ? previous.subject : clause, direction, date });

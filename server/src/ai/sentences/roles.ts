@@ -68,8 +68,9 @@ function isCount(setting: Setting): boolean {
   if (is(after, 'measure')) return true;
   if (!isWhole(figure.value) && !part.word.endsWith('half')) return false;
   if (is(after, ...UNITS) && !is(later[1], 'sum')) return true;
-  if (is(after, 'period')) return true;
-  // "4 at 3.50", "3 for 10", "a box of 12" and "latte x2".
+  if (is(after, 'period') || (after?.word === 'x' && is(later[1], 'thing'))) return true;
+  // "3 £10 vouchers", "4 at 3.50", "3 for 10", "a box of 12" and "latte x2".
+  if (after?.figure?.currency && is(later[1], 'thing') && !is(before, 'thing')) return true;
   if ((is(after, 'times') || after?.word === 'for') && is(later[1], 'price')) return true;
   if (before?.word === 'of' && is(earlier[1], 'container')) return true;
   if (before?.word === 'x' && !earlier[1]?.figure && priceFollows(setting)) return true;

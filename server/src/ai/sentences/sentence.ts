@@ -17,7 +17,7 @@ export interface Sentence {
 /** What a step read, and the position of the first token that it left. */
 export type Read<Value> = { value: Value; end: number } | null;
 
-const DIGITS = /(?:(?<![\p{L}\d.])\.)?\d+(?:[.,:/-]\d+)*(?:(?:st|nd|rd|th)\b)?/u;
+const DIGITS = /(?:(?<![\p{L}\d.])\.)?\d+(?:[.,:/-]\d+|['’]\d{3})*(?:(?:st|nd|rd|th)\b)?/u;
 const LETTERS = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*/u;
 const TOKEN = new RegExp(`(${DIGITS.source}|${LETTERS.source}|[\\p{Sc}&+@%#×*=])`, 'iu');
 

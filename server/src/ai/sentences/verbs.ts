@@ -1,6 +1,6 @@
 import type { EntryType } from '@tillnote/core/records';
-import { type Categories, rankCategories } from '../categories/pickCategory';
-import { GLUE, has, is, type Part, PAYMENTS, textOf, until, VERBS } from './part';
+import { type Categories, rankCategories, WEIGHTS } from '../categories/pickCategory';
+import { GLUE, has, is, type Part, PAYMENTS, says, textOf, until, VERBS } from './part';
 import { isPause } from './sentence';
 
 /** A verb's surroundings in its clause. */
@@ -12,7 +12,9 @@ interface Setting {
 }
 
 /** How strongly the things named point to each type. */
-export function leaningOf(parts: Part[], categories: Categories): Record<EntryType, number> {
+export type Leaning = Record<EntryType, number>;
+
+export function leaningOf(parts: Part[], categories: Categories): Leaning {
   const ranked = rankCategories(textOf(parts.filter((part) => !is(part, 'get'))), categories);
   const best = (type: EntryType) => ranked.find(({ category }) => category.type === type)?.score;
   return { income: best('income') ?? 0, expense: best('expense') ?? 0 };
@@ -24,10 +26,12 @@ const objectOf = ({ later }: Setting) =>
 /** "Jo paid" is a customer's doing, but "rent paid" is still the shop's. */
 function doerOf({ verb, earlier, categories }: Setting): 'shop' | 'customer' | 'payee' {
   const subject = until(earlier.toReversed(), 'joiner', ...VERBS).reverse();
-  if (has(subject, 'speaker') || !has(subject, 'thing')) return 'shop';
+  if (has(subject, 'speaker') || !has(subject, 'thing', 'count')) return 'shop';
   if (has(subject, 'payee')) return 'payee';
   if (has(subject, 'customer', 'label')) return 'customer';
   const { income, expense } = leaningOf(subject, categories);
+  // In "spring order, paid 90" the doer is left out.
+  if (isPause(verb.gap) && income < WEIGHTS.things) return 'shop';
   // Whatever is named in "coffee bought" was bought by the shop.
   return expense > (is(verb, 'buy') ? 0 : income) ? 'shop' : 'customer';
 }
@@ -67,7 +71,8 @@ function typeOfGetting(setting: Setting): EntryType | undefined {
   const before = setting.earlier.at(-1);
   const isOfMoney = is(objectOf(setting), 'price') || is(before, 'price');
   if (is(before, 'customer')) return isOfMoney ? 'expense' : 'income';
-  if (!isOfMoney) return undefined;
+  // "Had the drains cleared, 85."
+  if (!isOfMoney || (says(setting.earlier, 'had') && is(before, 'known'))) return undefined;
   const isFee = setting.later.some(({ word }) => /^(fees?|charges?|commission)$/.test(word));
   if (isFee && is(before, 'thing', ...PAYMENTS)) return 'expense';
   return is(before, 'payee') ? 'expense' : 'income';
@@ -94,7 +99,12 @@ function typeOfVerb(setting: Setting): EntryType | undefined {
 function typeOfRefund(clause: Part[]): EntryType | undefined {
   if (has(clause, 'us', 'payee')) return 'income';
   if (has(clause, 'customer')) return 'expense';
-  return has(clause, 'get') || clause.some(({ word }) => word === 'from') ? 'income' : undefined;
+  if (has(clause, 'get') || says(clause, 'from')) return 'income';
+  const verbAt = clause.findIndex(({ word }) => word === 'refunded');
+  if (verbAt < 0) return undefined;
+  // "Acme refunded 8", but "cake refunded 8".
+  const doer = isPause(clause[verbAt]?.gap) ? undefined : clause[verbAt - 1];
+  return is(doer, 'thing') && !is(doer, 'known') ? 'income' : 'expense';
 }
 
 /** Which way the first telling verb of a clause says that the money went. */

@@ -57,7 +57,7 @@ export const POINTERS = {
 };
 
 export const LOOKING = {
-  ahead: `due, will, ill, going to, gonna, upcoming, scheduled, expecting, to be paid, need to pay,
-    have to pay, payable`,
+  ahead: `due, will, ill, going to, gonna, upcoming, scheduled, expecting, to be paid,
+    need to pay, have to pay, payable, wants, expects, must pay`,
   back: 'was due, were due, been due, due to, due since',
 };

@@ -72,7 +72,8 @@ export const LEAST_BY_CATEGORY: Record<string, bigint> = {
 
 /** The same, for words that speak of a large sum whatever its category. */
 export const LEAST_BY_WORD = {
-  10: `took, made, earned, sales, till, invoice, invoiced, project, job, deposit, catering, wedding,
-    website, consulting, logo, photoshoot, stock, wholesaler, supplier, cash and carry, grant, loan`,
+  10: `took, made, earned, sales, till, invoice, invoiced, project, job, deposit, catering,
+    wedding, website, consulting, logo, photoshoot, stock, wholesaler, supplier, cash and carry,
+    grant, loan, furniture, sofa, wardrobe, bike, bicycle, laptop, guitar`,
   20: 'rent, payroll, salary, takings',
 };

@@ -22,6 +22,8 @@ export const ORDINALS = new Map([
 /** A zero among spoken digits: "four oh five". */
 export const ZEROS = listOf('oh, o, zero, nought');
 
+export const HESITATIONS = listOf('um, uh, er, erm, hmm');
+
 export const SCALES = new Map(
   Object.entries({
     hundred: 100n,

@@ -1,10 +1,12 @@
+import { HESITATIONS } from './numbers';
+
 // The words that give a sentence its shape, by what they do in it. Plurals are implied.
 
 const GLUE = {
-  filler: `um, uh, er, erm, hmm, ok, okay, so, well, right, yeah, yes, oh, hey, please, thanks,
-    thank you, just, like, add, log, record, enter, put down, note down, can you, about, around,
-    roughly, approximately, nearly, almost, only, exactly, another, again, already, earlier, now,
-    finally, i think, maybe, came back, due, will, ill, going to, gonna, need to`,
+  filler: `ok, okay, so, well, right, yeah, yes, oh, hey, please, thanks, thank you, just, like,
+    add, log, record, enter, put down, note down, can you, about, around, roughly, approximately,
+    nearly, almost, only, exactly, another, again, already, earlier, now, finally, i think, maybe,
+    came back, due, will, ill, going to, gonna, need to, ${HESITATIONS}`,
   article: 'a, an, the, some, my, our, his, her, their, this, that, these, those, all',
   speaker: 'i, we, ive, weve, im',
   us: 'me, us',
@@ -24,7 +26,7 @@ const AROUND_FIGURES = {
   period: 'day, night, week, month, quarter, year',
   container: `box, bag, sack, crate, case, carton, pack, packet, tray, tub, tin, can, jar, bottle,
     roll, ream, bunch, bundle, pair, set, piece, pc, pcs, unit, plate, portion, slice, loaves,
-    people, person, head, men, women, children, staff`,
+    people, person, head, men, women, children, staff, keg, barrel, drum, pallet, sleeve, bale`,
   /** A number before these is neither money nor a count. */
   size: `percent, per cent, am, pm, a m, p m, oclock, o clock, inch, cm, mm, foot, feet, ft, oz,
     ounce, watt, volt, gb, tier, ply, seater, star, year old, carat`,
@@ -39,13 +41,15 @@ const AROUND_FIGURES = {
   total: 'total, in total, totalling, totaling, altogether, all together, in all, thats, making',
   /** A sum after or before these is not the one that changed hands. */
   including: 'including, includes, incl, inc',
-  beforeAside: `of which, instead of, rather than, not, wasnt, out of,
-    of the, down from, reduced from, usually, normally, saved, still owes, still owe`,
-  afterAside: 'off, discount, change, outstanding, remaining, owing, to go, of that, of it',
+  beforeAside: `of which, instead of, rather than, not, wasnt, out of, of the, down from,
+    reduced from, usually, normally, saved, still owes, still owe, paid with a`,
+  afterAside: `off, discount, change, outstanding, remaining, owing, to go, of that, of it,
+    plus vat, plus tax, plus gst, before tax`,
   /** A number before these is money, not a count: "30 tips". */
   sum: `rent, wage, salary, pay, bonus, overtime, tip, takings, earnings, income, profit, fee,
     charge, rates, deposit, advance, refund, tax, vat, interest, commission, insurance, parking,
-    postage, petrol, diesel, fuel, gas, supplies, groceries, expense, utilities, sale`,
+    postage, petrol, diesel, fuel, gas, supplies, groceries, expense, utilities, sale, delivery,
+    shipping, labour, labor, electric, electricity`,
 };
 
 const DIRECTION = {
@@ -54,17 +58,20 @@ const DIRECTION = {
   pay: `paid, payed, pay, paying, spent, spend, gave, give, given, sent, transferred, settled,
     tipped, forked out, shelled out, splashed out, dropped, put, renewed, topped up, hired, donated,
     venmoed, wired, repaid`,
-  cost: 'cost, costing, set me back, set us back, went out, came out, money out, owe',
+  cost: 'cost, costing, set me back, set us back, went out, came out, money out, owe, gave back',
   charge: 'charged, billed, invoiced, deducted',
   earn: `earned, earnt, got paid, get paid, getting paid, i was paid, we were paid, ive been paid,
-    got tipped, came through, came in, come in, brought in, pulled in, took in, money in, cashed up, banked, credited`,
+    got tipped, came through, came in, come in, brought in, pulled in, took in, money in,
+    cashed up, banked, credited, was given, were given, been given, got given, cashed out`,
   /** Income when a sum follows, but not in "took a taxi" or "got milk". */
   get: 'got, get, took, take, taken, made, received, recieved, collected, did, done, cleared',
   /** Income when done to what is someone else's: "fixed a boiler". */
   work: `did, finished, completed, fixed, repaired, mended, serviced, cleaned, washed, painted,
     installed, fitted, built, designed, edited, wrote, taught, tutored, mowed, walked, delivered,
-    catered, altered, hemmed, stitched, translated, photographed, unblocked`,
-  income: 'income, revenue, sale, takings, earnings, turnover, payout, payment from, deposit from',
+    catered, altered, hemmed, stitched, translated, photographed, unblocked, replaced, groomed,
+    trimmed, styled, braided, waxed, shortened, restored, tuned, valeted, assembled, coached`,
+  income: `income, revenue, sale, takings, earnings, turnover, payout, payment from, deposit from,
+    check from, cheque from`,
   expense: 'expense, purchase, outgoing, payment to, invoice from, bill',
   refund: 'refund, refunded, reimbursed, returned, money back, credit note',
   customer: `customer, client, guest, regular, lady, woman, man, guy, bloke, gentleman, someone,
