@@ -13,6 +13,9 @@ import type { Term } from './reading/terms';
 import { Unanswerable } from './unanswerable';
 import { listed, sentences, Wording } from './wording';
 
+// A question becomes words, then terms, then a Query (reading/, with periods/ and vocabulary/).
+// The Query's intent picks one of answers/, which adds up with Books and speaks through Wording.
+
 const ANSWERS = { total, overview, count, average, breakdown, rank, mover, compare, share, trend };
 
 /** What the chat was last about, for a follow-up to build on. */

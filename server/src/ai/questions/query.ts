@@ -54,6 +54,12 @@ export interface Query {
   place?: number;
 }
 
+/** What a question says itself, before anything is taken from the one before. */
+export type Said = Omit<Query, 'intent'> & Partial<Pick<Query, 'intent'>>;
+
+export const namedOr = <Item>(named: Item[], otherwise: Item[]) =>
+  named.length > 0 ? named : otherwise;
+
 export const wholeOf = (measure: Measure): Subject => ({ measure, only: [], except: [] });
 
 export const categorySubject = (category: Category): Subject => ({

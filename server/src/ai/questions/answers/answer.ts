@@ -2,7 +2,7 @@ import { ALL_TIME } from '@tillnote/core/days';
 import type { AskResult } from '@tillnote/core/wire/ask';
 import type { Books } from '../books';
 import { overlap, type TimeUnit } from '../periods/period';
-import { wholeOf, type Grouping, type Measure, type Query, type Scope } from '../query';
+import { namedOr, wholeOf, type Grouping, type Measure, type Query, type Scope } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
 import { TIME_UNITS } from '../vocabulary/calendar';
 import type { Wording } from '../wording';
@@ -20,10 +20,9 @@ export function scopesOf({ subjects, periods, weekdays }: Query, usual: Measure)
   if ([subjects, periods, weekdays].filter(({ length }) => length > 1).length > 1) {
     throw tooTangled();
   }
-  const or = <Item>(items: Item[], fallback: Item) => (items.length > 0 ? items : [fallback]);
-  return or(subjects, wholeOf(usual)).flatMap((subject) =>
-    or(periods, ALL_TIME).flatMap((period) =>
-      or<Scope['weekdays']>(weekdays, undefined).map((days) => ({
+  return namedOr(subjects, [wholeOf(usual)]).flatMap((subject) =>
+    namedOr(periods, [ALL_TIME]).flatMap((period) =>
+      namedOr<Scope['weekdays']>(weekdays, [undefined]).map((days) => ({
         subject,
         period,
         weekdays: days,

@@ -80,9 +80,11 @@ export function breakdown(query: Query, desk: Desk): Answer {
   }
   const { amountMinor } = books.total(scope);
   const rows = grouping === 'category' ? inOrder(groups, true) : groups;
+  const largest = grouping === 'category' && rows.length > 1 && rows[0];
   return {
     text: sentences(
       `You ${say.deed(scope.subject, amountMinor)} ${say.during(scope)}.`,
+      largest && `The largest part was ${largest.name()}, at ${say.money(largest.amountMinor)}.`,
       rows.length > 0 && `Here it is by ${grouping}.`,
     ),
     figures: [say.figure(scope, amountMinor), ...rows.map((row) => figureOf(row, grouping))],

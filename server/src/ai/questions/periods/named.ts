@@ -1,24 +1,23 @@
-import { dayFrom } from '@tillnote/core/dateOrder';
-import { ALL_TIME, shiftDays, shiftMonths, weekOf, yearOf, type Day } from '@tillnote/core/days';
-import { Unanswerable } from '../unanswerable';
+import { ALL_TIME, shiftDays, weekOf, yearOf } from '@tillnote/core/days';
 import {
+  ALL_TIME_PHRASES,
+  LATELY_PHRASES,
   NAMED_DAYS,
   SEASONS,
-  SOUTHERN_REGIONS,
-  TAX_YEAR_STARTS,
   WEEKDAYS,
 } from '../vocabulary/calendar';
 import {
-  endingOn,
-  oneDay,
-  shiftPeriod,
-  startingOn,
-  unitAround,
-  weekdayOf,
-  yearNumber,
-  type Period,
-  type TimeUnit,
-} from './period';
+  dayOfLatestMonth,
+  daysOfMonth,
+  lastUnits,
+  latestWeekday,
+  namedDate,
+  namedMonths,
+  season,
+  taxYear,
+  weekdayOfWeek,
+} from './latest';
+import { endingOn, oneDay, startingOn, unitAround, yearNumber, type Period } from './period';
 import {
   COUNT,
   DAY_NUMBER,
@@ -33,88 +32,84 @@ import {
   WEEKDAY,
   YEAR,
   type Clock,
+  type Rule,
 } from './rule';
 
-const LEAP_CYCLE = 4;
+type Rules = Rule<Clock, Period>[];
+
+const LATELY_DAYS = 30;
 /** "More than 2000" is a sum of money. */
 const OLDEST_BARE_YEAR = 20;
 const ANY_WEEKDAY = `(?:(?:${WEEKDAYS.join('|')}) (?:plus |the )?)?`;
 const UP_TO = '(?:to|and|until|till|through) (?:the )?';
+const THIS = '(?:this|current|all(?! \\w+s )|(?:whole|entire)(?! \\w+ of))';
+const WHOLE = '(?:(?:calendar|whole|entire|full|complete|financial) )?';
 
-const regionOf = (locale: string) => new Intl.Locale(locale).region ?? '';
+/** "Tuesday last week" and "last week on Tuesday" come before "Tuesday" and "last week". */
+const DAYS_OF_A_WEEK: Rules = [
+  [
+    `${WEEKDAY} (?:of )?(last|this) week`,
+    ([name, which], clock) => weekdayOfWeek(name, which, clock),
+  ],
+  [
+    `(last|this) weeks? (?:on )?${WEEKDAY}`,
+    ([which, name], clock) => weekdayOfWeek(name, which, clock),
+  ],
+];
 
-/** The latest such date, today included. */
-function latestDate(month: number, dayOfMonth: number, today: Day): Day {
-  for (let yearsBack = 0; yearsBack <= LEAP_CYCLE; yearsBack++) {
-    const day = dayFrom(yearNumber(today) - yearsBack, month, dayOfMonth);
-    if (day && day <= today) return day;
-  }
-  throw new Unanswerable('That date is not in the calendar.');
-}
+/** "3 March", "the 1st to the 15th of May", "Boxing Day". */
+const DATES: Rules = [
+  [
+    `between (?:the )?${DAY_NUMBER} ${UP_TO}${DAY_NUMBER} (?:of )?${MONTH}`,
+    ([first, last, month], clock) => daysOfMonth([month, first, last], clock),
+  ],
+  [
+    `${DAY_NUMBER} (?!and)${UP_TO}${DAY_NUMBER} (?:of )?${MONTH}`,
+    ([first, last, month], clock) => daysOfMonth([month, first, last], clock),
+  ],
+  [`${MONTH} ${DAY_NUMBER} (?!and)${UP_TO}${DAY_NUMBER}`, daysOfMonth],
+  [`between ${MONTH} ${DAY_NUMBER} and ${DAY_NUMBER}`, daysOfMonth],
+  [
+    `${ANY_WEEKDAY}${DAY_NUMBER} (?:of )?${MONTH}`,
+    ([day, month], clock) => namedDate(monthNumber(month), numberOf(day), clock),
+  ],
+  [
+    `${ANY_WEEKDAY}${MONTH} (?:the )?${DAY_NUMBER}`,
+    ([month, day], clock) => namedDate(monthNumber(month), numberOf(day), clock),
+  ],
+  [
+    oneOf(Object.keys(NAMED_DAYS)),
+    ([name = ''], clock) => (NAMED_DAYS[name] ? namedDate(...NAMED_DAYS[name], clock) : null),
+  ],
+];
 
-const date = (month: number, dayOfMonth: number, { today }: Clock): Period => ({
-  ...oneDay(latestDate(month, dayOfMonth, today)),
-  yearless: true,
-});
+/** "March", "Q2", "summer", "last tax year", "2026". */
+const CALENDAR_PARTS: Rules = [
+  [`(?:month of )?${MONTH}`, ([month], clock) => namedMonths(monthNumber(month), 1, clock)],
+  [
+    `(?:q|quarter) ([1-4]|one|two|three|four)|${NTH} quarter`,
+    ([number, nth], clock) => namedMonths(numberOf(number ?? nth) * 3 - 2, 3, clock),
+  ],
+  ['h ([12])', ([half], clock) => namedMonths(numberOf(half) * 6 - 5, 6, clock)],
+  [oneOf(Object.keys(SEASONS)), ([name], clock) => season(name, clock)],
+  [
+    '(?:(last|previous)|this|current) (?:tax|financial|fiscal) year',
+    ([last], clock) => taxYear(last, clock),
+  ],
+  [
+    `(?:(?:calendar )?year )?${YEAR}`,
+    ([year], { today }) =>
+      yearNumber(today) - Number(year) > OLDEST_BARE_YEAR ? null : yearOf(`${year}-01-01`),
+  ],
+];
 
-const months = (first: number, count: number, { today }: Clock): Period => ({
-  ...startingOn(latestDate(first, 1, today), count, 'month'),
-  yearless: true,
-});
-
-function daysOfMonth([month, first, last]: (string | undefined)[], clock: Clock): Period | null {
-  const start = date(monthNumber(month), numberOf(first), clock);
-  const to = dayFrom(yearNumber(start.from), monthNumber(month), numberOf(last));
-  return to && to >= start.from ? { ...start, to } : null;
-}
-
-function dayOfLatestMonth(dayOfMonth: number, { today }: Clock): Period | null {
-  const month = shiftMonths(today, dayOfMonth > Number(today.slice(8)) ? -1 : 0);
-  const day = dayFrom(yearNumber(month), Number(month.slice(5, 7)), dayOfMonth);
-  return day ? oneDay(day) : null;
-}
-
-const latestWeekday = (name: string | undefined, upTo: Day) =>
-  shiftDays(upTo, -((weekdayOf(upTo) - WEEKDAYS.indexOf(name ?? '') + 7) % 7));
-
-function weekdayOfWeek(name: string | undefined, which: string | undefined, { today }: Clock) {
-  return oneDay(latestWeekday(name, unitAround(today, 'week', which === 'last' ? -1 : 0).to));
-}
-
-/** Days and weeks run up to today. Longer units are whole ones, as in "last month". */
-function lastUnits(count: number, unit: TimeUnit, today: Day): Period {
-  const rolls = unit === 'day' || unit === 'week';
-  if (rolls || (unit === 'month' && count === 1)) return endingOn(today, count, unit);
-  return endingOn(unitAround(today, unit === 'year' ? 'month' : unit, -1).to, count, unit);
-}
-
-function season(name: string | undefined, clock: Clock): Period {
-  const offset = SOUTHERN_REGIONS.includes(regionOf(clock.locale)) ? 6 : 0;
-  return months((((SEASONS[name ?? 'autumn'] ?? 1) + offset - 1) % 12) + 1, 3, clock);
-}
-
-function taxYear(which: string | undefined, { today, locale }: Clock): Period {
-  const start = TAX_YEAR_STARTS[regionOf(locale)];
-  if (!start) {
-    throw new Unanswerable('I do not know when your tax year starts. Name its months instead.', [
-      'What was my profit from April to March?',
-    ]);
-  }
-  const current = startingOn(latestDate(...start, today), 1, 'year');
-  return which ? shiftPeriod(current, -1, 'year') : current;
-}
-
-/** A period named in one piece: "last week", "3 March", "Q2", "the past 30 days". */
-export const readNamedPeriod = readerOf<Clock, Period>([
+/** "Yesterday", "this month", "two weeks ago", "the past 30 days". */
+const COUNTED_FROM_TODAY: Rules = [
   ['day before yesterday', (_, { today }) => oneDay(shiftDays(today, -2))],
   ['today|tonight', (_, { today }) => oneDay(today)],
   ['yesterday|last night', (_, { today }) => oneDay(shiftDays(today, -1))],
-  [
-    'all time|ever|lifetime|on record|since (?:i|we) (?:first )?(?:started|opened|began)(?: trading)?|since (?:opening|inception|day one)|from day one|since the (?:start|beginning)(?! of)',
-    () => ALL_TIME,
-  ],
-  ['recently|lately|these days', (_, { today }) => endingOn(today, 30, 'day')],
-  ['(?:(last|previous)|this|current) (?:tax|financial|fiscal) year', ([l], c) => taxYear(l, c)],
+  [oneOf(ALL_TIME_PHRASES), () => ALL_TIME],
+  [oneOf(LATELY_PHRASES), (_, { today }) => endingOn(today, LATELY_DAYS, 'day')],
   [
     `${UNIT} before last|last to last ${UNIT}`,
     ([unit, other], { today }) => unitAround(today, unitNamed(unit ?? other), -2),
@@ -129,56 +124,31 @@ export const readNamedPeriod = readerOf<Clock, Period>([
   ],
   [`(?:this )?past ${UNIT}`, ([unit], { today }) => lastUnits(1, unitNamed(unit), today)],
   ['(?:last|past|this) fortnight', (_, { today }) => endingOn(today, 2, 'week')],
-  [`${WEEKDAY} (?:of )?(last|this) week`, ([name, which], c) => weekdayOfWeek(name, which, c)],
-  [`(last|this) weeks? (?:on )?${WEEKDAY}`, ([which, name], c) => weekdayOfWeek(name, which, c)],
   [
-    `(?:this|current|all|whole(?! \\w+ of)|entire(?! \\w+ of)) (?:calendar |whole |entire )?${UNIT}(?<!all \\w+s)(?! 20\\d\\d)|${UNIT}(?= to date| so far)`,
-    ([unit, bare], { today }) => unitAround(today, unitNamed(unit ?? bare)),
+    `${THIS} ${WHOLE}${UNIT}(?! ${YEAR})`,
+    ([unit], { today }) => unitAround(today, unitNamed(unit)),
   ],
-  [
-    `last (?:full |complete |calendar |financial )?${UNIT}`,
-    ([unit], { today }) => unitAround(today, unitNamed(unit), -1),
-  ],
+  [`${UNIT}(?= to date| so far)`, ([unit], { today }) => unitAround(today, unitNamed(unit))],
+  [`last ${WHOLE}${UNIT}`, ([unit], { today }) => unitAround(today, unitNamed(unit), -1)],
+];
+
+/** "Friday", "the weekend", "the 3rd": these come last, since longer names begin with them. */
+const BARE_DAYS: Rules = [
   ['last weekend', (_, { today }) => endingOn(shiftDays(weekOf(today).from, -1), 2, 'day')],
   [
     '(?:this (?:past )?)?weekend',
     (_, { today }) => startingOn(latestWeekday('saturday', today), 2, 'day'),
   ],
-  [
-    `between (?:the )?${DAY_NUMBER} ${UP_TO}${DAY_NUMBER} (?:of )?${MONTH}`,
-    ([first, last, month], clock) => daysOfMonth([month, first, last], clock),
-  ],
-  [
-    `${DAY_NUMBER} (?!and)${UP_TO}${DAY_NUMBER} (?:of )?${MONTH}`,
-    ([first, last, month], clock) => daysOfMonth([month, first, last], clock),
-  ],
-  [`${MONTH} ${DAY_NUMBER} (?!and)${UP_TO}${DAY_NUMBER}`, daysOfMonth],
-  [`between ${MONTH} ${DAY_NUMBER} and ${DAY_NUMBER}`, daysOfMonth],
-  [
-    `${ANY_WEEKDAY}${DAY_NUMBER} (?:of )?${MONTH}`,
-    ([day, month], clock) => date(monthNumber(month), numberOf(day), clock),
-  ],
-  [
-    `${ANY_WEEKDAY}${MONTH} (?:the )?${DAY_NUMBER}`,
-    ([month, day], clock) => date(monthNumber(month), numberOf(day), clock),
-  ],
-  [`(?:month of )?${MONTH}`, ([month], clock) => months(monthNumber(month), 1, clock)],
-  [
-    `(?:q|quarter) ([1-4]|one|two|three|four)|${NTH} quarter`,
-    ([number, nth], clock) => months(numberOf(number ?? nth) * 3 - 2, 3, clock),
-  ],
-  ['h ([12])', ([half], clock) => months(numberOf(half) * 6 - 5, 6, clock)],
-  [oneOf(Object.keys(SEASONS)), ([name], clock) => season(name, clock)],
-  [
-    oneOf(Object.keys(NAMED_DAYS)),
-    ([name = ''], clock) => (NAMED_DAYS[name] ? date(...NAMED_DAYS[name], clock) : null),
-  ],
   [`last ${WEEKDAY}`, ([name], { today }) => oneDay(latestWeekday(name, shiftDays(today, -1)))],
   [`(?:this (?:past )?)?${WEEKDAY}`, ([name], { today }) => oneDay(latestWeekday(name, today))],
-  [
-    `(?:(?:calendar )?year )?${YEAR}`,
-    ([year], { today }) =>
-      yearNumber(today) - Number(year) > OLDEST_BARE_YEAR ? null : yearOf(`${year}-01-01`),
-  ],
   [NTH, ([day], clock) => dayOfLatestMonth(numberOf(day), clock)],
+];
+
+/** A period named in one piece. */
+export const readNamedPeriod = readerOf([
+  ...DAYS_OF_A_WEEK,
+  ...DATES,
+  ...CALENDAR_PARTS,
+  ...COUNTED_FROM_TODAY,
+  ...BARE_DAYS,
 ]);

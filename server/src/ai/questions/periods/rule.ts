@@ -28,10 +28,14 @@ export const unitNamed = (name = ''): TimeUnit => TIME_UNITS.find((unit) => unit
 
 const POSSESSIVE = '(?: ?s)?';
 
-type Builder<Input, Value> = (groups: (string | undefined)[], input: Input) => Value | null;
+/** A pattern, and what its groups mean. A meaning of null passes the text to the next rule. */
+export type Rule<Input, Value> = [
+  pattern: string,
+  build: (groups: (string | undefined)[], input: Input) => Value | null,
+];
 
 /** Makes a reader from patterns. The first that fits the start of the text wins. */
-export function readerOf<Input, Value>(rules: [pattern: string, build: Builder<Input, Value>][]) {
+export function readerOf<Input, Value>(rules: Rule<Input, Value>[]) {
   const compiled = rules.map(([pattern, build]) => ({
     pattern: new RegExp(`^(?:the )?(?:${pattern})${POSSESSIVE} `),
     build,

@@ -3,14 +3,12 @@ import { listOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
 import { ORDERS, type Category, type Query } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
+import { SMALL_WORDS } from '../vocabulary/filler';
 import { COMMANDS } from '../vocabulary/outOfScope';
 import { namesSubject } from './subjects';
 import { hasCue, isUnknown, mentions, says, type Term } from './terms';
 
 const MOST_WORDS_QUOTED = 3;
-const SMALL_WORDS =
-  listOf(`a, an, the, my, our, it, all, both, any, new, everything, anything, stuff,
-  things, in, for, over, during, most, least, overall, total, business, running, getting`);
 
 export const notAboutTheBooks = () =>
   new Unanswerable('I can answer questions about your income, expenses and profit.');
@@ -21,7 +19,8 @@ function isThingBought(term: Term, before: Term[]): boolean {
     before.at(-1)?.words.at(-1) === 'on' && mentions(before.slice(-2), 'paying');
   if (!followsSpentOn || !term.cues || namesSubject(term)) return false;
   return (
-    !hasCue(term, 'asking', 'and', 'per', 'breakdown', 'followUp') && !says([term], ...SMALL_WORDS)
+    !hasCue(term, 'asking', 'and', 'per', 'breakdown', 'followUp') &&
+    !says([term], ...listOf(SMALL_WORDS))
   );
 }
 

@@ -43,6 +43,11 @@ export const TAX_YEAR_STARTS: Record<string, [month: number, day: number]> = {
   IE: [1, 1],
 };
 
+export const ALL_TIME_PHRASES = listOf(`all time, ever, lifetime, on record, since opening,
+  since inception, since day one, from day one`);
+
+export const LATELY_PHRASES = listOf('recently, lately, these days');
+
 /** Other words of the period rules that are worth mending when misspelt. */
 export const PERIOD_WORDS = `today, yesterday, this, last, past, previous, since, between, from,
   until, through, before, after, weekend, fortnight, beginning, start, christmas, first, second`;

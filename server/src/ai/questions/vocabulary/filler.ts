@@ -44,7 +44,7 @@ export const FILLER = {
     put down, sheet, statement, data, info, information, details, position, situation, status,
     picture, story, damage, stuff, related, wise, terms, side, front`,
   time: `time, period, timeframe, time frame, range, span, course, stretch, duration, calendar,
-    dated, inclusive, day to day, end, just gone, just ended, just finished`,
+    dated, inclusive, day to day, end, just gone`,
   plainVerbs: `get, got, gotten, getting, go, goes, going, gone, went, come, came, gave, given,
     give back, gave back, hand out, handed out, issue, issued, put, use, used, run, ran, running,
     operating, turn, turned, turn out, turned out, worked out, pan out, end up, ended, ended up,
@@ -54,3 +54,7 @@ export const FILLER = {
     seen, showing, shown, looking, looked, like, been like, has it been, far, fared, shape up,
     shaped up, shaping up, get on, got on, getting on, holding up, dey, don`,
 };
+
+/** After "spent on", these alone say nothing. Any other word names what was bought. */
+export const SMALL_WORDS = `a, an, the, my, our, it, all, both, any, new, everything, anything,
+  stuff, things, in, for, over, during, most, least, overall, total, business, running, getting`;

@@ -3,6 +3,8 @@ const COSTS = '(?:costs|expenses|bills|outgoings|overheads|spending)';
 const MONEY = `(?:${COSTS}|money|cash|budget|income|takings|profits?)`;
 const QUESTION_WORD = '(?:whats?|how|which|when|where|if|whether|for|about)';
 const WONDERING = '(?:asks|asking|asked|know|wondering|remember|recall|sure|forgotten|track of)';
+const JUST_OVER = '(?:(?:thats?|which) (?:has )?)?just (?:gone|ended|finished|passed|past)';
+const BEFORE_A_DAY = '(on|since|before|after|from|until|to|of|between|and)';
 
 /** Turns of phrase whose words mislead one by one, each with a plainer way to say it. */
 export const IDIOMS: [pattern: string, plainer: string][] = [
@@ -18,12 +20,12 @@ export const IDIOMS: [pattern: string, plainer: string][] = [
   ['goods', 'merchandise'],
   ['(more|less|better|worse|higher|lower) then', '$1 than'],
 
+  [`(?:the |this )?(week|weekend|month|quarter|year|\\w+day) ${JUST_OVER}`, 'last $1'],
+  ['since (?:i|we) (?:first )?(?:started|opened|began)(?: trading)?', 'since opening'],
+  ['since the (?:start|beginning)(?! of)', 'since opening'],
   ['(last|this|in the|during the) fall', '$1 autumn'],
-  ['(on|since|before|after|from|until|to|of) christmas(?! day| eve)', '$1 christmas day'],
-  [
-    '(on|since|before|after|from|until|to) (?:the )?new years?(?!s? day|s? eve)',
-    '$1 new years day',
-  ],
+  [`${BEFORE_A_DAY} christmas(?! day| eve| week)`, '$1 christmas day'],
+  [`${BEFORE_A_DAY} (?:the )?new years?(?!s? day|s? eve)`, '$1 new years day'],
   ['christmas week', 'week of christmas day'],
   ['(?:a )?couple(?: of)?', '2'],
   ['few', '3'],

@@ -1,0 +1,90 @@
+import { dayFrom } from '@tillnote/core/dateOrder';
+import { shiftDays, shiftMonths, type Day } from '@tillnote/core/days';
+import { Unanswerable } from '../unanswerable';
+import { SEASONS, SOUTHERN_REGIONS, TAX_YEAR_STARTS, WEEKDAYS } from '../vocabulary/calendar';
+import {
+  endingOn,
+  oneDay,
+  shiftPeriod,
+  startingOn,
+  unitAround,
+  weekdayOf,
+  yearNumber,
+  type Period,
+  type TimeUnit,
+} from './period';
+import { monthNumber, numberOf, type Clock } from './rule';
+
+// A name such as "March", "the 3rd" or "summer" means the latest one that has begun.
+
+const LEAP_CYCLE = 4;
+
+const regionOf = (locale: string) => new Intl.Locale(locale).region ?? '';
+
+/** The latest such date, today included. */
+function latestDate(month: number, dayOfMonth: number, today: Day): Day {
+  for (let yearsBack = 0; yearsBack <= LEAP_CYCLE; yearsBack++) {
+    const day = dayFrom(yearNumber(today) - yearsBack, month, dayOfMonth);
+    if (day && day <= today) return day;
+  }
+  throw new Unanswerable('That date is not in the calendar.');
+}
+
+export const namedDate = (month: number, dayOfMonth: number, { today }: Clock): Period => ({
+  ...oneDay(latestDate(month, dayOfMonth, today)),
+  yearless: true,
+});
+
+export const namedMonths = (first: number, count: number, { today }: Clock): Period => ({
+  ...startingOn(latestDate(first, 1, today), count, 'month'),
+  yearless: true,
+});
+
+export function daysOfMonth(
+  [month, first, last]: (string | undefined)[],
+  clock: Clock,
+): Period | null {
+  const start = namedDate(monthNumber(month), numberOf(first), clock);
+  const to = dayFrom(yearNumber(start.from), monthNumber(month), numberOf(last));
+  return to && to >= start.from ? { ...start, to } : null;
+}
+
+export function dayOfLatestMonth(dayOfMonth: number, { today }: Clock): Period | null {
+  const month = shiftMonths(today, dayOfMonth > Number(today.slice(8)) ? -1 : 0);
+  const day = dayFrom(yearNumber(month), Number(month.slice(5, 7)), dayOfMonth);
+  return day ? oneDay(day) : null;
+}
+
+export const latestWeekday = (name: string | undefined, upTo: Day) =>
+  shiftDays(upTo, -((weekdayOf(upTo) - WEEKDAYS.indexOf(name ?? '') + 7) % 7));
+
+export function weekdayOfWeek(
+  name: string | undefined,
+  which: string | undefined,
+  { today }: Clock,
+) {
+  return oneDay(latestWeekday(name, unitAround(today, 'week', which === 'last' ? -1 : 0).to));
+}
+
+/** Days and weeks run up to today. Longer units are whole ones, as in "last month". */
+export function lastUnits(count: number, unit: TimeUnit, today: Day): Period {
+  const rolls = unit === 'day' || unit === 'week';
+  if (rolls || (unit === 'month' && count === 1)) return endingOn(today, count, unit);
+  return endingOn(unitAround(today, unit === 'year' ? 'month' : unit, -1).to, count, unit);
+}
+
+export function season(name: string | undefined, clock: Clock): Period {
+  const offset = SOUTHERN_REGIONS.includes(regionOf(clock.locale)) ? 6 : 0;
+  return namedMonths((((SEASONS[name ?? 'autumn'] ?? 1) + offset - 1) % 12) + 1, 3, clock);
+}
+
+export function taxYear(which: string | undefined, { today, locale }: Clock): Period {
+  const start = TAX_YEAR_STARTS[regionOf(locale)];
+  if (!start) {
+    throw new Unanswerable('I do not know when your tax year starts. Name its months instead.', [
+      'What was my profit from April to March?',
+    ]);
+  }
+  const current = startingOn(latestDate(...start, today), 1, 'year');
+  return which ? shiftPeriod(current, -1, 'year') : current;
+}
