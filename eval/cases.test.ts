@@ -4,24 +4,25 @@ import * as imports from './imports';
 import { contextOf } from './kind';
 import * as questions from './questions';
 
-function missesOf(name, kind) {
+async function missesOf(name, kind) {
   const resolve = (file) => path.join(__dirname, 'cases', name, file);
   const runCase = kind.load();
-  return readFileSync(resolve('cases.jsonl'), 'utf8')
+  const outcomes = readFileSync(resolve('cases.jsonl'), 'utf8')
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line))
-    .map((fields) => runCase({ fields, context: contextOf(fields), resolve }))
+    .map((fields) => runCase({ fields, context: contextOf(fields), resolve }));
+  return (await Promise.all(outcomes))
     .map(({ label, verdicts }) => `${Object.values(verdicts)}: ${label}`)
     .filter((line) => !line.startsWith('right'));
 }
 
-test('every sample question is answered or declined rightly, but for one known blank', () => {
-  expect(missesOf('questions', questions)).toEqual([
+test('every sample question is answered or declined rightly, but for one known blank', async () => {
+  expect(await missesOf('questions', questions)).toEqual([
     'blank: how much cash did the business generate in june',
   ]);
 });
 
-test('every sample file is read rightly, or asked about where it must be', () => {
-  expect(missesOf('imports', imports)).toEqual([]);
+test('every sample file is read rightly, or asked about where it must be', async () => {
+  expect(await missesOf('imports', imports)).toEqual([]);
 });

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 import type { EntryType } from '@tillnote/core/records';
 import { z } from 'zod';
+import { pacer } from '../app/src/services/import/pace';
+import { withAnswers } from '../app/src/services/import/reader/question';
 import { readStatement } from '../app/src/services/import/reader/readStatement';
 import type { ReadEntry, Setting } from '../app/src/services/import/reader/statement';
 import { readTable } from '../app/src/services/import/reader/table';
@@ -22,9 +24,12 @@ const caseSchema = z.object({
     .optional(),
 });
 
-function readFile(path: string, setting: Setting) {
+async function readFile(path: string, setting: Setting) {
   try {
-    const read = readStatement(readTable(readFileSync(path)), setting);
+    const rows = await readTable(readFileSync(path));
+    const read = await withAnswers({}, (ask) =>
+      readStatement(rows, { ...setting, ask, pace: pacer() }),
+    );
     if ('question' in read) return { entries: [], asks: read.question.text };
     const { entries, leftOut } = read;
     const asks = entries.length === 0 ? (leftOut[0]?.reason ?? 'Nothing to import.') : null;
@@ -52,9 +57,9 @@ function summaryOf(entries: ReadEntry[]) {
 
 export const load =
   (): RunCase =>
-  ({ fields, context, resolve }) => {
+  async ({ fields, context, resolve }) => {
     const { file, expect } = caseSchema.parse(fields);
-    const line = readFile(resolve(file), context);
+    const line = await readFile(resolve(file), context);
     const summary = summaryOf(line.entries);
     const { asks: shouldAsk, ...figures } = expect ?? {};
     const isAsExpected = !shouldAsk && isDeepStrictEqual(summary, { ...summary, ...figures });

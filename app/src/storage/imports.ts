@@ -1,12 +1,15 @@
 import type { DayRange } from '@tillnote/core/days';
 import { and, between, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { isAnyOf } from './bulk';
 import type { Reader, Writer } from './database';
-import { findRecords, stateAfterEdit } from './records';
+import { editRecords, selectRecords } from './records';
 import { entries, type Entry, type Ledger } from './schema';
 import { storedValue } from './storedValue';
 
 // An import is nothing but the entries that carry its id, so it syncs and restores with them.
+
+const ENTRIES_A_PAGE = 1000;
 
 const noteSchema = z.object({
   id: z.string(),
@@ -48,12 +51,32 @@ export async function listImports(db: Reader, ledgerId: string): Promise<PastImp
   }));
 }
 
-/** An entry deleted by hand still counts, so it stays deleted. One that was undone may come again. */
-export async function takenIds(db: Reader, ledgerId: string, ids: string[]): Promise<Set<string>> {
-  const found = [...(await findRecords(db, ledgerId, 'entry', ids)).values()];
-  const wasUndone = ({ deleted, source, importId }: Entry) =>
-    deleted && source === 'import' && !importId;
-  return new Set(found.filter((entry) => !wasUndone(entry)).map(({ id }) => id));
+export interface Imported {
+  id: string;
+  importId: string | null;
+  /** Its row may come again. One that was deleted by hand stays deleted. */
+  wasUndone: boolean;
+}
+
+/** The entries that have these ids, deleted ones too. */
+export async function findImported(db: Reader, ledgerId: string, ids: string[]) {
+  const { id, importId, deleted, source } = entries;
+  const wasUndone = sql`${deleted} and ${source} = 'import' and ${importId} is null`.mapWith(
+    Boolean,
+  );
+  const found = await db
+    .select({ id, importId, wasUndone })
+    .from(entries)
+    .where(and(eq(entries.ledgerId, ledgerId), isAnyOf(id, ids)));
+  return new Map<string, Imported>(found.map((entry) => [entry.id, entry]));
+}
+
+export function importedByDay(db: Reader, ledgerId: string, importId: string) {
+  return db
+    .select({ date: entries.date, count: count() })
+    .from(entries)
+    .where(and(eq(entries.ledgerId, ledgerId), eq(entries.importId, importId)))
+    .groupBy(entries.date);
 }
 
 export function entriesBetween(db: Reader, ledgerId: string, { from, to }: DayRange) {
@@ -67,14 +90,12 @@ export function entriesBetween(db: Reader, ledgerId: string, { from, to }: DayRa
 }
 
 export async function deleteImported(tx: Writer, ledger: Ledger, importId: string): Promise<void> {
-  await tx
-    .update(entries)
-    .set({
-      deleted: true,
-      importId: null,
-      updatedAt: sql`max(${tx.now}, ${entries.updatedAt} + 1)`,
-      syncState: stateAfterEdit(ledger),
-      syncError: null,
-    })
-    .where(and(eq(entries.ledgerId, ledger.id), eq(entries.importId, importId)));
+  const where = eq(entries.importId, importId);
+  let page: Entry[] = [];
+  do {
+    const afterId = page.at(-1)?.id;
+    page = await selectRecords(tx, ledger.id, 'entry', { where, afterId, limit: ENTRIES_A_PAGE });
+    const undone = page.map((entry) => ({ ...entry, deleted: true, importId: null }));
+    await editRecords(tx, ledger, 'entry', undone);
+  } while (page.length === ENTRIES_A_PAGE);
 }

@@ -5,15 +5,6 @@ import { ImportScreen } from './ImportScreen';
 
 jest.mock('../../device/pickFile', () => ({ pickFile: jest.fn() }));
 
-// A phone has no Buffer, and the decoder picks its implementation by that.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = nodeBuffer;
-  return decoder;
-});
-
 async function choose(text, size = text.length) {
   const read = jest.fn(async () => new Uint8Array(Buffer.from(text, 'latin1')));
   const file = { name: 'bank.csv', size, read, close: jest.fn() };

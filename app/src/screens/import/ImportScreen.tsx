@@ -76,7 +76,10 @@ export function ImportScreen() {
     <Page title={TITLE} subtitle={ledger.name}>
       <MessageCard {...introOf(step)}>
         {step.kind === 'reading' ? (
-          <Progress label="Reading the file…" />
+          <>
+            <Progress label="Reading the file…" share={step.share} />
+            <Button pill kind="neutral" label="Cancel" onPress={cancel} />
+          </>
         ) : (
           <Button
             pill

@@ -1,4 +1,6 @@
-import { firstChoices, payeesOf, rowsToImport, withCategory, withRows } from './import.model';
+import { pacer } from '../../services/import/pace';
+import { payeesOf } from '../../services/import/payees';
+import { firstChoices, rowsToImport, withCategory, withRows } from './import.model';
 import { warningsOf } from './import.view';
 
 const row = (payee, amountMinor, type = 'expense') => ({ payee, amountMinor, type, category: '' });
@@ -8,7 +10,6 @@ const ROWS = [
   row('Savings', 9000),
   row('SUMUP PAYOUT 17', 800, 'income'),
 ];
-const PAYEES = payeesOf(ROWS);
 const PREVIEW = {
   candidates: ROWS,
   leftOut: [],
@@ -19,8 +20,12 @@ const PREVIEW = {
 };
 const NO_CHOICES = firstChoices(PREVIEW);
 
+beforeAll(async () => {
+  PREVIEW.payees = await payeesOf(ROWS, pacer());
+});
+
 test('rows that differ only in a reference are one payee, and the largest comes first', () => {
-  expect(PAYEES.map(({ name, rows }) => [name, rows.length])).toEqual([
+  expect(PREVIEW.payees.map(({ name, rows }) => [name, rows.length])).toEqual([
     ['Savings', 1],
     ['DAIRY', 2],
     ['SUMUP PAYOUT', 1],
@@ -28,12 +33,16 @@ test('rows that differ only in a reference are one payee, and the largest comes 
 });
 
 test('what is imported follows the rows left out and the categories picked', () => {
-  const choices = withCategory(withRows(NO_CHOICES, ROWS.slice(1), false), PAYEES[1], 'Stock');
-  expect(rowsToImport(PAYEES, choices)).toEqual([{ ...ROWS[0], category: 'Stock' }]);
+  const choices = withCategory(
+    withRows(NO_CHOICES, ROWS.slice(1), false),
+    PREVIEW.payees[1],
+    'Stock',
+  );
+  expect(rowsToImport(PREVIEW, choices)).toEqual([{ ...ROWS[0], category: 'Stock' }]);
 });
 
 test('card payouts are offered for leaving out only where sales were typed in', () => {
-  const warn = (hasTypedIncome) => warningsOf({ ...PREVIEW, hasTypedIncome }, PAYEES, NO_CHOICES);
+  const warn = (hasTypedIncome) => warningsOf({ ...PREVIEW, hasTypedIncome }, NO_CHOICES);
   expect(warn(true)).toMatchObject([{ tone: 'warn', leaveOut: [ROWS[3]] }]);
   expect(warn(false)).toEqual([{ tone: 'muted', message: expect.stringContaining('count twice') }]);
 });

@@ -1,15 +1,17 @@
 import { OTHER } from '@tillnote/core/categories';
 import { countOf } from '@tillnote/core/text';
-import type { Candidate, Preview } from '../../services/import/previewImport';
+import type { Payee } from '../../services/import/payees';
+import type { Preview } from '../../services/import/previewImport';
 import type { LeftOutRow } from '../../services/import/reader/statement';
-import { bankedSalesOf, keptOf, type Choices, type Payee } from './import.model';
+import type { Candidate } from '../../services/import/repeats';
+import { keptOf, type Choices } from './import.model';
 
 export type ListName = 'payees' | 'rows' | 'lookAlikes' | 'skipped';
 export type ListItem = Payee | Candidate | LeftOutRow;
 
-export function listsOf(preview: Preview, payees: Payee[]) {
+export function listsOf(preview: Preview) {
   const lists: { value: ListName; label: string; items: ListItem[] }[] = [
-    { value: 'payees', label: 'Payees', items: payees },
+    { value: 'payees', label: 'Payees', items: preview.payees },
     { value: 'rows', label: 'Rows', items: preview.candidates },
     { value: 'lookAlikes', label: 'Similar', items: [...preview.lookAlikes.keys()] },
     { value: 'skipped', label: 'Skipped', items: preview.leftOut },
@@ -28,11 +30,12 @@ export interface Warning {
 const rows = (count: number, one: string, many: string) =>
   countOf(count, `row ${one}`, `rows ${many}`);
 
-export function warningsOf(preview: Preview, payees: Payee[], choices: Choices): Warning[] {
-  const { candidates, alreadyIn, leftOut, hasTypedIncome, untickedBefore } = preview;
+export function warningsOf(preview: Preview, choices: Choices): Warning[] {
+  const { candidates, payees, alreadyIn, leftOut, hasTypedIncome, untickedBefore } = preview;
   const unreadable = leftOut.filter(({ isUnreadable }) => isUnreadable).length;
   const lookAlikes = keptOf([...preview.lookAlikes.keys()], choices);
-  const banked = hasTypedIncome ? keptOf(bankedSalesOf(payees), choices) : [];
+  const payouts = hasTypedIncome ? payees.filter(({ isBankedSales }) => isBankedSales) : [];
+  const banked = payouts.flatMap((payee) => keptOf(payee.rows, choices));
   const warnings: Warning[] = [];
 
   if (unreadable > 0) {

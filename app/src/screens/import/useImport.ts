@@ -1,12 +1,13 @@
 import { explainError } from '@tillnote/core/refusal';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useLedger } from '../../context/ledgers';
 import { useRuntime } from '../../context/runtime';
 import { pickFile } from '../../device/pickFile';
 import { useTask } from '../../hooks/useTask';
-import { breathe } from '../../services/import/batches';
-import { previewImport, type Candidate } from '../../services/import/previewImport';
+import { pacer, READING_STAGES, type Pace } from '../../services/import/pace';
+import { previewImport } from '../../services/import/previewImport';
 import { checkFileSize, readTable } from '../../services/import/reader/table';
+import type { Candidate } from '../../services/import/repeats';
 import { saveImport } from '../../services/import/saveImport';
 import type { ImportStep, OpenFile } from './import.model';
 
@@ -15,29 +16,36 @@ export function useImport() {
   const ledger = useLedger();
   const [step, setStep] = useState<ImportStep>({ kind: 'choosing' });
   const [savedShare, setSavedShare] = useState(0);
+  const reading = useRef<AbortController>(null);
+  useEffect(() => () => reading.current?.abort(), []);
 
-  async function read(open: () => Promise<OpenFile>) {
-    setStep({ kind: 'reading' });
-    await breathe();
+  async function read(open: (pace: Pace) => Promise<OpenFile>) {
+    reading.current = new AbortController();
+    const { signal } = reading.current;
+    const show = (next: ImportStep) => !signal.aborted && setStep(next);
+    const onProgress = (share: number) => show({ kind: 'reading', share });
+    const pace = pacer(READING_STAGES, { onProgress, signal });
+    onProgress(0);
     try {
-      const file = await open();
-      const result = await previewImport(runtime, ledger, file.rows, file.answers);
-      setStep(
+      const file = await open(pace);
+      const result = await previewImport(runtime, ledger, file.rows, file.answers, pace);
+      show(
         'question' in result
           ? { kind: 'asking', file, ...result }
           : { kind: 'previewing', file, preview: result },
       );
     } catch (error) {
-      setStep({ kind: 'refused', reason: explainError(error) });
+      show({ kind: 'refused', reason: explainError(error) });
     }
   }
 
   const choosing = useTask(async () => {
     const picked = await pickFile();
     if (!picked) return;
-    await read(async () => {
+    await read(async (pace) => {
       checkFileSize(picked.size);
-      return { name: picked.name, rows: readTable(await picked.read(0, picked.size)), answers: {} };
+      const rows = await readTable(await picked.read(0, picked.size), pace);
+      return { name: picked.name, rows, answers: {} };
     });
     await picked.close();
   });
@@ -64,6 +72,9 @@ export function useImport() {
     answer: answering.run,
     save: saving.run,
     savedShare: saving.busy ? savedShare : undefined,
-    cancel: () => setStep({ kind: 'choosing' }),
+    cancel() {
+      reading.current?.abort();
+      setStep({ kind: 'choosing' });
+    },
   };
 }

@@ -18,6 +18,15 @@ test.each([
   ...['007', '1/2', '12:30 pm', '1E5', '3 March', '£4.50', 'TRUE', '#N/A'],
 ])('%j is marked as text for a spreadsheet', (text) => expect(guardText(text)).toBe(`'${text}`));
 
+test.each([
+  ['de-DE', '3. Mai'],
+  ['de-DE', 'Okt 26'],
+  ['fr-FR', '3 févr. 2026'],
+  ['es-ES', '5 de mayo'],
+  ['ja-JP', '3月5日'],
+  ['ar-EG', '١٢٣٫٥٠'],
+])('in %s, so is %j', (locale, text) => expect(guardText(text, locale)).toBe(`'${text}`));
+
 test.each(['', 'Milk', '2 trays', 'March rent', 'Invoice 007', '#12', 'a = b'])(
   '%j is left as it is',
   (text) => expect(guardText(text)).toBe(text),

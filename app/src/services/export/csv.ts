@@ -1,5 +1,6 @@
 import { decimalMarkOf } from '@tillnote/core/money/format';
 import Papa from 'papaparse';
+import { looksLikeValue } from './looksLikeValue';
 
 export interface CsvDialect {
   delimiter: ',' | ';';
@@ -25,17 +26,10 @@ export function csvLines(rows: readonly (readonly string[])[], delimiter = ','):
 }
 
 const FORMULA_START = /^(['\t\r\n]|\s*[=+\-@＝＋－＠])/;
-const CONSTANT = /^\s*(true|false|wahr|falsch|vrai|faux|#[a-z/0]+[!?]?)\s*$/i;
-const WORDS_IN_VALUES =
-  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t(ember)?)?|oct(ober)?|nov(ember)?|dec(ember)?|[ap]m|[et]/gi;
-
-/** Such as 007, 1/2, 5% or "3 March", which would be rewritten as a number or a date. */
-const looksLikeValue = (text: string) =>
-  /\d/.test(text) && /^[\d\s.,:/%()$£€¥+-]*$/.test(text.replace(WORDS_IN_VALUES, ''));
 
 /** Puts an apostrophe before text that a spreadsheet would take for a formula or a value. */
-export const guardText = (text: string) =>
-  FORMULA_START.test(text) || CONSTANT.test(text) || looksLikeValue(text) ? `'${text}` : text;
+export const guardText = (text: string, locale = 'en') =>
+  FORMULA_START.test(text) || looksLikeValue(text, locale) ? `'${text}` : text;
 
 /** Undoes `guardText` exactly. */
 export const unguardText = (cell: string) => cell.replace(/^'/, '');

@@ -33,7 +33,7 @@ async function csvMembers(
   watcher: Watcher,
 ): Promise<ZipMember[]> {
   const { delimiter, decimalMark } = csvDialectOf(locale);
-  const style = { ...books.ledger, decimalMark };
+  const style = { ...books.ledger, decimalMark, locale };
   const records = [encodeText(BYTE_ORDER_MARK + csvLines([RECORDS_COLUMNS], delimiter))];
   const withoutPhoto: string[][] = [[...RECORDS_COLUMNS]];
   const forPrograms = programs.map((program) => accountingFiles(program, books));

@@ -17,7 +17,7 @@ export const RECORDS_COLUMNS = [
   'ID',
 ] as const;
 
-export type FigureStyle = Denomination & Pick<CsvDialect, 'decimalMark'>;
+export type FigureStyle = Denomination & Pick<CsvDialect, 'decimalMark'> & { locale: string };
 
 export const figureCell = (amountMinor: number | null, style: FigureStyle) =>
   amountMinor === null ? '' : toDecimalText(amountMinor, style.minorDigits, style.decimalMark);
@@ -32,7 +32,7 @@ function itemsCell(items: ReceiptItem[], style: FigureStyle): string {
     const escaped = name.replace(/[\\:|]/g, '\\$&');
     return amountMinor === null ? escaped : `${escaped}: ${figureCell(amountMinor, style)}`;
   });
-  return guardText(written.join(' | '));
+  return guardText(written.join(' | '), style.locale);
 }
 
 const ITEM = /((?:\\.|[^\\:|])*?)(?:: (-?\d+(?:[.,]\d+)?))?(?: \| |$)/gsy;
@@ -56,12 +56,12 @@ export function recordCells(
   return [
     entry.date,
     wordCell(entry.type),
-    guardText(category),
+    guardText(category, style.locale),
     figureCell(entry.amountMinor, style),
     style.currency,
     figureCell(entry.taxMinor, style),
     wordCell(entry.paymentMethod),
-    guardText(entry.note),
+    guardText(entry.note, style.locale),
     itemsCell(entry.items, style),
     receipt,
     entry.id,

@@ -16,11 +16,11 @@ const BOOKING_COLUMNS = ['Type', 'Category', 'Amount', 'Currency', 'Payment meth
 
 const bookingCells = (booking: Booking, { book }: ExportedBooks, style: FigureStyle) => [
   wordCell(booking.type),
-  guardText(book.of(booking).name),
+  guardText(book.of(booking).name, style.locale),
   figureCell(booking.amountMinor, style),
   style.currency,
   wordCell(booking.paymentMethod),
-  guardText(booking.note),
+  guardText(booking.note, style.locale),
 ];
 
 const CLOSE_FIGURES: Record<string, (close: RecordOf<'dayClose'>) => number> = {
@@ -62,7 +62,7 @@ export async function historyRows(books: ExportedBooks, style: FigureStyle, watc
     rows.set(moments.join(entry.id), [
       // An entry that a repeat rule made has no stamp until it is edited.
       lightFormat(entry.updatedAt || entry.createdAt, 'yyyy-MM-dd HH:mm:ss'),
-      guardText(editorName),
+      guardText(editorName, style.locale),
       entry.deleted ? 'Deleted' : 'Saved',
       entry.date,
       ...bookingCells(entry, books, styleThen),

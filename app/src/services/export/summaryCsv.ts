@@ -23,7 +23,7 @@ export function summaryRows(books: ExportedBooks, style: FigureStyle): string[][
       .filter(({ category }) => category.type === type)
       .map(({ category }) => [
         wordCell(type),
-        guardText(category.name),
+        guardText(category.name, style.locale),
         ...categoryTotals.map((column) => {
           const total = column.find((each) => each.category.id === category.id);
           return figureCell(total?.amountMinor ?? 0, style);

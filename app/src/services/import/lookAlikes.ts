@@ -1,5 +1,6 @@
 import type { Day } from '@tillnote/core/days';
 import type { EntryType } from '@tillnote/core/records';
+import type { Pace } from './pace';
 
 interface Dated {
   type: EntryType;
@@ -16,21 +17,26 @@ const dayKey = (entry: Dated, offset = 0) =>
   `${sumKey(entry)} ${Date.parse(entry.date) / DAY_MS + offset}`;
 
 /** Pairs rows with entries of the same amount on a near day, the nearest first and each only once. */
-export function pairLookAlikes<Row extends Dated>(rows: Row[], entries: Dated[]): Map<Row, Day> {
+export async function pairLookAlikes<Row extends Dated>(rows: Row[], entries: Dated[], pace: Pace) {
   const unpaired = new Map<string, Day[]>();
-  for (const entry of entries) {
-    const days = unpaired.get(dayKey(entry)) ?? [];
+  const sums = new Set<string>();
+  await pace.each('repeats', entries, (entry) => {
+    const key = dayKey(entry);
+    const days = unpaired.get(key) ?? [];
     days.push(entry.date);
-    unpaired.set(dayKey(entry), days);
-  }
-  const sums = new Set(entries.map(sumKey));
-  const suspects = rows.filter((row) => sums.has(sumKey(row)));
+    unpaired.set(key, days);
+    sums.add(sumKey(entry));
+  });
+  const suspects: Row[] = [];
+  await pace.each('repeats', rows, (row) => sums.has(sumKey(row)) && suspects.push(row));
+
   const pairs = new Map<Row, Day>();
   for (let gap = 0; gap <= LOOK_ALIKE_DAYS; gap++) {
-    for (const row of suspects.filter((each) => !pairs.has(each))) {
+    await pace.each('repeats', suspects, (row) => {
+      if (pairs.has(row)) return;
       const day = unpaired.get(dayKey(row, -gap))?.pop() ?? unpaired.get(dayKey(row, gap))?.pop();
       if (day) pairs.set(row, day);
-    }
+    });
   }
   return pairs;
 }

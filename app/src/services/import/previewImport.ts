@@ -1,25 +1,21 @@
-import { shiftDays, type Day, type DayRange } from '@tillnote/core/days';
-import { toDecimalText } from '@tillnote/core/money/format';
-import { fold } from '@tillnote/core/text';
-import { parse as idBytes, v5 as derivedId } from 'uuid';
+import { shiftDays, type Day } from '@tillnote/core/days';
 import { readCategoryBook } from '../../storage/categoryBook';
-import { entriesBetween, importNotes, takenIds } from '../../storage/imports';
+import { entriesBetween, importNotes } from '../../storage/imports';
 import type { Ledger } from '../../storage/schema';
 import { readShopMemory } from '../capture/shopMemory';
 import { todayOn, type Runtime } from '../runtime';
-import { batchesOf, breathe } from './batches';
 import { LOOK_ALIKE_DAYS, pairLookAlikes } from './lookAlikes';
-import type { Answers, Question } from './reader/question';
+import { pacer } from './pace';
+import { payeesOf, type Payee } from './payees';
+import { withAnswers, type Answers, type Question, type Settled } from './reader/question';
 import { readStatement } from './reader/readStatement';
-import type { ReadEntry, Row, Statement } from './reader/statement';
+import { rangeOf, type LeftOutRow, type ReadEntry, type Row } from './reader/statement';
+import { withoutRepeats, type Candidate, type Job } from './repeats';
 
-export interface Candidate extends ReadEntry {
-  id: string;
-}
-
-export interface Preview extends Omit<Statement, 'entries'> {
+export interface Preview {
   /** The rows that the ledger does not have yet. */
   candidates: Candidate[];
+  payees: Payee[];
   alreadyIn: number;
   /** Those that the owner left out of an earlier import. */
   untickedBefore: Candidate[];
@@ -27,58 +23,42 @@ export interface Preview extends Omit<Statement, 'entries'> {
   lookAlikes: Map<Candidate, Day>;
   /** Whether income was recorded in the app on the file's days. */
   hasTypedIncome: boolean;
+  leftOut: LeftOutRow[];
+  settled: Settled;
 }
 
-export function rangeOf(rows: { date: Day }[]): DayRange | undefined {
-  const days = [...new Set(rows.map(({ date }) => date))].sort();
-  const [from, to] = [days[0], days.at(-1)];
-  return from && to ? { from, to } : undefined;
+async function entriesAround(rows: Candidate[], { database, ledger }: Job) {
+  const range = rangeOf(rows);
+  if (!range) return [];
+  const from = shiftDays(range.from, -LOOK_ALIKE_DAYS);
+  const to = shiftDays(range.to, LOOK_ALIKE_DAYS);
+  return database.read((db) => entriesBetween(db, ledger.id, { from, to }));
 }
 
-/** The same row always gets the same id, and its identical twin in the same file the next one. */
-function idMaker({ id, minorDigits }: Ledger) {
-  const namespace = idBytes(id);
-  const seen = new Map<string, number>();
-  return ({ exportedId, date, type, amountMinor, note }: ReadEntry) => {
-    const amount = Number(toDecimalText(amountMinor, minorDigits));
-    const key = exportedId ?? [date, type, amount, fold(note)].join();
-    const nth = (seen.get(key) ?? 0) + 1;
-    seen.set(key, nth);
-    return derivedId(new TextEncoder().encode(`${nth} ${key}`), namespace);
-  };
-}
-
-async function compareWithLedger({ database }: Runtime, ledger: Ledger, entries: ReadEntry[]) {
-  const idOf = idMaker(ledger);
+/** Rows without a category go where their payee has been filed before. */
+async function fileAsUsual(payees: Payee[], { database, ledger, pace }: Job): Promise<void> {
   const recall = await database.read((db) => readShopMemory(db, ledger.id));
-  const categoryOf = ({ category, type, payee }: ReadEntry) => {
-    const usual = category ? null : recall(type, payee);
-    return usual && usual.likeness !== 'word' ? usual.category.name : category;
-  };
-  const candidates: Candidate[] = [];
-  const matched = new Set<string>();
-  for (const batch of batchesOf(entries)) {
-    const rows = batch.map((entry) => ({ ...entry, id: idOf(entry), category: categoryOf(entry) }));
-    const idsOf = ({ id, exportedId }: Candidate) => (exportedId ? [id, exportedId] : [id]);
-    const taken = await database.read((db) => takenIds(db, ledger.id, rows.flatMap(idsOf)));
-    taken.forEach((id) => matched.add(id));
-    candidates.push(...rows.filter((row) => !idsOf(row).some((id) => taken.has(id))));
-    await breathe();
-  }
-  const range = rangeOf(candidates);
-  const around = range && {
-    from: shiftDays(range.from, -LOOK_ALIKE_DAYS),
-    to: shiftDays(range.to, LOOK_ALIKE_DAYS),
-  };
-  const near = around ? await database.read((db) => entriesBetween(db, ledger.id, around)) : [];
-  const others = near.filter(({ id }) => !matched.has(id));
-  const notes = await database.read(importNotes(ledger.id).read);
+  await pace.each('payees', payees, ({ type, rows }) => {
+    const usual = recall(type, rows[0]?.payee ?? '');
+    if (!usual || usual.likeness === 'word') return;
+    for (const row of rows) row.category ||= usual.category.name;
+  });
+}
+
+async function compareWithLedger(entries: ReadEntry[], job: Job) {
+  const { candidates, repeated } = await withoutRepeats(entries, job);
+  const others = (await entriesAround(candidates, job)).filter(({ id }) => !repeated.has(id));
+  const lookAlikes = await pairLookAlikes(candidates, others, job.pace);
+  const payees = await payeesOf(candidates, job.pace);
+  await fileAsUsual(payees, job);
+  const notes = await job.database.read(importNotes(job.ledger.id).read);
   const unticked = new Set(notes.flatMap(({ leftOutIds }) => leftOutIds));
   return {
     candidates,
+    payees,
+    lookAlikes,
     untickedBefore: candidates.filter(({ id }) => unticked.has(id)),
     alreadyIn: entries.length - candidates.length,
-    lookAlikes: pairLookAlikes(candidates, others),
     hasTypedIncome: others.some(({ type, source }) => type === 'income' && source !== 'import'),
   };
 }
@@ -89,18 +69,14 @@ export async function previewImport(
   ledger: Ledger,
   rows: Row[],
   answers: Answers = {},
+  pace = pacer(),
 ): Promise<Preview | { question: Question }> {
-  const { live } = await runtime.database.read((db) => readCategoryBook(db, ledger.id));
+  const { database, locale } = runtime;
   const { currency, minorDigits } = ledger;
-  const setting = {
-    currency,
-    minorDigits,
-    categories: live,
-    locale: runtime.locale,
-    today: todayOn(runtime),
-  };
-  const read = readStatement(rows, setting, answers);
-  if ('question' in read) return read;
-  const { entries, ...rest } = read;
-  return { ...rest, ...(await compareWithLedger(runtime, ledger, entries)) };
+  const { live: categories } = await database.read((db) => readCategoryBook(db, ledger.id));
+  const setting = { currency, minorDigits, categories, locale, today: todayOn(runtime) };
+  return withAnswers(answers, async (ask) => {
+    const { entries, leftOut } = await readStatement(rows, { ...setting, ask, pace });
+    return { leftOut, ...(await compareWithLedger(entries, { database, ledger, ask, pace })) };
+  });
 }

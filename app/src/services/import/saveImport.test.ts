@@ -7,6 +7,7 @@ import { listImports } from '../../storage/imports';
 import { openShop } from '../../storage/testing/shop';
 import { BYTE_ORDER_MARK, csvDialectOf, csvLines } from '../export/csv';
 import { recordCells, RECORDS_COLUMNS } from '../export/recordsCsv';
+import { pacer, READING_STAGES } from './pace';
 import { previewImport } from './previewImport';
 import { readTable } from './reader/table';
 import { saveImport, undoImport } from './saveImport';
@@ -20,8 +21,8 @@ const MARCH = `Date,Details,Category,Amount
 async function open(options) {
   const shop = await openShop(options);
   const { runtime, ledger, ledgerId } = shop;
-  const preview = (file) =>
-    previewImport(runtime, ledger, readTable(new Uint8Array(Buffer.from(file))));
+  const preview = async (file, answers, pace) =>
+    previewImport(runtime, ledger, await readTable(Buffer.from(file), pace), answers, pace);
   const save = (rows) => saveImport(runtime, { ledgerId, fileName: 'march.csv', rows });
   const entries = () =>
     shop.read((db) => listEntries(db, { ledgerId }, { limit: 100, oldestFirst: true }));
@@ -57,6 +58,71 @@ test('a longer statement adds only its new rows, filed as their payee was before
   const { candidates, lookAlikes } = await shop.preview(`${MARCH}2026-03-03,DAIRY 0977,,-12.50`);
   expect(candidates).toMatchObject([{ date: '2026-03-03', category: 'Stock' }]);
   expect(lookAlikes.size).toBe(0);
+});
+
+describe('a row that is identical to one of another statement', () => {
+  const statement = (...rows) => ['Date,Details,Amount', ...rows].join('\n');
+  const FEE = '2026-03-15,Monthly fee,-5';
+  const CURRENT = statement('2026-03-01,Tea,-1', '2026-03-10,Jam,-2', FEE, '2026-03-31,Ice,-3');
+  const SAVINGS = statement('2026-03-01,Fair,70', FEE, '2026-03-20,Fair,80', '2026-03-31,Fair,90');
+  const feesIn = async (shop) => (await shop.amounts()).filter((amount) => amount === -500).length;
+
+  test('is added once more when the rows around it differ, and is pointed out', async () => {
+    const shop = await open();
+    await shop.bringIn(CURRENT);
+    expect([...(await shop.preview(SAVINGS)).lookAlikes.values()]).toEqual(['2026-03-15']);
+    for (const file of [SAVINGS, CURRENT, SAVINGS, `${SAVINGS}\n2026-04-01,Fair,60`]) {
+      await shop.bringIn(file);
+      expect(await feesIn(shop)).toBe(2);
+    }
+  });
+
+  test('stays known when the other statement is undone', async () => {
+    const shop = await open();
+    const first = await shop.bringIn(CURRENT);
+    await shop.bringIn(SAVINGS);
+    await undoImport(shop.runtime, shop.ledgerId, first);
+    await shop.bringIn(SAVINGS);
+    expect(await feesIn(shop)).toBe(1);
+    await shop.bringIn(CURRENT);
+    expect(await feesIn(shop)).toBe(2);
+  });
+
+  test('is asked about when nothing else tells the accounts apart', async () => {
+    const shop = await open();
+    await shop.bringIn(statement('2026-03-01,Tea,-1', FEE));
+    const next = statement(FEE, '2026-03-20,Fair,80');
+    const { question } = await shop.preview(next);
+    expect(question.text).toContain('1 row in common with “march.csv”');
+    expect((await shop.preview(next, { [question.id]: 'same' })).candidates).toHaveLength(1);
+    await shop.save((await shop.preview(next, { [question.id]: 'other' })).candidates);
+    await shop.bringIn(next);
+    expect(await feesIn(shop)).toBe(2);
+  });
+});
+
+describe('a long file', () => {
+  const LONG = MARCH + '2026-03-10,"Tea,\r\n""loose""",,-1\r\n'.repeat(7000);
+  let now = 0;
+  beforeEach(() => void jest.spyOn(performance, 'now').mockImplementation(() => (now += 0.05)));
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is read whole, with progress that only goes forward', async () => {
+    const shares = [];
+    const pace = pacer(READING_STAGES, { onProgress: (share) => shares.push(share) });
+    const { candidates, leftOut } = await (await open()).preview(LONG, {}, pace);
+    expect(candidates.filter(({ note }) => note === 'Tea, "loose"')).toHaveLength(7000);
+    expect([candidates.at(-1).row, leftOut]).toEqual([7004, []]);
+    expect(shares).toEqual(shares.toSorted((a, b) => a - b));
+    expect(shares.at(-1)).toBeGreaterThan(0.9);
+  });
+
+  test('lets a press of Cancel through, and stops', async () => {
+    const cancel = new AbortController();
+    const onProgress = () => setTimeout(() => cancel.abort());
+    const pace = pacer(READING_STAGES, { onProgress, signal: cancel.signal });
+    await expect((await open()).preview(LONG, {}, pace)).rejects.toThrow('Cancelled');
+  });
 });
 
 test('an entry deleted or edited by hand is not brought back by the same file', async () => {

@@ -6,13 +6,13 @@ import { removeCategory } from '../../storage/categories';
 import { readCategoryBook, type CategoryBook } from '../../storage/categoryBook';
 import { newEntry } from '../../storage/entries';
 import { categoryScope } from '../../storage/entryFilter';
-import { deleteImported, importNotes, takenIds } from '../../storage/imports';
+import { deleteImported, findImported, importNotes } from '../../storage/imports';
 import { ledgerToChange } from '../../storage/ledgers';
 import { editRecords } from '../../storage/records';
 import { totalsOf } from '../../storage/totals';
 import type { Runtime } from '../runtime';
-import { batchesOf } from './batches';
-import type { Candidate } from './previewImport';
+import { pacer } from './pace';
+import type { Candidate } from './repeats';
 
 interface Import {
   ledgerId: string;
@@ -81,17 +81,12 @@ export function saveImport(
         }),
       );
 
-    const batches = batchesOf(rows);
-    for (const [index, batch] of batches.entries()) {
+    await pacer(['saving'], { onProgress }).inBatches('saving', rows, async (batch) => {
       // A sync or a restore may have brought some of them since the preview.
-      const taken = await takenIds(
-        tx,
-        ledgerId,
-        batch.map(({ id }) => id),
-      );
+      const ids = batch.map(({ id }) => id);
+      const taken = await findImported(tx, ledgerId, ids);
       await editRecords(tx, ledger, 'entry', batch.filter(({ id }) => !taken.has(id)).map(toEntry));
-      onProgress?.((index + 1) / batches.length);
-    }
+    });
     await editRecords(tx, ledger, 'category', categories.added);
     const notes = importNotes(ledgerId);
     const note = { id: importId, fileName, leftOutIds: unticked.map(({ id }) => id) };

@@ -1,8 +1,9 @@
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useLedger } from '../../../context/ledgers';
 import { useCategoryBook } from '../../../hooks/useCategoryBook';
+import type { Payee } from '../../../services/import/payees';
 import { CategoryChips } from '../../shared/CategoryChips';
-import { withCategory, type Choices, type Payee } from '../import.model';
+import { withCategory, type Choices } from '../import.model';
 import { categoryLabel } from '../import.view';
 
 interface Props {

@@ -7,10 +7,12 @@ import { IconButton } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { Row, Stack } from '../../../components/layout/Stack';
-import type { Candidate, Preview } from '../../../services/import/previewImport';
+import type { Payee } from '../../../services/import/payees';
+import type { Preview } from '../../../services/import/previewImport';
 import type { LeftOutRow } from '../../../services/import/reader/statement';
+import type { Candidate } from '../../../services/import/repeats';
 import { space } from '../../../theme/look';
-import { keptOf, sumOf, type Choices, type Payee } from '../import.model';
+import { keptOf, sumOf, type Choices } from '../import.model';
 import { categoryLabel, type ListItem } from '../import.view';
 import { TickRow } from './TickRow';
 

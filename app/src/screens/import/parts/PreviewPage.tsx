@@ -7,22 +7,19 @@ import { Notice } from '../../../components/common/Notice';
 import { Progress } from '../../../components/common/Progress';
 import { Text } from '../../../components/common/Text';
 import { Segments } from '../../../components/forms/Segments';
+import { ListCell } from '../../../components/layout/ListCell';
 import { Page } from '../../../components/layout/Page';
 import { PAGE_PADDING } from '../../../components/layout/PageBody';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useLedger } from '../../../context/ledgers';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useMoney } from '../../../hooks/useMoney';
-import { rangeOf, type Candidate, type Preview } from '../../../services/import/previewImport';
+import type { Payee } from '../../../services/import/payees';
+import type { Preview } from '../../../services/import/previewImport';
+import { rangeOf } from '../../../services/import/reader/statement';
+import type { Candidate } from '../../../services/import/repeats';
 import { TotalCards } from '../../shared/TotalCards';
-import {
-  firstChoices,
-  payeesOf,
-  rowsToImport,
-  totalsOfRows,
-  withRows,
-  type Payee,
-} from '../import.model';
+import { firstChoices, rowsToImport, totalsOfRows, withRows } from '../import.model';
 import { listsOf, warningsOf, type ListName, type Warning } from '../import.view';
 import { PayeeCategorySheet } from './PayeeCategorySheet';
 import { PreviewItem } from './PreviewItem';
@@ -54,17 +51,16 @@ export function PreviewPage({
   const [categorising, setCategorising] = useState<Payee>();
   useLeaveGuard(choices !== untouched && savedShare === undefined);
 
-  const payees = useMemo(() => payeesOf(preview.candidates), [preview]);
-  const lists = useMemo(() => listsOf(preview, payees), [preview, payees]);
+  const lists = useMemo(() => listsOf(preview), [preview]);
   const { rows, range, totals, warnings } = useMemo(() => {
-    const kept = rowsToImport(payees, choices);
+    const kept = rowsToImport(preview, choices);
     return {
       rows: kept,
       range: rangeOf(kept),
       totals: totalsOfRows(kept),
-      warnings: warningsOf(preview, payees, choices),
+      warnings: warningsOf(preview, choices),
     };
-  }, [preview, payees, choices]);
+  }, [preview, choices]);
   const list = lists.find(({ value }) => value === listName) ?? lists[0];
 
   const keep = (some: Candidate[], isKept: boolean) => setChoices(withRows(choices, some, isKept));
@@ -81,7 +77,7 @@ export function PreviewPage({
         </Text>
         <ReadingChoices settled={preview.settled} onAnswer={onAnswer} />
       </Row>
-      {payees.length > 0 && <TotalCards totals={totals} money={money} />}
+      {preview.payees.length > 0 && <TotalCards totals={totals} money={money} />}
       {warnings.map((warning) => (
         <Notice
           key={warning.message}
@@ -125,6 +121,7 @@ export function PreviewPage({
     >
       <FlashList
         data={list?.items}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         contentContainerStyle={PAGE_PADDING}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import { Refusal } from '@tillnote/core/refusal';
 import { RECORDS_COLUMNS } from '../../export/recordsCsv';
+import type { Pace } from '../pace';
 import { isNumber } from './amountCell';
 import { isDate, lacksYear, readSerialDate } from './dateCell';
 import { bestOf, cellAt, mostCommon, type Row } from './statement';
@@ -25,6 +26,8 @@ export interface Sheet {
   date: Column;
   /** Tillnote wrote it, so every row is an entry and its text is exact. */
   isOwnExport: boolean;
+  /** It is one side of a cash book, which has the other beside it. */
+  isOneSide?: boolean;
   /** Whether a row has more cells than it should, as when a comma was not quoted. */
   overflows(row: Row): boolean;
 }
@@ -32,6 +35,7 @@ export interface Sheet {
 type Heading = keyof typeof HEADINGS;
 
 const SAMPLE_SIZE = 300;
+const SAMPLE_RUN = 10;
 /** A statement's title can hold this many dated balances above the headings. */
 const MOST_ENTRY_LIKE_TITLES = 4;
 const KEY_HEADINGS = [
@@ -52,6 +56,12 @@ export const isHeaded = ({ heading }: Pick<Column, 'heading'>, ...names: Heading
 
 export const shareOf = <Item>(items: Item[], test: (item: Item) => unknown) =>
   items.filter(test).length / (items.length || 1);
+
+/** In runs, since every nth row of a book that alternates takings and costs shows only one. */
+export function sampleOf<Item>(items: Item[]): Item[] {
+  const step = Math.ceil(items.length / SAMPLE_SIZE) * SAMPLE_RUN;
+  return items.filter((_, at) => at % step < SAMPLE_RUN);
+}
 
 function headerOf(rows: Row[]): Row | undefined {
   const top = rows.slice(0, TOP_ROWS);
@@ -83,8 +93,7 @@ function headerOf(rows: Row[]): Row | undefined {
 
 function describe(index: number, title: string, rows: Row[]): Column {
   const filled = rows.map((row) => cellAt(row, { index })).filter((cell) => cell && cell !== title);
-  const step = Math.ceil(filled.length / SAMPLE_SIZE);
-  const sample = filled.filter((_, at) => at % step === 0);
+  const sample = sampleOf(filled);
   const column = { index, title, heading: plain(title), sample };
   const values = sample.filter((cell) => plain(cell));
   if (values.length === 0) return { ...column, holds: 'nothing' };
@@ -113,17 +122,10 @@ function dateColumnOf(columns: Column[]): Column {
   );
   if (!date)
     throw new Refusal('No column of dates was found. Each row needs a date and an amount.');
-  if (
-    date.heading &&
-    dated.some((other) => other.index > date.index + 1 && other.heading === date.heading)
-  ) {
-    throw new Refusal('That file has two tables side by side. Save each as its own file.');
-  }
   return date;
 }
 
-/** Finds the table among a file's rows, and what each of its columns holds. */
-export function sheetOf(all: Row[]): Sheet {
+async function sheetOf(all: Row[], pace: Pace): Promise<Sheet> {
   const header = headerOf(all);
   const rows = all.filter(({ number }) => number > (header?.number ?? 0));
   if (rows.length === 0) throw new Refusal('That file has no rows under its headings.');
@@ -131,9 +133,9 @@ export function sheetOf(all: Row[]): Sheet {
 
   const headings = header?.cells.map((cell) => cell.trim()) ?? [];
   const width = Math.max(headings.length, mostCommon(rows.map(({ cells }) => cells.length)) ?? 0);
-  const columns = Array.from({ length: width }, (_, index) =>
-    describe(index, headings[index] ?? '', rows),
-  );
+  const columns: Column[] = [];
+  const titles = Array.from({ length: width }, (_, index) => headings[index] ?? '');
+  await pace.each('table', titles, (title) => columns.push(describe(columns.length, title, rows)));
   return {
     titles: all.slice(0, -rows.length),
     rows,
@@ -144,4 +146,23 @@ export function sheetOf(all: Row[]): Sheet {
       cells.length > width ||
       (!!header && cells.slice(headings.length).some((cell) => cell.trim())),
   };
+}
+
+/** Finds the table among a file's rows, or the two that a cash book keeps side by side. */
+export async function sheetsOf(all: Row[], pace: Pace): Promise<Sheet[]> {
+  const whole = await sheetOf(all, pace);
+  const [first, ...others] = whole.columns.filter(
+    ({ holds, heading }) => holds === 'dates' && heading && heading === whole.date.heading,
+  );
+  const second = others.find(({ index }) => first && index > first.index + 1);
+  if (!first || !second) return [whole];
+
+  const side = async (start: number, end?: number) => {
+    const rows = all
+      .map(({ number, cells }) => ({ number, cells: cells.slice(start, end) }))
+      .filter(({ cells }) => cells.some((cell) => cell.trim()));
+    return { ...(await sheetOf(rows, pace)), isOneSide: true };
+  };
+  const cut = second.index - first.index;
+  return [await side(0, cut), await side(cut)];
 }

@@ -21,7 +21,7 @@ const MONTH_NAMES = [
 
 const MAX_DATE_LENGTH = 60;
 const TIME =
-  /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?$/;
+  /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?$/i;
 const WEEKDAY =
   /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b|^[a-z-]+\.?,|^[a-z]{2}\.? /;
 const ORNAMENTS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|del?)\b/g;
@@ -33,10 +33,11 @@ function monthNamed(word: string): number {
   return fits.length === 1 ? MONTH_NAMES.indexOf(fits[0] ?? '') + 1 : NaN;
 }
 
+export const withoutTime = (cell: string) => cell.replace(TIME, '');
+
 function partsOf(cell: string): string[] {
   if (cell.length > MAX_DATE_LENGTH) return [];
-  const text = toAsciiDigits(fold(cell))
-    .replace(TIME, '')
+  const text = withoutTime(toAsciiDigits(fold(cell)))
     .replace(WEEKDAY, '')
     .replace(ORNAMENTS, '$1');
   return /^[a-z\d ,.][a-z\d ,./'年月日-]*$/.test(text) ? (text.match(/\d+|[a-z]+/g) ?? []) : [];

@@ -61,9 +61,8 @@ function likeliest(candidates: Candidate[], { today, locale }: Reading): DateOrd
   return left.length === 1 ? left[0]?.order : undefined;
 }
 
-/** Reads a column of dates in one order throughout. Gives the day of each cell that is one. */
-export function readDates(column: string[], reading: Reading): Map<string, Day | null> {
-  const cells = [...new Set(column)].filter(Boolean);
+/** Reads a column's distinct cells in one order throughout. Gives the day of each cell that is one. */
+export function readDates(cells: string[], reading: Reading): Map<string, Day | null> {
   const read = readerFor(cells, reading);
   const all = DATE_ORDERS.map((order): Candidate => {
     const days = cells.map((cell) => read(cell, order));

@@ -1,11 +1,11 @@
 import { ENTRY_TYPES, type EntryType } from '@tillnote/core/records';
 import { balanceMoves, type AmountAt } from './balance';
-import { isHeaded, shareOf, type Column, type Sheet } from './columns';
+import { isHeaded, sampleOf, shareOf, type Column, type Sheet } from './columns';
 import type { MoneyColumn } from './money';
 import { quoted } from './question';
-import { bestOf, cellAt, type Reading, type Row } from './statement';
-import { CARD_REPAYMENT, TYPE_WORDS } from './vocabulary/cells';
-import { plain } from './vocabulary/wordList';
+import { bestOf, cellAt, remembered, type Reading, type Row } from './statement';
+import { CARD_REPAYMENT, EITHER_WAY, TYPE_WORDS } from './vocabulary/cells';
+import { plain, wordsIn } from './vocabulary/wordList';
 
 /** The side that a positive amount in a row is on. A negative one is on the other. */
 export type SideOf = (row: Row) => EntryType | undefined;
@@ -47,19 +47,30 @@ function fitAsTypeColumn(column: Column): number {
   // "Paid" as a status and "Credit" as a kind of card say nothing of the direction.
   if (isHeaded(column, 'status', 'method')) return 0;
   const types = column.sample.map((cell) => typeIn(column, cell));
+  if (column.sample.every((cell, at) => !types[at] || EITHER_WAY.is(plain(cell)))) return 0;
   const share = shareOf(types, Boolean);
   if (isHeaded(column, 'type', 'income', 'expense')) return share + HEADING_WEIGHT;
   return ENTRY_TYPES.every((type) => types.includes(type)) ? share : 0;
 }
 
-function byTypeColumn({ sheet }: Evidence): SideOf | undefined {
-  const column = bestOf(sheet.columns, fitAsTypeColumn);
-  if (!column || fitAsTypeColumn(column) < LEAST_TYPE_FIT) return undefined;
-  return (row) => typeIn(column, cellAt(row, column));
+function typeColumnOf({ columns }: Sheet): Column | undefined {
+  const column = bestOf(columns, fitAsTypeColumn);
+  return column && fitAsTypeColumn(column) >= LEAST_TYPE_FIT ? column : undefined;
 }
 
-function byBalance({ sheet, balance, column, amountAt }: Evidence): SideOf | undefined {
-  const moves = balance && balanceMoves(sheet.rows, balance, [column], amountAt);
+function byTypeColumn({ sheet }: Evidence): SideOf | undefined {
+  const column = typeColumnOf(sheet);
+  if (!column) return undefined;
+  const typeOf = remembered((cell) => typeIn(column, cell));
+  return (row) => typeOf(cellAt(row, column));
+}
+
+async function byBalance(evidence: Evidence): Promise<SideOf | undefined> {
+  const { sheet, balance, column, amountAt, reading } = evidence;
+  if (!balance) return undefined;
+  // Reading the balances is the slow part, and they are remembered.
+  await reading.pace.each('rows', sheet.rows, (row) => amountAt(row, balance));
+  const moves = balanceMoves(sheet.rows, balance, [column], amountAt);
   if (!moves) return undefined;
   return (row) => {
     const move = moves.get(row);
@@ -77,7 +88,8 @@ function bySection({ sheet }: Evidence): SideOf | undefined {
     sides.set(row, side);
   }
   const found = new Set(sides.values());
-  return ENTRY_TYPES.every((type) => found.has(type)) ? (row) => sides.get(row) : undefined;
+  const hasBoth = sheet.isOneSide || ENTRY_TYPES.every((type) => found.has(type));
+  return hasBoth ? (row) => sides.get(row) : undefined;
 }
 
 function byCategory({ sheet, reading }: Evidence): SideOf | undefined {
@@ -90,29 +102,37 @@ function byCategory({ sheet, reading }: Evidence): SideOf | undefined {
       isHeaded(each, 'category', 'type') &&
       shareOf(each.sample, (cell) => sides.get(plain(cell))) >= 0.5,
   );
-  return column && ((row) => sides.get(plain(cellAt(row, column))));
+  const sideOf = remembered((cell) => sides.get(plain(cell)));
+  return column && ((row) => sideOf(cellAt(row, column)));
 }
 
-function bySign(evidence: Evidence, byType: SideOf | undefined): SideOf | undefined {
+/** Where a column gives the type and every type is written as positive, a minus is a refund. */
+function typeOutweighsSign({ sheet, rows, column, amountAt }: Evidence): boolean {
+  const types = typeColumnOf(sheet);
+  if (!types) return false;
+  const some = sampleOf(rows);
+  const words = [...new Set(types.sample)].filter((word) => typeIn(types, word));
+  const isMostlyNegative = (word: string) =>
+    shareOf(
+      some.filter((row) => cellAt(row, types) === word),
+      (row) => amountAt(row, column).signedMinor < 0,
+    ) > 0.5;
+  return words.some((word) => typeIn(types, word) === 'expense') && !words.some(isMostlyNegative);
+}
+
+function bySign(evidence: Evidence): SideOf | undefined {
   const { rows, column, amountAt, reading } = evidence;
   const markers = new Set(rows.map((row) => amountAt(row, column).marker));
-  const isNegative = (row: Row) => amountAt(row, column).signedMinor < 0;
-  const negatives = rows.filter(isNegative);
+  const negatives = rows.filter((row) => amountAt(row, column).signedMinor < 0);
   if (markers.has('debit')) return () => 'income';
   if (negatives.length === 0) {
     return markers.has('credit')
       ? (row) => (amountAt(row, column).marker ? 'income' : 'expense')
       : undefined;
   }
+  if (typeOutweighsSign(evidence)) return undefined;
 
-  // Where a column gives the type and expenses are written as positive, a minus is a refund.
-  const [ins = [], outs = []] = ENTRY_TYPES.map((type) =>
-    rows.filter((row) => byType?.(row) === type),
-  );
-  if (outs.length > 0 && shareOf(outs, isNegative) <= 0.5 && shareOf(ins, isNegative) <= 0.5)
-    return undefined;
-
-  const mayBeCard = negatives.some(({ cells }) => CARD_REPAYMENT.isIn(plain(cells.join(' '))));
+  const mayBeCard = sampleOf(negatives).some((row) => CARD_REPAYMENT.isIn(wordsIn(row)));
   const minus = reading.ask(
     {
       id: 'signs',
@@ -149,29 +169,26 @@ function askAboutRows(open: Row[], { rows, reading }: Evidence): SideOf {
 }
 
 /** Works out which of a column's amounts are money in and which are money out. */
-export function sideFinder(evidence: Evidence): SideOf {
-  const { rows, column, amountAt } = evidence;
+export async function sideFinder(evidence: Evidence): Promise<SideOf> {
+  const { rows, column, amountAt, reading } = evidence;
   if (column.type) {
     // Some banks put a minus before everything under "Money out".
     const isNegated =
       column.type === 'expense' &&
-      shareOf(rows, (row) => amountAt(row, column).signedMinor < 0) > 0.5;
+      shareOf(sampleOf(rows), (row) => amountAt(row, column).signedMinor < 0) > 0.5;
     return () => (isNegated ? 'income' : column.type);
   }
-  const byType = byTypeColumn(evidence);
-  const signed = bySign(evidence, byType);
+  const signed = bySign(evidence);
   if (signed) return signed;
 
-  const finders = [byType, byBalance(evidence), bySection(evidence), byCategory(evidence)];
-  const sides = new Map(
-    rows.map((row) => [
-      row,
-      finders.reduce<EntryType | undefined>((side, find) => side ?? find?.(row), undefined),
-    ]),
-  );
-  const asked = askAboutRows(
-    rows.filter((row) => !sides.get(row)),
-    evidence,
-  );
+  const sides = new Map<Row, EntryType | undefined>();
+  let open = rows;
+  for (const finder of [byTypeColumn, byBalance, bySection, byCategory]) {
+    const sideOf = open.length > 0 && (await finder(evidence));
+    if (!sideOf) continue;
+    await reading.pace.each('rows', open, (row) => sides.set(row, sideOf(row)));
+    open = open.filter((row) => !sides.get(row));
+  }
+  const asked = askAboutRows(open, evidence);
   return (row) => sides.get(row) ?? asked(row);
 }

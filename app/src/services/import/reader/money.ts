@@ -24,6 +24,8 @@ const MOST_COLUMNS_TRIED = 12;
 
 const isPriced = ({ sample }: Column) => sample.some((cell) => /\D/.test(cell));
 
+const hasMoney = ({ sample }: Column) => sample.some((cell) => /[1-9]/.test(cell));
+
 const nameOf = ({ title, index, sample }: Column) =>
   `${title ? quoted(title) : `column ${index + 1}`} (such as ${quoted(sample[0] ?? '')})`;
 
@@ -64,6 +66,16 @@ function withoutSums(columns: MoneyColumn[]): MoneyColumn[] {
   return parts.length > 0 ? parts : columns.slice(0, 1);
 }
 
+/** A till lists each sale's gross, discount, net, tax and tip. Its total is what was paid. */
+function totalPaid(sided: MoneyColumn[], hasBothSides: boolean): MoneyColumn | undefined {
+  const step = sided.find((column) => column.type && isHeaded(column, 'gross', 'net'));
+  const total = sided.find(
+    (column) =>
+      isHeaded(column, 'totalPaid') || (!hasBothSides && HEADINGS.total.is(column.heading)),
+  );
+  return step && total && { ...total, type: step.type };
+}
+
 /** By their headings: one amount, money in beside money out, or a column for each category. */
 function namedColumns(numbers: Column[], reading: Reading): MoneyColumn[] {
   const sided = numbers.map((column) => withSide(column, reading));
@@ -75,12 +87,15 @@ function namedColumns(numbers: Column[], reading: Reading): MoneyColumn[] {
   const amount = amountAmong(unsided);
   const sides = ENTRY_TYPES.flatMap((type) => withoutSums(on(type)));
   const hasBothSides = ENTRY_TYPES.every((type) => on(type).length > 0);
+  const total = totalPaid(sided, hasBothSides);
+  if (total) return [total];
   const amountLeads = !hasBothSides && amount && !isHeaded(amount, 'total', 'net');
   if (sides.length === 0 || amountLeads) return amount ? [amount] : [];
 
   // Beside both sides, a column of whole numbers is taken for numbering.
   const unknown = unsided.filter(
     (column) =>
+      hasMoney(column) &&
       !isHeaded(column, 'amount', 'total', 'net') &&
       (!hasBothSides || isPriced(column) || !sides.some(isPriced)),
   );
@@ -117,7 +132,7 @@ function checkNotUnitPrices(columns: Column[], sheet: Sheet): void {
 }
 
 function feeColumns(fee: Column | undefined, { ask }: Reading): MoneyColumn[] {
-  if (!fee?.sample.some((cell) => /[1-9]/.test(cell))) return [];
+  if (!fee || !hasMoney(fee)) return [];
   const choice = ask({
     id: 'fees',
     text: `Should the fees in ${nameOf(fee)} become expenses of their own?`,

@@ -8,28 +8,38 @@ export interface Question<Choice extends string = string> {
 export type Answers = Readonly<Record<string, string>>;
 
 /** Stops the reading until the owner has answered. */
-export class NeedsAnswer extends Error {
+class NeedsAnswer extends Error {
   constructor(readonly question: Question) {
     super(question.text);
   }
 }
 
-/** Settles what a file leaves open, and remembers it so that the preview can offer a change. */
-export function interview(answers: Answers) {
-  const settled: { question: Question; value: string }[] = [];
-  return {
-    settled,
-    ask<Choice extends string>(question: Question<Choice>, assumed?: Choice): Choice {
-      const answered = question.choices.find(({ value }) => value === answers[question.id]);
-      const value = answered?.value ?? assumed;
-      if (value === undefined) throw new NeedsAnswer(question);
-      settled.push({ question, value });
-      return value;
-    },
-  };
-}
+/** Gives the owner's answer, or else what is assumed. With neither, the reading stops. */
+export type Ask = <Choice extends string>(question: Question<Choice>, assumed?: Choice) => Choice;
 
-export type Interview = ReturnType<typeof interview>;
+/** What was answered or assumed, so that the preview can offer a change. */
+export type Settled = { question: Question; value: string }[];
+
+/** Runs a reading with the answers so far. Gives its result, or the next thing to ask. */
+export async function withAnswers<Result extends object>(
+  answers: Answers,
+  read: (ask: Ask) => Promise<Result>,
+): Promise<(Result & { settled: Settled }) | { question: Question }> {
+  const settled: Settled = [];
+  const ask: Ask = (question, assumed) => {
+    const answered = question.choices.find(({ value }) => value === answers[question.id]);
+    const value = answered?.value ?? assumed;
+    if (value === undefined) throw new NeedsAnswer(question);
+    settled.push({ question, value });
+    return value;
+  };
+  try {
+    return { ...(await read(ask)), settled };
+  } catch (error) {
+    if (error instanceof NeedsAnswer) return { question: error.question };
+    throw error;
+  }
+}
 
 const MOST_QUOTED = 40;
 

@@ -3,6 +3,8 @@ import { daySchema } from '@tillnote/core/days';
 import { amountSchema, signedAmount } from '@tillnote/core/records';
 import { Refusal } from '@tillnote/core/refusal';
 import fc from 'fast-check';
+import { pacer } from '../pace';
+import { withAnswers } from './question';
 import { readStatement } from './readStatement';
 import { MAX_IMPORT_ROWS, readTable } from './table';
 
@@ -15,10 +17,14 @@ const SETTING = {
 };
 const HEAD = 'Date,Details,Amount\n';
 
-const read = (file, answers, setting) =>
-  readStatement(readTable(new Uint8Array(Buffer.from(file))), { ...SETTING, ...setting }, answers);
-const amountsOf = (...args) => read(...args).entries.map(signedAmount);
-const datesOf = (...args) => read(...args).entries.map(({ date }) => date);
+async function read(file, answers = {}, setting) {
+  const rows = await readTable(Buffer.from(file));
+  return withAnswers(answers, (ask) =>
+    readStatement(rows, { ...SETTING, ...setting, ask, pace: pacer() }),
+  );
+}
+const amountsOf = async (...args) => (await read(...args)).entries.map(signedAmount);
+const datesOf = async (...args) => (await read(...args)).entries.map(({ date }) => date);
 
 test.each([
   '-1234.50',
@@ -29,8 +35,8 @@ test.each([
   '£-1234.5',
   '-1.2345E+03',
   '-1234.4999999999998',
-])('%s is 1,234.50 going out', (cell) =>
-  expect(amountsOf(`${HEAD}2026-03-04,Tea,"${cell}"`)).toEqual([-123450]),
+])('%s is 1,234.50 going out', async (cell) =>
+  expect(await amountsOf(`${HEAD}2026-03-04,Tea,"${cell}"`)).toEqual([-123450]),
 );
 
 test.each([
@@ -43,11 +49,11 @@ test.each([
   '4. März 2026',
   '2026-03-04T23:30:00-08:00',
   '46085',
-])('%s is 4 March 2026', (cell) =>
-  expect(datesOf(`${HEAD}"${cell}",Tea,-1`)).toEqual(['2026-03-04']),
+])('%s is 4 March 2026', async (cell) =>
+  expect(await datesOf(`${HEAD}"${cell}",Tea,-1`)).toEqual(['2026-03-04']),
 );
 
-test('text is the same in UTF-8, UTF-16 and Windows-1252', () => {
+test('text is the same in UTF-8, UTF-16 and Windows-1252', async () => {
   const file = `${HEAD}2026-03-04,Café’s,-£1`;
   const utf16 = () => Buffer.from(`\ufeff${file}`, 'utf16le');
   for (const bytes of [
@@ -56,11 +62,11 @@ test('text is the same in UTF-8, UTF-16 and Windows-1252', () => {
     utf16().swap16(),
     Buffer.from(file.replace('’', '\x92'), 'latin1'),
   ]) {
-    expect(read(bytes).entries).toMatchObject([{ note: 'Café’s', amountMinor: 100 }]);
+    expect((await read(bytes)).entries).toMatchObject([{ note: 'Café’s', amountMinor: 100 }]);
   }
 });
 
-test('each row that cannot be read is listed with its number and the reason', () => {
+test('each row that cannot be read is listed with its number and the reason', async () => {
   const rows = [
     '2026-03-04,Tea,-1.00',
     '',
@@ -72,7 +78,7 @@ test('each row that cannot be read is listed with its number and the reason', ()
     ',Tea,7.00',
     '2026-03-06;Tea;8.00',
   ];
-  const { entries, leftOut } = read(HEAD + rows.join('\n'));
+  const { entries, leftOut } = await read(HEAD + rows.join('\n'));
   expect(entries).toHaveLength(1);
   expect(leftOut.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
     '4 “2026-02-30” is not a date.',
@@ -85,26 +91,32 @@ test('each row that cannot be read is listed with its number and the reason', ()
   ]);
 });
 
-test('a payee called Total stays, and a row that is the total does not', () => {
+test('a payee called Total stays, and a row that is the total does not', async () => {
   expect(
-    amountsOf(`${HEAD}1/3/26,Tea,-1\n2/3/26,Tea,-2\n3/3/26,Total,-40\n3/3/26,Total,-43`),
+    await amountsOf(`${HEAD}1/3/26,Tea,-1\n2/3/26,Tea,-2\n3/3/26,Total,-40\n3/3/26,Total,-43`),
   ).toEqual([-100, -200, -4000]);
 });
 
-test('a negative expense is money back', () => {
+test('a negative expense is money back', async () => {
   expect(
-    amountsOf('Date,Type,Amount\n1/3/26,Expense,5\n2/3/26,Expense,6\n3/3/26,Expense,-2'),
+    await amountsOf('Date,Type,Amount\n1/3/26,Expense,5\n2/3/26,Expense,6\n3/3/26,Expense,-2'),
   ).toEqual([-500, -600, 200]);
 });
 
-test('a book in an Income part and an Expenses part takes its sides from them', () => {
-  expect(amountsOf(`Income\n${HEAD}1/3/26,Stall,9\nExpenses\n${HEAD}1/3/26,Tea,2`)).toEqual([
+test('a book in an Income part and an Expenses part takes its sides from them', async () => {
+  expect(await amountsOf(`Income\n${HEAD}1/3/26,Stall,9\nExpenses\n${HEAD}1/3/26,Tea,2`)).toEqual([
     900, -200,
   ]);
 });
 
-test('an amount before tax has its tax added', () => {
-  expect(read('Date,Net,VAT\n1/3/26,-10.00,-2.00').entries).toMatchObject([
+test('rows without a date take the one above, unless the owner says not', async () => {
+  const file = `${HEAD}13/3/26,Tea,-2\n${',Milk,-7\n'.repeat(3)}`;
+  expect(await datesOf(file)).toEqual(Array(4).fill('2026-03-13'));
+  expect(await datesOf(file, { undated: 'leave' })).toHaveLength(1);
+});
+
+test('an amount before tax has its tax added', async () => {
+  expect((await read('Date,Net,VAT\n1/3/26,-10.00,-2.00')).entries).toMatchObject([
     { amountMinor: 1200, taxMinor: 200 },
   ]);
 });
@@ -112,18 +124,20 @@ test('an amount before tax has its tax added', () => {
 describe('the order of day and month', () => {
   const file = `${HEAD}01/02/2026,Tea,-1`;
 
-  test('the locale breaks a tie, and the owner can overrule it', () => {
-    expect(datesOf(file)).toEqual(['2026-02-01']);
-    expect(datesOf(file, { dateOrder: 'mdy' })).toEqual(['2026-01-02']);
+  test('the locale breaks a tie, and the owner can overrule it', async () => {
+    expect(await datesOf(file)).toEqual(['2026-02-01']);
+    expect(await datesOf(file, { dateOrder: 'mdy' })).toEqual(['2026-01-02']);
   });
 
-  test('a locale that writes the year first cannot break it', () => {
-    expect(read(file, {}, { locale: 'sv-SE' }).question.text).toBe('Which day is “01/02/2026”?');
+  test('a locale that writes the year first cannot break it', async () => {
+    expect((await read(file, {}, { locale: 'sv-SE' })).question.text).toBe(
+      'Which day is “01/02/2026”?',
+    );
   });
 
-  test('rows that are only in order one way outweigh the locale', () => {
+  test('rows that are only in order one way outweigh the locale', async () => {
     const days = ['01/05', '01/09', '02/03', '02/11', '03/02', '03/10'];
-    expect(datesOf(HEAD + days.map((day) => `${day}/2026,Tea,-1`).join('\n'))[0]).toBe(
+    expect((await datesOf(HEAD + days.map((day) => `${day}/2026,Tea,-1`).join('\n')))[0]).toBe(
       '2026-01-05',
     );
   });
@@ -138,21 +152,15 @@ test.each([
   ],
   ['dates without a year', `${HEAD}3 Nov,Tea,-2`, '2025', { date: '2025-11-03' }],
   [
-    'rows without a date',
-    `${HEAD}13/3/26,Tea,-2\n${',Milk,-7\n'.repeat(3)}`,
-    'above',
-    { date: '2026-03-13', note: 'Milk' },
-  ],
-  [
     'a column of fees',
     'Date,Gross,Fee\n13/3/26,-50,-1',
     'add',
     { amountMinor: 100, category: 'Bank fees' },
   ],
   ['another currency', `${HEAD}13/3/26,Tea,-$2`, 'same', { amountMinor: 200 }],
-])('a file with %s is read once the owner has answered', (_, file, answer, lastEntry) => {
-  const { question } = read(file);
-  expect(read(file, { [question.id]: answer }).entries.at(-1)).toMatchObject(lastEntry);
+])('a file with %s is read once the owner has answered', async (_, file, answer, lastEntry) => {
+  const { question } = await read(file);
+  expect((await read(file, { [question.id]: answer })).entries.at(-1)).toMatchObject(lastEntry);
 });
 
 test.each([
@@ -160,14 +168,15 @@ test.each([
   ['not a CSV file', 'PK\x03\x04workbook'],
   ['No column of dates', 'Item,Amount\nTea,2'],
   ['Row 2 opens a quotation mark', `${HEAD}1/3/26,"Tea,-2\n2/3/26,Milk,-3\n`],
+  ['Row 2 is too long', HEAD + ','.repeat(10 ** 7)],
   ['a price and a quantity', 'Date,Qty,Price\n1/3/26,3,2.50'],
   ['up to 200,000 rows', HEAD + '1/3/26,,1\n'.repeat(MAX_IMPORT_ROWS + 1)],
   ['up to 50 MB', Buffer.alloc(50 * 2 ** 20 + 1)],
-])('a file is refused with "%s"', (reason, file) => {
-  expect(() => read(file)).toThrow(reason);
+])('a file is refused with "%s"', async (reason, file) => {
+  await expect(read(file)).rejects.toThrow(reason);
 });
 
-test('any jumble of cells gives sound entries, a question or a refusal', () => {
+test('any jumble of cells gives sound entries, a question or a refusal', async () => {
   const heading = fc.constantFrom(
     'Date',
     'Amount',
@@ -200,13 +209,13 @@ test('any jumble of cells gives sound entries, a question or a refusal', () => {
     fc.string({ unit: 'binary', maxLength: 5 }),
   );
   const row = fc.tuple(date, fc.array(cell, { minLength: 1, maxLength: 3 }));
-  fc.assert(
-    fc.property(fc.array(heading, { maxLength: 4 }), fc.array(row), (head, rows) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(heading, { maxLength: 4 }), fc.array(row), async (head, rows) => {
       const file = [head, ...rows].join('\n');
       const answers = {};
       let result;
       try {
-        while ((result = read(file, answers)).question) {
+        while ((result = await read(file, answers)).question) {
           expect(answers).not.toHaveProperty([result.question.id]);
           answers[result.question.id] = result.question.choices[0].value;
         }

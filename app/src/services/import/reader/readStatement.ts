@@ -1,14 +1,16 @@
+import type { Day } from '@tillnote/core/days';
 import { MAX_AMOUNT_MINOR } from '@tillnote/core/limits';
-import { decimalMarkIn, readAmount, type CellAmount } from './amountCell';
+import { decimalMarkIn, readAmount } from './amountCell';
 import type { AmountAt } from './balance';
-import { isHeaded, sheetOf, type Sheet } from './columns';
+import { isHeaded, sheetsOf, type Sheet } from './columns';
 import { detailsReader } from './details';
-import { opposite, sideFinder } from './direction';
-import { moneyOf } from './money';
-import { interview, NeedsAnswer, type Answers, type Question } from './question';
+import { opposite, sideFinder, type SideOf } from './direction';
+import { moneyOf, type MoneyColumn } from './money';
+import type { Ask } from './question';
 import { leaveOut, sortRows } from './sortRows';
 import {
   cellAt,
+  remembered,
   type ReadEntry,
   type Reading,
   type Row,
@@ -26,29 +28,28 @@ function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
     minorDigits: setting.minorDigits,
     decimalMark: decimalMarkIn(cells, setting),
   };
-  const known = new Map<string, CellAmount>();
-  return (row, column) => {
-    const cell = cellAt(row, column);
-    const amount = known.get(cell) ?? readAmount(cell, conventions);
-    known.set(cell, amount);
-    return amount;
-  };
+  const read = remembered((cell) => readAmount(cell, conventions));
+  return (row, column) => read(cellAt(row, column));
 }
 
-function readEntries(sheet: Sheet, reading: Reading): Omit<Statement, 'settled'> {
+async function readSheet(sheet: Sheet, reading: Reading): Promise<Statement> {
   const amountAt = amountReader(sheet, reading);
   const { columns, balance, tax } = moneyOf(sheet, amountAt, reading);
-  const { dated, leftOut } = sortRows(sheet, columns, amountAt, reading);
+  const { dated, leftOut } = await sortRows(sheet, columns, amountAt, reading);
   const detailsOf = detailsReader(sheet, reading.minorDigits);
-  const sources = columns.map((column) => {
-    const rows = [...dated.keys()].filter((row) => amountAt(row, column).signedMinor !== 0);
-    const sideOf = sideFinder({ sheet, rows, column, balance, amountAt, reading });
-    return { column, sideOf, isBeforeTax: isHeaded(column, 'net') };
-  });
+  const sources: { column: MoneyColumn; sideOf: SideOf; isBeforeTax: boolean }[] = [];
+  for (const column of columns) {
+    const rows: Row[] = [];
+    await reading.pace.each('rows', dated, ({ row }) => {
+      if (amountAt(row, column).signedMinor !== 0) rows.push(row);
+    });
+    const sideOf = await sideFinder({ sheet, rows, column, balance, amountAt, reading });
+    sources.push({ column, sideOf, isBeforeTax: isHeaded(column, 'net') });
+  }
 
   const entries: ReadEntry[] = [];
-  for (const [row, date] of dated) {
-    const details = detailsOf(row);
+  function addEntriesOf({ row, date }: { row: Row; date: Day }) {
+    const { note, payee, category, paymentMethod, ...exported } = detailsOf(row);
     const filled = sources.filter(({ column }) => amountAt(row, column).signedMinor !== 0);
     // One tax figure cannot be shared out between a row's several amounts.
     const hasTax = filled.length === 1 && cellAt(row, tax) && !amountAt(row, tax).problem;
@@ -62,32 +63,39 @@ function readEntries(sheet: Sheet, reading: Reading): Omit<Statement, 'settled'>
         leftOut.push(leaveOut(row, 'The amount is too large.'));
       else {
         entries.push({
-          ...details,
           row: row.number,
           date,
           type: signedMinor > 0 ? side : opposite(side),
           amountMinor,
-          category:
-            (filled.length === 1 && details.category) || (column.category ?? details.category),
+          note,
+          payee,
+          category: (filled.length === 1 && category) || (column.category ?? category),
+          paymentMethod,
           taxMinor: (taxMinor ?? 0) <= amountMinor ? taxMinor : null,
+          ...exported,
         });
       }
     }
   }
-  return { entries, leftOut: leftOut.sort((a, b) => a.row - b.row) };
+  await reading.pace.each('entries', dated, addEntriesOf);
+  return { entries, leftOut };
 }
 
-/** Reads a bank statement or a shop's book into entries, or gives the next thing to ask. */
-export function readStatement(
-  rows: Row[],
-  setting: Setting,
-  answers: Answers = {},
-): Statement | { question: Question } {
-  const { ask, settled } = interview(answers);
-  try {
-    return { ...readEntries(sheetOf(rows), { ...setting, ask }), settled };
-  } catch (error) {
-    if (error instanceof NeedsAnswer) return { question: error.question };
-    throw error;
+/** Keeps the questions about one side of a cash book apart from those about the other. */
+const askOn =
+  (side: string, ask: Ask): Ask =>
+  ({ id, text, choices }, assumed) =>
+    ask({ id: `${side} ${id}`, text: `On the ${side}: ${text}`, choices }, assumed);
+
+/** Reads a bank statement or a shop's book into entries. */
+export async function readStatement(rows: Row[], reading: Reading): Promise<Statement> {
+  const parts: Statement[] = [];
+  for (const sheet of await sheetsOf(rows, reading.pace)) {
+    const ask = sheet.isOneSide ? askOn(parts[0] ? 'right' : 'left', reading.ask) : reading.ask;
+    parts.push(await readSheet(sheet, { ...reading, ask }));
   }
+  return {
+    entries: parts.flatMap(({ entries }) => entries),
+    leftOut: parts.flatMap(({ leftOut }) => leftOut).sort((a, b) => a.row - b.row),
+  };
 }

@@ -3,6 +3,7 @@ import { countOf } from '@tillnote/core/text';
 import { foreignCurrencyIn } from './amountCell';
 import type { AmountAt } from './balance';
 import { isHeaded, type Column, type Sheet } from './columns';
+import { withoutTime } from './dateCell';
 import { readDates } from './dates';
 import { quoted } from './question';
 import { cellAt, type LeftOutRow, type Reading, type Row } from './statement';
@@ -61,28 +62,32 @@ function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt) {
 /** Books kept by hand often date only the first row of each day. */
 const takesDateAbove = (undated: Row[], { ask }: Reading) =>
   undated.length >= FEWEST_DITTO_DATES &&
-  ask({
-    id: 'undated',
-    text: `${countOf(undated.length, 'row')}, such as row ${undated[0]?.number}, have no date. When are they from?`,
-    choices: [
-      { value: 'above', label: 'The same day as the row above' },
-      { value: 'leave', label: 'Leave them out' },
-    ],
-  }) === 'above';
+  ask(
+    {
+      id: 'undated',
+      text: `${countOf(undated.length, 'row')}, such as row ${undated[0]?.number}, have no date. When are they from?`,
+      choices: [
+        { value: 'above', label: 'The same day as the row above' },
+        { value: 'leave', label: 'Leave them out' },
+      ],
+    },
+    'above',
+  ) === 'above';
 
 /** The rows in another currency. If all are in the same one, the owner may take them as they are. */
-function foreignRows(rows: Row[], sheet: Sheet, money: Column[], { currency, ask }: Reading) {
+async function foreignRows(rows: Row[], sheet: Sheet, money: Column[], reading: Reading) {
+  const { currency, ask, pace } = reading;
   const column = sheet.columns.find(
     (each) => isHeaded(each, 'currency') && !isHeaded(each, 'notMoney'),
   );
   const headed = foreignCurrencyIn(money.map(({ title }) => title).join(' '), currency);
   const foreign = new Map<Row, string>();
-  for (const row of rows) {
+  await pace.each('rows', rows, (row) => {
     const name =
       headed ??
       foreignCurrencyIn([column, ...money].map((each) => cellAt(row, each)).join(' '), currency);
     if (name) foreign.set(row, name);
-  }
+  });
   const [name, another] = new Set(foreign.values());
   if (!name || another || foreign.size < rows.length) return foreign;
   ask({
@@ -94,35 +99,42 @@ function foreignRows(rows: Row[], sheet: Sheet, money: Column[], { currency, ask
 }
 
 /** Parts the rows that are entries, each with its day, from those that are not, each with why. */
-export function sortRows(sheet: Sheet, money: Column[], amountAt: AmountAt, reading: Reading) {
-  const dateCell = (row: Row) => cellAt(row, sheet.date);
-  const days = readDates(sheet.rows.map(dateCell), reading);
+export async function sortRows(
+  sheet: Sheet,
+  money: Column[],
+  amountAt: AmountAt,
+  reading: Reading,
+) {
+  const eachRow = (work: (row: Row) => unknown) => reading.pace.each('rows', sheet.rows, work);
+  const dateCell = (row: Row) => withoutTime(cellAt(row, sheet.date));
+  const dateCells = new Set<string>();
+  await reading.pace.each('table', sheet.rows, (row) => dateCells.add(dateCell(row)));
+  const days = readDates([...dateCells].filter(Boolean), reading);
+
   const objectionTo = moneyChecker(sheet, money, amountAt);
   const leftOut: LeftOutRow[] = [];
   const withMoney: Row[] = [];
-  for (const row of sheet.rows) {
+  await eachRow((row) => {
     const objection = objectionTo(row, !!days.get(dateCell(row)));
     if (objection) leftOut.push(leaveOut(row, ...objection));
     else withMoney.push(row);
-  }
+  });
 
-  const dittoes = takesDateAbove(
-    withMoney.filter((row) => !dateCell(row)),
-    reading,
-  );
-  const foreign = foreignRows(withMoney, sheet, money, reading);
-  const candidates = new Set(withMoney);
-  const dated = new Map<Row, Day>();
-  let day: Day | null | undefined;
-  for (const row of sheet.rows) {
+  const undated = withMoney.filter((row) => !cellAt(row, sheet.date));
+  const dittoes = takesDateAbove(undated, reading);
+  const foreign = await foreignRows(withMoney, sheet, money, reading);
+  const objectedTo = new Set(leftOut.map(({ row }) => row));
+  const dated: { row: Row; date: Day }[] = [];
+  let date: Day | null | undefined;
+  await eachRow((row) => {
     const cell = dateCell(row);
-    if (cell || !dittoes) day = days.get(cell);
-    if (!candidates.has(row)) continue;
-    if (!day)
+    if (cell || !dittoes) date = days.get(cell);
+    if (objectedTo.has(row.number)) return;
+    if (!date)
       leftOut.push(leaveOut(row, cell ? `${quoted(cell)} is not a date.` : 'It has no date.'));
     else if (foreign.has(row))
       leftOut.push(leaveOut(row, `It is in ${foreign.get(row)}, not ${reading.currency}.`));
-    else dated.set(row, day);
-  }
+    else dated.push({ row, date });
+  });
   return { dated, leftOut };
 }

@@ -1,11 +1,12 @@
-import type { Day } from '@tillnote/core/days';
+import type { Day, DayRange } from '@tillnote/core/days';
 import type { EntryType, PaymentMethod, ReceiptItem } from '@tillnote/core/records';
 import type { AiContext } from '@tillnote/core/wire/ai';
-import type { Interview } from './question';
+import type { Pace } from '../pace';
+import type { Ask } from './question';
 
 /** The device's day and locale, and the ledger's currency and categories. */
 export type Setting = AiContext;
-export type Reading = Setting & Pick<Interview, 'ask'>;
+export type Reading = Setting & { ask: Ask; pace: Pace };
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -40,17 +41,34 @@ export interface LeftOutRow {
 export interface Statement {
   entries: ReadEntry[];
   leftOut: LeftOutRow[];
-  settled: Interview['settled'];
 }
 
 export const cellAt = ({ cells }: Row, column?: { index: number }) =>
   (column && cells[column.index]?.trim()) ?? '';
 
-export const mostCommon = <Value>(values: Value[]): Value | undefined => {
+export function rangeOf(rows: { date: Day }[]): DayRange | undefined {
+  const days = [...new Set(rows.map(({ date }) => date))].sort();
+  const [from, to] = [days[0], days.at(-1)];
+  return from && to ? { from, to } : undefined;
+}
+
+/** A long file says the same things over and over, and each is worked out once. */
+export function remembered<Value>(work: (text: string) => Value) {
+  const known = new Map<string, Value>();
+  return (text: string) => {
+    if (!known.has(text)) known.set(text, work(text));
+    return known.get(text) as Value;
+  };
+}
+
+export function countBy<Value>(values: Value[]): Map<Value, number> {
   const counts = new Map<Value, number>();
   for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
-};
+  return counts;
+}
+
+export const mostCommon = <Value>(values: Value[]): Value | undefined =>
+  [...countBy(values)].sort(([, a], [, b]) => b - a)[0]?.[0];
 
 /** The first of those that score highest. */
 export function bestOf<Value>(values: readonly Value[], score: (value: Value) => number) {

@@ -1,8 +1,9 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import './textDecoder';
 import { Refusal } from '@tillnote/core/refusal';
 import { countOf } from '@tillnote/core/text';
-import isUtf8 from 'isutf8';
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
+import { pacer } from '../pace';
 import { isNumber } from './amountCell';
 import { isDate } from './dateCell';
 import { bestOf, type Row } from './statement';
@@ -16,10 +17,16 @@ export const TOP_ROWS = 60;
 
 const MAX_COLUMNS = 200;
 /** A spreadsheet can save all of its million rows, most of them empty. */
-const MAX_LINES = 2 ** 20;
-const MAX_ROW_LENGTH = 100_000;
+const MAX_LINES = 2 ** 20 + 1;
+/** The text is parsed in chunks, so that a file which is no table is refused at its first. */
+const CHUNK_LENGTH = 100_000;
 const TOP_LENGTH = 50_000;
 const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
+const WORKBOOK_OR_PDF = ['PK\x03\x04', '%PDF', 'ÐÏ\x11à'];
+
+/** Papa Parse reads a string in chunks too, though its types allow that only for files. */
+type ChunkedConfig = Papa.ParseConfig &
+  Pick<Papa.ParseLocalConfig<string[]>, 'chunk' | 'chunkSize'>;
 
 const tooBig = (limit: string) =>
   new Refusal(`A file can have up to ${limit}. Split it and import each part.`);
@@ -46,49 +53,60 @@ function separatorOf(text: string, newline: '\n' | '\r'): string {
   return bestOf(SEPARATORS, sense) ?? ',';
 }
 
-const rowTooLong = () => new Refusal('That file has a row too long to be part of a statement.');
+const isFilled = (cell: string) => cell.trim() !== '';
 
-/** Refuses a file that is no table before it is cut into millions of cells. */
-function checkLines(text: string, newline: string): void {
-  for (let start = 0, count = 0; start < text.length; count++) {
-    const next = text.indexOf(newline, start) + 1 || text.length;
-    if (next - start > MAX_ROW_LENGTH) throw rowTooLong();
-    if (count > MAX_LINES) throw tooManyRows();
-    start = next;
+/** The rows of a chunk that have anything in them. `before` counts the rows of earlier chunks. */
+function rowsOf({ data, errors }: Papa.ParseResult<string[]>, before: number): Row[] {
+  if (data.length === 0) {
+    throw new Refusal(
+      `Row ${before + 1} is too long, or opens a quotation mark (") that is never closed.`,
+    );
   }
+  for (const row of new Set(errors.map((error) => error.row ?? 0))) {
+    if (data[row]?.some((cell) => /[\r\n]./.test(cell))) {
+      throw new Refusal(`Row ${before + row + 1} opens a quotation mark (") that is never closed.`);
+    }
+  }
+  if (data.some((cells) => cells.slice(MAX_COLUMNS).some(isFilled))) {
+    throw tooBig(`${MAX_COLUMNS} columns`);
+  }
+  return data
+    .map((cells, at) => ({ number: before + at + 1, cells: cells.slice(0, MAX_COLUMNS) }))
+    .filter(({ cells }) => cells.some(isFilled));
 }
 
 /** The rows of a CSV file that have anything in them. */
-export function readTable(bytes: Uint8Array): Row[] {
+export async function readTable(bytes: Uint8Array, pace = pacer()): Promise<Row[]> {
   checkFileSize(bytes.length);
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  if (['PK\x03\x04', '%PDF', 'ÐÏ\x11à'].some((signature) => text.startsWith(signature))) {
+  const text = ensureString(bytes);
+  if (WORKBOOK_OR_PDF.some((signature) => text.startsWith(signature))) {
     throw new Refusal(
       'That is a workbook, ZIP or PDF, not a CSV file. Save it as CSV and try again.',
     );
   }
+  if (!/[^\s,;|"]/.test(text)) throw new Refusal('That file is empty.');
   // The \r of a Windows line end is trimmed with its cell, so mixed line ends read too.
   const newline = text.includes('\n') ? '\n' : '\r';
-  checkLines(text, newline);
   const rows: Row[] = [];
-  let number = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: separatorOf(text, newline),
-    newline,
-    fastMode: false,
-    step({ data: cells, errors }) {
-      number++;
-      if (rows.length > MAX_IMPORT_ROWS + TOP_ROWS) throw tooManyRows();
-      if (errors.length > 0 && cells.some((cell) => cell.includes(newline))) {
-        throw new Refusal(`Row ${number} opens a quotation mark (") that is never closed.`);
-      }
-      if (cells.some(({ length }) => length > MAX_ROW_LENGTH)) throw rowTooLong();
-      if (cells.slice(MAX_COLUMNS).some((cell) => cell.trim()))
-        throw tooBig(`${MAX_COLUMNS} columns`);
-      if (cells.some((cell) => cell.trim()))
-        rows.push({ number, cells: cells.slice(0, MAX_COLUMNS) });
-    },
+  let lines = 0;
+  await new Promise((complete, fail) => {
+    const config: ChunkedConfig = {
+      delimiter: separatorOf(text, newline),
+      newline,
+      chunkSize: CHUNK_LENGTH,
+      complete,
+      chunk(chunk, parser) {
+        for (const row of rowsOf(chunk, lines)) rows.push(row);
+        lines += chunk.data.length;
+        if (rows.length > MAX_IMPORT_ROWS + TOP_ROWS || lines > MAX_LINES) throw tooManyRows();
+        parser.pause();
+        pace
+          .rest('table', chunk.meta.cursor / text.length)
+          .then(parser.resume)
+          .catch(fail);
+      },
+    };
+    Papa.parse(text, config);
   });
-  if (rows.length === 0) throw new Refusal('That file is empty.');
   return rows;
 }

@@ -2,7 +2,7 @@ import type { AmountAt } from './balance';
 import type { Column } from './columns';
 import type { Row } from './statement';
 import { BALANCE_LINES, TOTAL_WORDS } from './vocabulary/cells';
-import { plain } from './vocabulary/wordList';
+import { wordsIn } from './vocabulary/wordList';
 
 /**
  * Makes the test for totals and balances, to be called on each row in turn. A dated "Total" may be
@@ -20,7 +20,7 @@ export function totalSpotter(money: Column[], amountAt: AmountAt) {
     );
 
   function isTotal(row: Row, isDated: boolean): boolean {
-    const words = plain(row.cells.join(' '));
+    const words = wordsIn(row);
     if (BALANCE_LINES.isIn(words)) return true;
     if (TOTAL_WORDS.isIn(words)) return !isDated || addsUp(row);
     return !isDated && !/[a-z]{4}/.test(words) && addsUp(row);

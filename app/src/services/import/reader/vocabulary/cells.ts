@@ -10,6 +10,9 @@ export const TYPE_WORDS = {
     bill, fee, charge, exp, direct debit, standing order`),
 };
 
+/** A card reader's word for a sale, and a bank's for spending. */
+export const EITHER_WAY = wordList('payment, paid, charge, bill');
+
 export const METHOD_WORDS = {
   cash: wordList('cash, bar, especes, efectivo'),
   card: wordList('card, contactless, visa, mastercard, amex, karte, carte, tarjeta'),

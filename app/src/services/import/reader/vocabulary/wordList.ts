@@ -4,6 +4,10 @@ import { fold } from '@tillnote/core/text';
 export const plain = (text: string) =>
   fold(text.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[!-/:-@[-`{-~£€]/g, ' '));
 
+/** A row's words, without the cells that are only figures. */
+export const wordsIn = ({ cells }: { cells: string[] }) =>
+  plain(cells.filter((cell) => /[^ -@]/.test(cell)).join(' '));
+
 /** Comma-separated phrases, to look for in text that `plain` has tidied. */
 export function wordList(phrases: string) {
   const list = phrases.split(',').map(plain);
