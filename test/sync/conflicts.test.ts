@@ -1,4 +1,5 @@
 import { v4 as newId } from 'uuid';
+import { undoImport } from '../../app/src/services/import/saveImport';
 import { catchUpRepeats, saveRule } from '../../app/src/services/repeats/repeats';
 import { todayOn } from '../../app/src/services/runtime';
 import { startSharing } from '../../app/src/services/sharing/startSharing';
@@ -107,6 +108,16 @@ it("keeps a deleted rent deleted when the owner's slow second phone makes it too
   expect(await tablet.amounts()).toEqual([800, 800]);
   await syncInTurn(owner, tablet, owner);
   expect([await owner.amounts(), await tablet.amounts()]).toEqual([[], []]);
+});
+
+it('keeps an import undone that a slow phone undid before sending it', async () => {
+  const { owner } = await staffedShop(server);
+  const importId = newId();
+  owner.clockError = -YEAR;
+  await addMany(owner, 2, { source: 'import', importId });
+  await owner.run(undoImport, importId);
+  await owner.sync();
+  expect(await owner.amounts()).toEqual([]);
 });
 
 it('sends entries of the largest size in pages that a proxy takes', async () => {

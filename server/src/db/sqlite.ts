@@ -14,6 +14,8 @@ import {
 import { LRUCache } from 'lru-cache';
 
 const CACHED_SQL_CHARACTERS = 200_000;
+/** Room for the pages that a full push changes. The system caches the rest. */
+const CACHED_KIB = 6000;
 
 /** Takes the write lock at once, so that the operator's command cannot spoil a transaction. */
 class ImmediateDriver extends SqliteDriver {
@@ -35,6 +37,7 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`cache_size = -${CACHED_KIB}`);
 
   const statements = new LRUCache<string, SqliteStatement>({
     maxSize: CACHED_SQL_CHARACTERS,

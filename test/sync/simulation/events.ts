@@ -7,7 +7,8 @@ import { stopSharing } from '../../../app/src/services/sharing/stopSharing';
 import { fetchPhoto } from '../../../app/src/services/sync/photoSync';
 import { answering, isPull, LOSING_REPLIES, OFFLINE, ONLINE } from '../testing/phone';
 import { snapshotLedger } from '../testing/serverSnapshot';
-import { entriesOn, noteStanding, saveSomething } from './saves';
+import { entriesOn } from './deeds';
+import { noteStanding, saveSomething } from './saves';
 
 const TWICE = (deliver) => deliver().then(deliver, deliver);
 const FAULTS = [OFFLINE, LOSING_REPLIES, LOSING_REPLIES, TWICE, answering(403, '<html>')];

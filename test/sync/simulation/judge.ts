@@ -6,9 +6,9 @@ import { totalsOf } from '../../../app/src/storage/totals';
 import { signatureOf } from './saves';
 
 async function booksOn(phone) {
-  const { id, name, currency, updatedAt, syncState } = await phone.ledger();
+  const { id, name, currency, taxRate, updatedAt, syncState } = await phone.ledger();
   const books = {
-    ledger: [{ id, name, currency, updatedAt, syncState }],
+    ledger: [{ id, name, currency, taxRate, updatedAt, syncState }],
     version: await phone.read(selectVersions),
   };
   for (const kind of ['category', 'entry', 'repeatRule', 'dayClose'])
