@@ -23,7 +23,31 @@ const BOUNDARIES = [
   { target: inApp('hooks', 'context'), from: inApp('screens') },
 ];
 
-const notInHermes = (rule) => ({ ...rule, message: 'Hermes, which phones run, lacks this.' });
+// Browsers and Node have all of these, so no test would miss them.
+const NOT_ON_PHONES = {
+  globals: ['Blob', 'Buffer', 'crypto', 'document', 'FinalizationRegistry', 'localStorage'],
+  members: {
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+  },
+  methods: ['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'],
+  syntax: [
+    'Property[key.name=/^(calendar|notation|numberingSystem|signDisplay)$/][value.type="Literal"]',
+    'Literal[regex.flags=/v/]',
+    'MemberExpression[object.name="signal"][property.name="reason"]',
+  ],
+};
+const notOnPhones = (rule) => ({ ...rule, message: 'Phones lack or ignore this.' });
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/android', 'app/ios', 'data']),
@@ -61,16 +85,30 @@ export default defineConfig(
   },
   {
     files: ['{app,core}/src/**'],
-    ignores: TESTS,
+    ignores: [...TESTS, '**/*.web.*'],
     rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.globals.map((name) => notOnPhones({ name })),
+      ],
       'no-restricted-properties': [
         'error',
-        ...['PluralRules', 'RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'Segmenter']
-          .map((property) => ({ object: 'Intl', property }))
-          .concat([{ property: 'formatToParts' }, { property: 'formatRange' }])
-          .map(notInHermes),
+        ...Object.entries(NOT_ON_PHONES.members).flatMap(([object, properties]) =>
+          properties.map((property) => notOnPhones({ object, property })),
+        ),
+        ...NOT_ON_PHONES.methods.map((property) => notOnPhones({ property })),
+        { property: 'localeCompare', message: 'Very slow on Android. Use compareText.' },
       ],
-      'no-restricted-syntax': ['error', notInHermes({ selector: 'Property[key.name="notation"]' })],
+      'no-restricted-syntax': [
+        'error',
+        ...NOT_ON_PHONES.syntax.map((selector) => notOnPhones({ selector })),
+      ],
+    },
+  },
+  {
+    files: ['{app,core}/src/**'],
+    ignores: TESTS,
+    rules: {
       'no-restricted-imports': [
         'error',
         ...['lucide-react-native', 'date-fns'].map((name) => ({

@@ -1,7 +1,14 @@
 import { availableParallelism } from 'node:os';
 
 // Jest runs CommonJS, so packages that ship only ES modules are compiled too.
-const ES_MODULE_PACKAGES = ['uuid', '@noble', 'unzipit', '@exodus', 'sql-template-tag'];
+const ES_MODULE_PACKAGES = [
+  'uuid',
+  '@noble',
+  'unzipit',
+  '@kayahr',
+  'ensure-string',
+  'sql-template-tag',
+];
 
 export default {
   testTimeout: 60_000,

@@ -5,7 +5,9 @@ const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@shopify',
   '@dr.pogodin',
-  '@exodus',
+  '@kayahr',
+  'country-to-currency',
+  'ensure-string',
   '@noble',
   'sql-template-tag',
   'unzipit',
@@ -17,8 +19,10 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.ts'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/timers.ts'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['native/sensors', 'native/storage', 'native/system', 'timers'].map(
+    (name) => `<rootDir>/src/testing/${name}.ts`,
+  ),
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',

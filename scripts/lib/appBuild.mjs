@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { relative } from 'node:path';
+import { join, relative } from 'node:path';
 import { filesUnder } from './files.mjs';
+import { packageLicences } from './licences.mjs';
 import { announce, fromRoot, readJson, ROOT, run } from './run.mjs';
 import { finishWebApp } from './webApp.mjs';
 
@@ -55,6 +56,7 @@ export async function buildApp(platform, entry) {
   rmSync(stampFile, { force: true });
   exportApp(platform, entry, folder);
   if (platform === 'web') await finishWebApp(folder);
+  writeFileSync(join(folder, 'LICENCES.txt'), packageLicences(sourcesOf(folder)));
   writeFileSync(stampFile, stamp);
   return folder;
 }

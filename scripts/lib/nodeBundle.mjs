@@ -13,6 +13,9 @@ export async function bundleForNode(entryPoints, outdir) {
     outdir,
     external: Object.keys(readJson(fromRoot('package.json')).dependencies),
     bundle: true,
+    // Node keeps the source in memory. Names stay, for the stacks in the logs.
+    minifyWhitespace: true,
+    lineLimit: 200,
     platform: 'node',
     target: 'node20',
     format: 'esm',

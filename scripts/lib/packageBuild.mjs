@@ -1,6 +1,6 @@
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildApp, sourcesOf } from './appBuild.mjs';
+import { buildApp } from './appBuild.mjs';
 import { modelLicences, packageLicences } from './licences.mjs';
 import { bundleForNode } from './nodeBundle.mjs';
 import { announce, fromRoot } from './run.mjs';
@@ -50,7 +50,6 @@ export async function buildPackage() {
   cpSync(web, inDist('web'), { recursive: true, filter: (path) => !path.endsWith('.map') });
   const serverSources = await buildServer(inDist());
   copyRuntime();
-  const included = [...serverSources, ...sourcesOf(web), ...RUNTIME_PACKAGES];
-  writeFileSync(inDist('LICENCES.txt'), packageLicences(included));
+  writeFileSync(inDist('LICENCES.txt'), packageLicences([...serverSources, ...RUNTIME_PACKAGES]));
   writeFileSync(SERVER_SOURCES, JSON.stringify(serverSources));
 }

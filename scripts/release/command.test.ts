@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startMailCatcher, type MailCatcher } from '../../dev/mailCatcher';
@@ -58,7 +58,7 @@ async function readClipAndReceipt(server: { url: string }) {
 test('--help lists the commands and the settings', () => {
   const { status, stdout } = tillnote(['--help']);
   expect(status).toBe(0);
-  expect(stdout).toMatch(/serve.*grant.*backup.*PORT.*SMTP_URL/s);
+  expect(stdout).toMatch(/serve.*grant.*sign-out.*backup.*PORT.*SMTP_URL/s);
 });
 
 test('a bad setting, or a folder with no database, stops a command with one plain line', () => {
@@ -72,7 +72,7 @@ test('a bad setting, or a folder with no database, stops a command with one plai
   });
 });
 
-test('it serves the web app, takes Pro from a grant alone, and stops cleanly', async () => {
+test('it serves the web app, takes Pro from a grant alone, keeps its files private and stops cleanly', async () => {
   const server = await serve();
   expect(String((await clientFor(server).get('/')).bytes)).toContain('<title>Tillnote</title>');
   expect((await clientFor(server).get('/dev/mail')).status).toBe(404);
@@ -83,6 +83,7 @@ test('it serves the web app, takes Pro from a grant alone, and stops cleanly', a
   expect(tillnote(['grant', owner.email, '2999-01-01']).status).toBe(0);
   expect((await statusOf(owner)).entitlement.isPro).toBe(true);
   expect(await server.stop()).toBe(0);
+  expect(statSync(join(folder, 'tillnote.db')).mode & 0o777).toBe(0o600);
 });
 
 test('it reads a clip and a receipt, and refuses outsize ones, all within 1 GiB', async () => {

@@ -42,6 +42,7 @@ test('the package holds the build and its licences, and nothing else of the chec
       'dist/models/LICENCES.txt',
       'dist/models/speech-encoder.onnx',
       'dist/node_modules/onnxruntime-node/package.json',
+      'dist/web/LICENCES.txt',
       'dist/web/sw.js',
     ]),
   );

@@ -21,7 +21,12 @@ export const deviceFiles: FileStore = {
   async write(path, bytes) {
     const file = inAppFolder(path);
     await mkdir(file.slice(0, file.lastIndexOf('/')));
-    await writeFile(`${file}.part`, fromByteArray(bytes), 'base64');
+    try {
+      await writeFile(`${file}.part`, fromByteArray(bytes), 'base64');
+    } catch (error) {
+      await deviceFiles.remove(`${path}.part`);
+      throw error;
+    }
     // iOS will not move a file onto another.
     await deviceFiles.remove(path);
     await moveFile(`${file}.part`, file);

@@ -6,6 +6,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { StartOutgoingFile } from './outgoingFile.types';
 
@@ -32,7 +33,9 @@ export const startOutgoingFile: StartOutgoingFile = async (name, type) => {
     },
     async handOver() {
       const url = encodeURI(`file://${path}`);
-      return (await Share.open({ url, type, failOnCancel: false })).success;
+      const { success } = await Share.open({ url, type, failOnCancel: false });
+      // On Android most apps that take the file answer just as a dismissed sheet does.
+      return success || (Platform.OS === 'android' ? null : false);
     },
     discard,
   };

@@ -1,10 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { claimDatabase } from './databaseClaim';
+import { isPhone } from './host';
 import type { SqlDriver, SqlValue } from './ports';
 
 export async function openDeviceSqlite(): Promise<SqlDriver> {
   await claimDatabase();
-  const connection = await openDatabaseAsync('tillnote.db');
+  // Android starts the screens afresh when, say, the text size changes. Were the old connection
+  // handed out again, it would close as soon as its first holder is collected.
+  const connection = await openDatabaseAsync('tillnote.db', { useNewConnection: isPhone });
   return {
     async query(sql, params) {
       const statement = await connection.prepareAsync(sql);

@@ -10,6 +10,7 @@ export type WebSiblings = [
   Matches<typeof import('./closeWarning'), typeof import('./closeWarning.web')>,
   Matches<typeof import('./databaseClaim'), typeof import('./databaseClaim.web')>,
   Matches<typeof import('./files'), typeof import('./files.web')>,
+  Matches<typeof import('./focus'), typeof import('./focus.web')>,
   Matches<typeof import('./host'), typeof import('./host.web')>,
   Matches<typeof import('./jpeg'), typeof import('./jpeg.web')>,
   Matches<typeof import('./outgoingFile'), typeof import('./outgoingFile.web')>,

@@ -1,24 +1,4 @@
-// Stand-ins for the native halves of the microphone, the camera, the picker and their files.
-// Import this before any screen that uses them.
-
-const newPhone = () => ({
-  /** What the user answers each time the system asks: `allow`, `deny` or `never`. */
-  answers: [],
-  permission: 'unasked',
-  /** What each recording will hold, in base64. */
-  clips: [],
-  recordedMs: 1000,
-  isAudioActive: false,
-  allowsRecording: false,
-  hasTorch: true,
-  photoWidth: 3000,
-  shots: 0,
-  tempFiles: new Map(),
-});
-
-const mockPhone = newPhone();
-export { mockPhone as phone };
-beforeEach(() => void Object.assign(mockPhone, newPhone()));
+import { phone as mockPhone } from '../phone';
 
 function mockAsk() {
   if (['unasked', 'deny'].includes(mockPhone.permission)) {
@@ -28,14 +8,9 @@ function mockAsk() {
 
 function mockTempFile(name, content = '') {
   const path = `/my cache/${name}`;
-  mockPhone.tempFiles.set(path, content);
+  mockPhone.files.set(path, Buffer.from(content, 'base64'));
   return { path, uri: encodeURI(`file://${path}`) };
 }
-
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  readFile: async (path) => mockPhone.tempFiles.get(path) ?? Promise.reject(new Error('ENOENT')),
-  unlink: async (path) => void mockPhone.tempFiles.delete(path),
-}));
 
 jest.mock('expo-audio', () => {
   const permission = async () => ({
