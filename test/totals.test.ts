@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { runInThisContext } from 'node:vm';
-import { readMonth, readRecentDays } from '../app/src/screens/home/home.model';
+import { readRecentDays } from '../app/src/screens/home/home.model';
 import { filterFor, listItems } from '../app/src/screens/records/records.model';
 import { periodAround, stepPeriod } from '../app/src/screens/reports/period.model';
-import { readReport } from '../app/src/screens/reports/reports.model';
+import { readHeadline, readReport } from '../app/src/screens/reports/reports.model';
 import { readAggregates } from '../app/src/services/ask/categoryDays';
 import { exportedRecords } from '../app/src/services/export/testing/exported';
 import { todayOn } from '../app/src/services/runtime';
@@ -44,7 +44,7 @@ const situation = fc.record({
 const addedUp = (parts, amountOf) => parts.reduce((sum, part) => sum + amountOf(part), 0);
 
 async function checkHome({ read, ledgerId }, rows, today) {
-  const month = await read((db) => readMonth(db, ledgerId, today));
+  const month = await read((db) => readHeadline(db, ledgerId, periodAround('month', today), today));
   expect(month.totals).toMatchObject(plainSum(rows, plainRange('month', today, 0)));
   for (const { day, netMinor } of await read((db) => readRecentDays(db, ledgerId))) {
     expect(netMinor).toBe(plainSum(rows, { from: day, to: day }).profitMinor);

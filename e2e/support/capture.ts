@@ -45,7 +45,7 @@ export async function say(page, sentence, { byTaps = false } = {}) {
   const recorded = async () => Number((await page.getByRole('timer').innerText()).slice(2, 4));
   await button(page, 'Record').hover();
   await (byTaps ? button(page, 'Record').tap() : page.mouse.down());
-  await expect.poll(recorded, { intervals: [200] }).toBeGreaterThan(seconds + 0.3);
+  await expect.poll(recorded, { intervals: [200], timeout: 60_000 }).toBeGreaterThan(seconds + 0.3);
   await (byTaps ? button(page, 'Finish recording').tap() : page.mouse.up());
 }
 

@@ -67,3 +67,9 @@ export function followSystemTheme(page) {
     localStorage.setItem('preferences', '{"state":{"appearance":"system"},"version":0}'),
   );
 }
+
+/** From a page that was opened from a tab. */
+export async function goHome(page) {
+  await goBack(page);
+  await openTab(page, 'Home');
+}

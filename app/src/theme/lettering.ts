@@ -29,6 +29,9 @@ export const TEXT_STYLES = {
   caption: [12, 'regular'],
 } as const;
 
+/** A title is large already, and at the largest text it must leave room for what it heads. */
+export const MAX_TITLE_SCALE = 1.3;
+
 export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 /** How much larger than usual the user has set their text. */

@@ -11,18 +11,23 @@ import { Text } from './Text';
 interface Props extends ViewProps {
   title?: string;
   icon?: LucideIcon;
+  /** At the right of the title. */
+  action?: ReactNode;
 }
 
-export function Card({ title, icon, children, style, ...props }: Props) {
+export function Card({ title, icon, action, children, style, ...props }: Props) {
   const styles = useStyles();
   return (
     <View {...props} style={[styles.card, styles.padded, style]}>
       {!!title && (
-        <Row gap="sm">
-          {icon && <Icon icon={icon} tone="accent" size={18} />}
-          <Text role="heading" aria-level={2} variant="strong">
-            {title}
-          </Text>
+        <Row spread wrap gap="xs">
+          <Row gap="sm" style={{ flexShrink: 1 }}>
+            {icon && <Icon icon={icon} tone="accent" size={18} />}
+            <Text role="heading" aria-level={2} variant="strong">
+              {title}
+            </Text>
+          </Row>
+          {action}
         </Row>
       )}
       {children}

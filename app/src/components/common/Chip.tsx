@@ -60,7 +60,7 @@ export function Tag({ label, tone = 'accent' }: { label: string; tone?: Tone }) 
 }
 
 const useStyles = stylesFor((look) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, maxWidth: '100%' },
   target: { maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     gap: 6,

@@ -15,7 +15,7 @@ export function Tap({ style, onPress, ...props }: TapProps) {
       role="button"
       {...props}
       onPress={onPress && (() => void onPress())}
-      style={({ pressed }) => [TARGET, style, (pressed || props.disabled) && { opacity: 0.55 }]}
+      style={({ pressed }) => [TARGET, (pressed || props.disabled) && { opacity: 0.55 }, style]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Divider } from 'react-native-paper';
 import { space } from '../../theme/look';
 
 export interface PageBodyProps {
@@ -30,9 +31,12 @@ export function PageBody({ children, footer, scrolls = true }: PageBodyProps) {
         <View style={{ flex: 1 }}>{children}</View>
       )}
       {!!footer && (
-        <View style={{ paddingHorizontal: space.lg, paddingVertical: 10, gap: space.sm }}>
-          {footer}
-        </View>
+        <>
+          <Divider />
+          <View style={{ paddingHorizontal: space.lg, paddingVertical: 10, gap: space.sm }}>
+            {footer}
+          </View>
+        </>
       )}
     </>
   );

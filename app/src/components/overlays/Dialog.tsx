@@ -1,12 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import { onBackKey } from '../../device/backKey';
+import { MAX_TITLE_SCALE } from '../../theme/lettering';
 import { radius, space } from '../../theme/look';
 import { stylesFor } from '../../theme/useLook';
 import { Text } from '../common/Text';
-import { Stack } from '../layout/Stack';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -18,7 +18,7 @@ interface Props {
 export function Dialog({ title, onClose, children }: Props) {
   const styles = useStyles();
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  useEffect(() => onBackKey(onClose), [onClose]);
+
   return (
     <Portal>
       <Modal
@@ -29,12 +29,17 @@ export function Dialog({ title, onClose, children }: Props) {
         contentContainerStyle={styles.dialog}
       >
         <ScrollView keyboardShouldPersistTaps="handled">
-          <Stack role="dialog" aria-modal aria-label={title} style={styles.content}>
-            <Text role="heading" aria-level={2} variant="figure">
+          <Overlay title={title} onClose={onClose} style={styles.content}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="figure"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               {title}
             </Text>
             {children}
-          </Stack>
+          </Overlay>
         </ScrollView>
       </Modal>
     </Portal>
@@ -52,5 +57,5 @@ const useStyles = stylesFor((look) => ({
     borderColor: look.border,
     backgroundColor: look.card,
   },
-  content: { padding: space.section },
+  content: { padding: space.section, gap: space.md },
 }));

@@ -10,13 +10,14 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onBackKey } from '../../device/backKey';
+import { MAX_TITLE_SCALE } from '../../theme/lettering';
 import { radius, space } from '../../theme/look';
-import { stylesFor } from '../../theme/useLook';
+import { stylesFor, useLook } from '../../theme/useLook';
 import { IconButton } from '../common/Button';
 import { Text } from '../common/Text';
 import { COLUMN } from '../layout/Backdrop';
 import { Row, Stack } from '../layout/Stack';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -28,13 +29,15 @@ interface Props {
 const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 function Scrim(props: BottomSheetBackdropProps) {
+  const { scrim } = useLook();
   return (
     <BottomSheetBackdrop
       {...props}
       {...UNANNOUNCED}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.65}
+      opacity={1}
+      style={[props.style, { backgroundColor: scrim }]}
     />
   );
 }
@@ -62,7 +65,6 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
     sheet.current?.present();
     return () => void (isRendered.current = false);
   }, []);
-  useEffect(() => onBackKey(onClose), [onClose]);
 
   return (
     <BottomSheetModal
@@ -78,10 +80,15 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
       handleComponent={Handle}
     >
       <BottomSheetScrollView>
-        <View role="dialog" aria-modal aria-label={title} style={COLUMN}>
+        <Overlay title={title} onClose={onClose} style={COLUMN}>
           <Row style={styles.head}>
             <Stack grow gap="none">
-              <Text role="heading" aria-level={2} variant="figure">
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="figure"
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              >
                 {title}
               </Text>
               {!!subtitle && (
@@ -94,7 +101,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
           </Row>
           <Divider />
           <Stack style={{ padding: space.lg, paddingBottom: bottom + space.lg }}>{children}</Stack>
-        </View>
+        </Overlay>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -8,16 +8,13 @@ import { radius, space } from '../../theme/look';
 import { stylesFor } from '../../theme/useLook';
 import { Button, type Offer } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Progress } from '../common/Progress';
 import { Text } from '../common/Text';
-import { Row, Stack } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 
 interface Message {
   text: string;
   failed?: boolean;
   offer?: Offer;
-  /** From 0 to 1. A toast with progress stays until another takes its place. */
-  share?: number;
 }
 
 const GLANCE_MS = 2500;
@@ -36,7 +33,7 @@ export function ToastHost() {
   const message = useMessage();
 
   useEffect(() => {
-    if (!message || message.share !== undefined) return;
+    if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(
       clearToast,
@@ -46,7 +43,7 @@ export function ToastHost() {
   }, [message]);
 
   if (!message) return null;
-  const { text, failed, offer, share } = message;
+  const { text, failed, offer } = message;
 
   function accept() {
     clearToast();
@@ -58,16 +55,8 @@ export function ToastHost() {
     <View style={[styles.layer, { top: top + 68 }]}>
       <Row role={failed ? 'alert' : 'status'} style={styles.toast}>
         <Row grow style={styles.wording}>
-          {share === undefined ? (
-            <>
-              <Icon icon={failed ? CircleAlert : CircleCheck} tone={failed ? 'bad' : 'good'} />
-              <Text size={14}>{text}</Text>
-            </>
-          ) : (
-            <Stack grow>
-              <Progress label={text} share={share} />
-            </Stack>
-          )}
+          <Icon icon={failed ? CircleAlert : CircleCheck} tone={failed ? 'bad' : 'good'} />
+          <Text size={14}>{text}</Text>
         </Row>
         {offer && <Button kind="link" {...offer} onPress={accept} />}
       </Row>

@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../backend/client';
 import { aiConsent } from '../../services/ai/aiAction';
 import { openShop } from '../../storage/testing/shop';
+import { phone } from '../../testing/phone';
 import { renderOnPhone } from '../../testing/renderOnPhone';
 import { AskScreen } from './AskScreen';
 
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: false }) }));
+beforeEach(() => void (phone.isOnline = false));
 
 test('on a phone, a question that fails stays on screen to be tried again', async () => {
   const call = () => Promise.reject(new ApiError('offline', 'Needs internet.'));

@@ -7,8 +7,6 @@ import { openShop } from '../../storage/testing/shop';
 import { renderOnPhone } from '../../testing/renderOnPhone';
 import { BackupScreen } from './BackupScreen';
 
-jest.mock('../../device/outgoingFile', () => ({}));
-
 const CODE = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const PRO = { isPro: true, expiresAt: null, source: 'own' };
 

@@ -80,7 +80,7 @@ export function CategoriesScreen() {
       {step.doing === 'renaming' && (
         <NameDialog
           title="Rename category"
-          name={step.category.name}
+          defaultValue={step.category.name}
           hint="Its past entries take the new name too."
           onSave={(name) => database.write((tx) => renameCategory(tx, step.category, name))}
           onClose={finish}

@@ -30,7 +30,7 @@ export function floatHint({ lastClose }: TillDay, money: MoneyStyle): string {
   const left = `${formatMoney(leftMinor, money)} was left in the till on ${formatDay(date, money.locale, 'weekdayDate')}.`;
   return cashSinceMinor === 0
     ? left
-    : `${left} The days since were not closed, and their cash comes to ${formatSignedMoney(cashSinceMinor, money)}, so check this figure.`;
+    : `${left} With the cash of the days since, that makes ${formatMoney(leftMinor + cashSinceMinor, money)}, less any that you took out.`;
 }
 
 /** How the till was reckoned, from the float to the count. */

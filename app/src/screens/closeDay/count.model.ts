@@ -1,35 +1,36 @@
 import { toAmountInput, type MoneyStyle } from '@tillnote/core/money/format';
-import { parseAmount } from '@tillnote/core/money/parse';
 import type { TillDay } from '../../services/closeDay/tillDay';
 import type { TillCount } from '../../services/closeDay/tillSums';
+import { readOptionalAmount } from '../shared/optionalAmount';
 
 export type CountField = keyof TillCount;
 export type CountTexts = Record<CountField, string>;
 
-/** The day's own count if it has one, or else the float that the last close left in the till. */
+// Left out, either would make an over or short that is not there.
+const MUST_BE_TYPED: Partial<CountTexts> = {
+  floatMinor: 'Enter the cash that the day began with, or 0.',
+  countedMinor: 'Enter what you counted.',
+};
+
+/** The day's own count, or else the last close's cash as the float, if none has moved since. */
 export function startingTexts({ close, lastClose }: TillDay, money: MoneyStyle): CountTexts {
-  const text = (amountMinor?: number) => (amountMinor ? toAmountInput(amountMinor, money) : '');
+  const text = (minor?: number) => (minor === undefined ? '' : toAmountInput(minor, money));
+  const knownFloat = lastClose?.cashSinceMinor === 0 ? lastClose.leftMinor : undefined;
   return {
-    floatMinor: text(close ? close.floatMinor : lastClose?.leftMinor),
-    bankedMinor: text(close?.bankedMinor),
-    takenHomeMinor: text(close?.takenHomeMinor),
-    countedMinor: close ? toAmountInput(close.countedMinor, money) : '',
+    floatMinor: text(close?.floatMinor ?? knownFloat),
+    bankedMinor: text(close?.bankedMinor || undefined),
+    takenHomeMinor: text(close?.takenHomeMinor || undefined),
+    countedMinor: text(close?.countedMinor),
   };
 }
 
-/** An empty field is nothing, except the count itself, which has to be typed even if it is 0. */
 export function readCount(texts: CountTexts, money: MoneyStyle) {
   const errors: Partial<CountTexts> = {};
 
   function read(field: CountField): number {
-    const parsed = parseAmount(texts[field], money);
-    if (parsed.ok) return parsed.amountMinor;
-    if (parsed.problem === 'empty') {
-      if (field === 'countedMinor') errors[field] = 'Enter what you counted.';
-    } else if (parsed.problem !== 'zero') {
-      errors[field] = parsed.message;
-    }
-    return 0;
+    const { minor, problem = MUST_BE_TYPED[field] } = readOptionalAmount(texts[field], money);
+    if (minor === null && problem) errors[field] = problem;
+    return minor ?? 0;
   }
 
   const count: TillCount = {

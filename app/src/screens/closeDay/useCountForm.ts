@@ -1,6 +1,7 @@
 import type { MoneyStyle } from '@tillnote/core/money/format';
+import { Refusal } from '@tillnote/core/refusal';
 import { useState } from 'react';
-import { toast } from '../../components/overlays/toast';
+import { clearToast, toast } from '../../components/overlays/toast';
 import { useRuntime } from '../../context/runtime';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTask } from '../../hooks/useTask';
@@ -28,9 +29,13 @@ export function useCountForm(till: TillDay, money: MoneyStyle, reread: () => Pro
 
   const save = useTask(async () => {
     setShowsErrors(true);
-    if (Object.keys(errors).length > 0) return;
+    // The field may have been scrolled out of sight.
+    const [problem] = Object.values(errors);
+    if (problem) throw new Refusal(problem);
+
     await closeDay(runtime, till, count);
     if (till.booking) toast('The over or short in your books now follows this count.');
+    else clearToast();
     // The figures stay in their fields until the result is there to take their place.
     await reread();
     clear();

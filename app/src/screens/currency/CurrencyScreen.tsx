@@ -8,6 +8,7 @@ import { MessageCard } from '../../components/common/MessageCard';
 import { Notice } from '../../components/common/Notice';
 import { Progress } from '../../components/common/Progress';
 import { SearchField } from '../../components/forms/SearchField';
+import { ListCell } from '../../components/layout/ListCell';
 import { Page } from '../../components/layout/Page';
 import { PAGE_PADDING } from '../../components/layout/PageBody';
 import { Stack } from '../../components/layout/Stack';
@@ -59,6 +60,7 @@ export function CurrencyScreen() {
       <FlashList
         data={matchingCurrencies(query, ledger.currency)}
         keyExtractor={({ code }) => code}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0 }}

@@ -1,5 +1,5 @@
 import { CURRENCIES, type Currency, type Denomination } from '@tillnote/core/money/currency';
-import { fold } from '@tillnote/core/text';
+import { compareText, fold } from '@tillnote/core/text';
 
 /** The ledger's own first, then a match on the code, then by name. */
 export function matchingCurrencies(query: string, currentCode: string): Currency[] {
@@ -7,7 +7,7 @@ export function matchingCurrencies(query: string, currentCode: string): Currency
   const rank = ({ code }: Currency) => (code === currentCode ? 0 : fold(code) === words[0] ? 1 : 2);
   return CURRENCIES.filter(({ code, name, countries }) =>
     words.every((word) => fold(`${code} ${name} ${countries.join(' ')}`).includes(word)),
-  ).sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+  ).sort((a, b) => rank(a) - rank(b) || compareText(a.name, b.name));
 }
 
 export function relabelWarning(from: Denomination, to: Currency): string {

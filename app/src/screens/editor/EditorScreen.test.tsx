@@ -1,4 +1,3 @@
-import '../../device/testing/sensors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { saveEntry } from '../../storage/entries';
 import { dropLedger, insertLedger } from '../../storage/ledgers';

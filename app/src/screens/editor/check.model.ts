@@ -1,42 +1,24 @@
-import type { MoneyStyle } from '@tillnote/core/money/format';
 import { parseAmount } from '@tillnote/core/money/parse';
-import { defaultTax } from '@tillnote/core/money/tax';
 import { entrySchema } from '@tillnote/core/records';
 import type { ConfirmedEntry } from '../../services/capture/saveEntries';
 import { newEntry } from '../../storage/entries';
+import { readOptionalAmount } from '../shared/optionalAmount';
 import { categoryOf, type Destination } from './destination.model';
 import type { EntryForm } from './form.model';
+import { followingTax, hasTaxField } from './tax.model';
 
 export type Problems = Partial<Record<'amount' | 'tax' | 'note' | `item${number}`, string>>;
-
-export const hasTaxField = (form: EntryForm, { ledger }: Destination) =>
-  ledger.taxRate !== null || form.hadTax;
-
-/** The tax inside the form's amount at today's rate. */
-export function taxAtRate(form: EntryForm, destination: Destination): number | null {
-  const amount = parseAmount(form.amount, destination.money);
-  if (!amount.ok) return null;
-  return defaultTax(amount.amountMinor, destination.ledger, categoryOf(form, destination));
-}
-
-/** A figure that may be left out, or be nothing. */
-export function readOptional(text: string, money: MoneyStyle) {
-  const parsed = parseAmount(text, money);
-  if (parsed.ok) return { minor: parsed.amountMinor };
-  if (parsed.problem === 'zero') return { minor: 0 };
-  return { minor: null, problem: parsed.problem === 'empty' ? undefined : parsed.message };
-}
 
 /** The entry that the form would save, or null and what is wrong with each field. */
 export function checkForm(form: EntryForm, destination: Destination) {
   const problems: Problems = {};
   function optional(field: keyof Problems, text: string) {
-    const { minor, problem } = readOptional(text, destination.money);
+    const { minor, problem } = readOptionalAmount(text, destination.money);
     if (problem) problems[field] = problem;
     return minor;
   }
   const readTax = () =>
-    form.tax === null ? taxAtRate(form, destination) : optional('tax', form.tax);
+    form.tax === null ? followingTax(form, destination) : optional('tax', form.tax);
 
   const amount = parseAmount(form.amount, destination.money);
   if (!amount.ok) problems.amount = amount.message;

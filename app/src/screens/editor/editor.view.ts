@@ -4,6 +4,7 @@ import { formatMoney, formatSignedMoney, type MoneyStyle } from '@tillnote/core/
 import { parseAmount } from '@tillnote/core/money/parse';
 import { signedAmount } from '@tillnote/core/records';
 import type { Entry } from '../../storage/schema';
+import type { EntryLineProps } from '../shared/EntryLine';
 import { categoryOf, type Destination } from './destination.model';
 import { formOfEntry, saysTheSame, type EntryForm } from './form.model';
 import type { Opening } from './opening.model';
@@ -49,11 +50,12 @@ export function twinQuestion({ amountMinor, date, note }: Entry, money: MoneySty
 }
 
 /** One draft in a line or two. */
-export function summarise(form: EntryForm, destination: Destination, today: Day) {
+export function summarise(form: EntryForm, destination: Destination, today: Day): EntryLineProps {
   const { money } = destination;
   const category = categoryOf(form, destination);
   const amount = parseAmount(form.amount, money);
   const day = describeDay(form.date, today, money.locale);
+  const needsLook = !amount.ok || form.unsure.length > 0 || isForeign(form, money);
   return {
     category,
     title: form.note || category.name,
@@ -61,7 +63,7 @@ export function summarise(form: EntryForm, destination: Destination, today: Day)
     figure: amount.ok
       ? formatSignedMoney(signedAmount({ ...form, ...amount }), money)
       : 'No amount',
-    needsLook: !amount.ok || form.unsure.length > 0 || isForeign(form, money),
+    flag: needsLook ? { label: 'Check', tone: 'warn' } : undefined,
   };
 }
 

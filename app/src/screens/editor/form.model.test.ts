@@ -3,6 +3,7 @@ import { saveEntries } from '../../services/capture/saveEntries';
 import { draftOf } from '../../services/capture/testing/drafts';
 import { editLedger, insertLedger } from '../../storage/ledgers';
 import { editRecords } from '../../storage/records';
+import { setLedgerTaxRate } from '../../storage/salesTax';
 import { openShop } from '../../storage/testing/shop';
 import { totalsOf } from '../../storage/totals';
 import { checkForm } from './check.model';
@@ -126,16 +127,42 @@ describe('tax', () => {
   });
 
   test.each([
-    [200, 5000],
-    [200, null],
-    [null, 20_000],
-  ])('saved as %s is not rewritten by an edit under a rate of %s', async (taxMinor, rate) => {
+    [200, 20_000, 2000],
+    [200, 5000, 2000],
+    [200, null, 2000],
+    [0, 20_000, 0],
+    [null, 20_000, null],
+  ])(
+    'saved as %s, under a rate that is now %s, it is %s on ten times the amount',
+    async (taxMinor, rate, corrected) => {
+      const shop = await openShop();
+      const { id } = await shop.add({ amountMinor: 1200, taxMinor });
+      await setRate(shop, rate);
+      const { check } = await openEditor(shop, { entryId: id });
+
+      expect(check({ note: 'Cups' }).entry.taxMinor).toBe(taxMinor);
+      expect(check({ amount: '120' }).entry.taxMinor).toBe(corrected);
+    },
+  );
+
+  test('goes when an entry is refiled under a category that has none', async () => {
     const shop = await openShop();
-    const { id } = await shop.add({ amountMinor: 1200, taxMinor });
-    await setRate(shop, rate);
-    expect(await (await openEditor(shop, { entryId: id })).save({ amount: '15' })).toMatchObject({
-      taxMinor,
-    });
+    await shop.write((tx) => setLedgerTaxRate(tx, shop.ledgerId, 20_000));
+    const { id } = await shop.add({ amountMinor: 1200, taxMinor: 200, category: 'Stock' });
+    const { check } = await openEditor(shop, { entryId: id });
+
+    expect(check({ category: (await shop.book()).named('expense', 'Wages') }).entry.taxMinor).toBe(
+      0,
+    );
+  });
+
+  test('printed on a receipt stays when a tip is added to the total', async () => {
+    const shop = await openShop();
+    await setRate(shop, 20_000);
+    const { id } = await shop.add({ source: 'receipt', amountMinor: 2400, taxMinor: 180 });
+    const { check } = await openEditor(shop, { entryId: id });
+
+    expect(check({ amount: '28' }).entry.taxMinor).toBe(180);
   });
 });
 

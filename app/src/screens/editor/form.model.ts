@@ -1,6 +1,7 @@
 import type { Day } from '@tillnote/core/days';
 import { toAmountInput, type MoneyStyle } from '@tillnote/core/money/format';
 import { parseAmount } from '@tillnote/core/money/parse';
+import { defaultTax } from '@tillnote/core/money/tax';
 import type { EntrySource, EntryType, PaymentMethod, ReceiptItem } from '@tillnote/core/records';
 import type { Draft } from '@tillnote/core/wire/ai';
 import { v4 as newId } from 'uuid';
@@ -31,10 +32,10 @@ export interface EntryForm extends Doubts {
   date: Day;
   note: string;
   paymentMethod: PaymentMethod | null;
-  /** Null follows the amount at the category's rate. */
+  /** Null follows the amount. */
   tax: string | null;
-  /** Tax that was saved stays in view, even if the ledger's rate is now off. */
-  hadTax: boolean;
+  /** The tax that the entry was saved with, and what it was the tax on. */
+  savedTax: { taxMinor: number; amountMinor: number; category: Category } | null;
   items: ItemForm[];
   photo: EntryPhoto | null;
 }
@@ -49,7 +50,7 @@ export const blankForm = (today: Day): EntryForm => ({
   note: '',
   paymentMethod: null,
   tax: null,
-  hadTax: false,
+  savedTax: null,
   items: [],
   photo: null,
   unsure: [],
@@ -74,15 +75,17 @@ export const withNewItem = (items: ItemForm[], isDiscount: boolean): ItemForm[] 
   { key: (items.at(-1)?.key ?? 0) + 1, name: isDiscount ? 'Discount' : '', amount: '', isDiscount },
 ];
 
-export function formOfEntry(entry: Entry, { book, money }: Destination): EntryForm {
-  const { source, type, date, note, paymentMethod, receiptPhotoId } = entry;
+export function formOfEntry(entry: Entry, { book, money, ledger }: Destination): EntryForm {
+  const { source, type, date, note, paymentMethod, receiptPhotoId, amountMinor, taxMinor } = entry;
+  const category = book.of(entry);
+  const isPrinted = source === 'receipt' && taxMinor !== defaultTax(amountMinor, ledger, category);
   return {
     ...blankForm(date),
     ...{ source, type, note, paymentMethod },
-    amount: textOf(entry.amountMinor, money),
-    category: book.of(entry),
-    tax: textOf(entry.taxMinor, money),
-    hadTax: entry.taxMinor !== null,
+    amount: textOf(amountMinor, money),
+    category,
+    tax: taxMinor === null || isPrinted ? textOf(taxMinor, money) : null,
+    savedTax: taxMinor === null ? null : { taxMinor, amountMinor, category },
     items: itemForms(entry.items, money),
     photo: receiptPhotoId ? { id: receiptPhotoId } : null,
   };
@@ -131,7 +134,12 @@ export const withChanges = (form: EntryForm, changes: Partial<EntryForm>): Entry
 /** Whether two forms say the same, whichever ids they would be saved under. */
 export function saysTheSame(a: EntryForm, b: EntryForm): boolean {
   const content = (form: EntryForm) =>
-    JSON.stringify({ ...form, id: null, category: form.category?.id });
+    JSON.stringify({
+      ...form,
+      id: null,
+      category: form.category?.id,
+      savedTax: form.savedTax?.taxMinor,
+    });
   return content(a) === content(b);
 }
 

@@ -1,9 +1,9 @@
-import { monthOf, shiftMonths, type Day } from '@tillnote/core/days';
+import type { Day } from '@tillnote/core/days';
 import { RECENT_ENTRIES } from '@tillnote/core/limits';
 import type { Reader } from '../../storage/database';
 import { listEntries } from '../../storage/entryList';
 import type { Entry } from '../../storage/schema';
-import { addUp, sumsBy, totalsOf } from '../../storage/totals';
+import { addUp, sumsBy } from '../../storage/totals';
 
 export interface RecentDay {
   day: Day;
@@ -25,14 +25,4 @@ export async function readRecentDays(db: Reader, ledgerId: string): Promise<Rece
     const { profitMinor, count } = addUp(sums.filter(({ date }) => date === day));
     return { day, entries, netMinor: profitMinor, notShown: count - entries.length };
   });
-}
-
-/** This month, and its days so far beside the same days of last month. */
-export async function readMonth(db: Reader, ledgerId: string, today: Day) {
-  const monthUpTo = (to: Day) => totalsOf(db, { ledgerId, range: { ...monthOf(to), to } });
-  return {
-    totals: await monthUpTo(monthOf(today).to),
-    soFar: await monthUpTo(today),
-    before: await monthUpTo(shiftMonths(today, -1)),
-  };
 }

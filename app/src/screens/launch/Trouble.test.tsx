@@ -11,7 +11,7 @@ test('a screen that throws shows a way back to the one before', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   await renderOnPhone({
     Home: ({ navigation }) => <Button label="Open" onPress={() => navigation.navigate('Broken')} />,
-    Broken: () => guardScreen({ children: <Thrower /> }),
+    Broken: ({ route }) => guardScreen({ route, children: <Thrower /> }),
   });
   fireEvent.press(screen.getByText('Open'));
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();

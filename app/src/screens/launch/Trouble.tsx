@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { MessageCard } from '../../components/common/MessageCard';
 import { Backdrop } from '../../components/layout/Backdrop';
 import { PageBody } from '../../components/layout/PageBody';
+import { Stack } from '../../components/layout/Stack';
 import { useNavigator } from '../../navigation/routes';
 
 function Trouble(props: FallbackProps & { title: string; children?: ReactNode }) {
@@ -39,7 +40,16 @@ function ScreenTrouble(props: FallbackProps) {
   );
 }
 
+interface ScreenLayout {
+  route: { name: string };
+  children: ReactNode;
+}
+
 /** Keeps a screen that throws from taking the rest of the app with it. */
-export const guardScreen = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={ScreenTrouble}>{children}</ErrorBoundary>
+export const guardScreen = ({ route, children }: ScreenLayout) => (
+  <ErrorBoundary FallbackComponent={ScreenTrouble}>
+    <Stack grow gap="none" testID={`screen-${route.name}`}>
+      {children}
+    </Stack>
+  </ErrorBoundary>
 );

@@ -89,7 +89,7 @@ export function LedgersScreen() {
       {renaming && (
         <NameDialog
           title="Rename ledger"
-          name={renaming.name}
+          defaultValue={renaming.name}
           onSave={(name) => renameLedger(runtime, renaming.id, name)}
           onClose={() => setRenaming(null)}
         />

@@ -1,11 +1,12 @@
 import { PLANS } from '@tillnote/core/limits';
+import { Refusal } from '@tillnote/core/refusal';
 import { useState } from 'react';
-import { toast } from '../../components/overlays/toast';
 import { useLedger, useLedgers } from '../../context/ledgers';
 import { useRuntime } from '../../context/runtime';
-import { useStanding } from '../../hooks/useStanding';
+import { useTask } from '../../hooks/useTask';
 import { useNavigator } from '../../navigation/routes';
 import { createLedger, hasRoomForLedger } from '../../services/books/ledgers';
+import { readStanding } from '../../services/plan/standing';
 import { NameDialog } from '../shared/NameDialog';
 
 /** Asks for a name, or opens the Paywall where the plan has no room for another ledger. */
@@ -14,15 +15,16 @@ export function useNewLedger() {
   const navigation = useNavigator();
   const ledgers = useLedgers();
   const { currency } = useLedger();
-  const isPro = !!useStanding()?.isPro;
+
   const [isNaming, setNaming] = useState(false);
 
-  function start() {
-    if (hasRoomForLedger(ledgers, isPro)) setNaming(true);
-    else if (!isPro) navigation.navigate('Paywall', { reason: 'ledgers' });
-    else
-      toast(`Pro has room for ${PLANS.pro.ledgers} ledgers. Delete one first.`, { failed: true });
-  }
+  const start = useTask(async () => {
+    const { isPro } = await runtime.database.read((db) => readStanding(db, runtime.clock.now()));
+    if (hasRoomForLedger(ledgers, isPro)) return setNaming(true);
+    if (isPro)
+      throw new Refusal(`Pro has room for ${PLANS.pro.ledgers} ledgers. Delete one first.`);
+    navigation.navigate('Paywall', { reason: 'ledgers' });
+  });
 
   const dialog = isNaming && (
     <NameDialog
@@ -32,5 +34,5 @@ export function useNewLedger() {
       onClose={() => setNaming(false)}
     />
   );
-  return { start, dialog };
+  return { start: start.run, dialog };
 }

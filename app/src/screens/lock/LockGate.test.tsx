@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
+import { moveApp } from '../../testing/phone';
 import { renderOnPhone } from '../../testing/renderOnPhone';
 import { usePreferences } from '../../theme/preferences';
 import { AppLockRow } from './AppLockRow';
@@ -12,9 +13,6 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-const listeners = new Set();
-const moveApp = (state) => act(async () => listeners.forEach((listener) => listener(state)));
-
 const Home = () => (
   <LockGate>
     <Text>The books</Text>
@@ -25,10 +23,6 @@ const Home = () => (
 beforeEach(() => {
   authenticateAsync.mockReset().mockResolvedValue({ success: false });
   getEnrolledLevelAsync.mockResolvedValue(1);
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
 });
 
 test('the books stay hidden until the phone accepts its owner, and hide again on leaving', async () => {

@@ -1,7 +1,7 @@
-import { phone } from '../../device/testing/sensors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { button, moveApp, openScreen, press, replyOf } from '../capture/testing/openScreen';
+import { moveApp, phone } from '../../testing/phone';
+import { button, openScreen, press, replyOf } from '../capture/testing/openScreen';
 
 const camera = () => screen.UNSAFE_getByType('Camera').props;
 const photosSent = (ai) => ai.mock.calls.map(([{ image }]) => atob(image));
@@ -21,7 +21,7 @@ test('a double tap on the shutter sends one photo, 1600 px wide, and leaves no f
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12.00');
   expect(photosSent(ai)).toEqual(['1600 wide']);
-  expect(phone).toMatchObject({ shots: 1, tempFiles: new Map() });
+  expect(phone).toMatchObject({ shots: 1, files: new Map() });
 });
 
 test('the torch is driven only while the camera runs, and the camera only in the foreground', async () => {

@@ -5,8 +5,6 @@ import { renderOnPhone } from '../../testing/renderOnPhone';
 import { CloseDayScreen } from '../closeDay/CloseDayScreen';
 import { RecordsScreen } from './RecordsScreen';
 
-jest.mock('react-native-share', () => ({}));
-
 test.each([
   ['All records', RecordsScreen],
   ['Close the day', CloseDayScreen],

@@ -1,38 +1,21 @@
-import { formatDay } from '@tillnote/core/dayFormat';
-import { ALL_TIME, type Day } from '@tillnote/core/days';
 import { formatSignedMoney } from '@tillnote/core/money/format';
 import { signedAmount } from '@tillnote/core/records';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Button } from '../../components/common/Button';
 import { RowsCard } from '../../components/common/Card';
-import { IconTile } from '../../components/common/Icon';
 import { Loaded } from '../../components/common/Loaded';
 import { MessageCard } from '../../components/common/MessageCard';
+import { Tap } from '../../components/common/Tap';
 import { Page } from '../../components/layout/Page';
 import { useLedger } from '../../context/ledgers';
 import { useMoney } from '../../hooks/useMoney';
 import { useStored } from '../../hooks/useStored';
 import { useToday } from '../../hooks/useToday';
 import { useNavigator } from '../../navigation/routes';
-import { listRules } from '../../services/repeats/repeats';
-import { nextDay, runsOn } from '../../services/repeats/schedule';
-import { readCategoryBook } from '../../storage/categoryBook';
-import type { Reader } from '../../storage/database';
-import { categoryIcon } from '../shared/categoryIcon';
-import { FigureRow } from '../shared/FigureRow';
-import { describeRhythm } from './repeats.view';
-
-/** The one due soonest comes first, and those that have ended last. */
-async function readRules(db: Reader, ledgerId: string, today: Day) {
-  const book = await readCategoryBook(db, ledgerId);
-  return (await listRules(db, ledgerId))
-    .map((rule) => {
-      const next = nextDay(rule, today);
-      return { rule, category: book.of(rule), next: runsOn(rule, next) ? next : null };
-    })
-    .sort((a, b) => (a.next ?? ALL_TIME.to).localeCompare(b.next ?? ALL_TIME.to));
-}
+import { EntryLine } from '../shared/EntryLine';
+import { readRules } from './repeats.model';
+import { describeRule } from './repeats.view';
 
 export function RepeatsScreen() {
   const navigation = useNavigator();
@@ -63,21 +46,17 @@ export function RepeatsScreen() {
           ) : (
             <RowsCard>
               {rules.map(({ rule, category, next }) => (
-                <FigureRow
+                <Tap
                   key={rule.id}
-                  inList
-                  mark={
-                    <IconTile
-                      icon={categoryIcon(category)}
-                      tone={rule.type === 'income' ? 'good' : 'accent'}
-                    />
-                  }
-                  label={rule.note || category.name}
-                  detail={`${describeRhythm(rule)} · ${next ? `Next ${formatDay(next, money.locale)}` : 'Ended'}`}
-                  figure={formatSignedMoney(signedAmount(rule), money)}
-                  tone={rule.type === 'income' ? 'good' : 'text'}
                   onPress={() => navigation.navigate('RepeatEditor', { ruleId: rule.id })}
-                />
+                >
+                  <EntryLine
+                    category={category}
+                    title={rule.note || category.name}
+                    detail={describeRule(rule, next, money.locale)}
+                    figure={formatSignedMoney(signedAmount(rule), money)}
+                  />
+                </Tap>
               ))}
             </RowsCard>
           )

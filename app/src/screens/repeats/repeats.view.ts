@@ -23,6 +23,9 @@ export function describeRhythm({ every, startDate }: Schedule): string {
   return `Monthly on the ${day}${ENDINGS[day] ?? 'th'}${orLast}`;
 }
 
+export const describeRule = (rule: Schedule, next: Day | null, locale: string) =>
+  `${describeRhythm(rule)}\n${next ? `Next ${formatDay(next, locale)}` : 'Ended'}`;
+
 /** What saving would put into the books straight away, if anything. */
 export function describeCatchUp(schedule: Schedule, today: Day, locale: string): string | null {
   const due = dueDays(schedule, today);

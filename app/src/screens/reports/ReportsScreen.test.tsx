@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { openShop } from '../../storage/testing/shop';
+import { phone } from '../../testing/phone';
 import { renderOnPhone } from '../../testing/renderOnPhone';
 import { ReportsScreen } from './ReportsScreen';
 
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: false }) }));
+beforeEach(() => void (phone.isOnline = false));
 
 test('a phone opens Reports on the week asked for, with all three decimals of a dinar', async () => {
   const shop = await openShop({ homeCurrency: 'KWD' });

@@ -21,7 +21,7 @@ export function barUnitFor(range: DayRange): BarUnit {
 
 type DaySum = Sum & { date: Day };
 
-export const totalsWithin = (range: DayRange, sums: readonly DaySum[]) =>
+const totalsWithin = (range: DayRange, sums: readonly DaySum[]) =>
   addUp(sums.filter(({ date }) => isWithin(date, range)));
 
 /** A bar for every unit of the range, empty ones too. The first and last stop at its ends. */

@@ -7,9 +7,5 @@ export function periodTitle({ kind, range }: Period, locale: string): string {
   return formatDayRange(range, locale);
 }
 
-export function describeComparison(days: ComparedDays, entriesBefore: number, locale: string) {
-  const before = formatDayRange(days.before, locale);
-  return entriesBefore === 0
-    ? `Nothing to compare with in ${before}`
-    : `${formatDayRange(days.now, locale)} against ${before}`;
-}
+export const describeComparison = ({ now, before }: ComparedDays, locale: string) =>
+  `${formatDayRange(now, locale)} against ${formatDayRange(before, locale)}`;

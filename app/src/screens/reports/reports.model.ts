@@ -3,7 +3,7 @@ import { PAYMENT_METHODS, type EntryType } from '@tillnote/core/records';
 import { readCategoryBook } from '../../storage/categoryBook';
 import type { Reader } from '../../storage/database';
 import { addUp, byCategory, sumsBy, totalsOf } from '../../storage/totals';
-import { barsOver, totalsWithin } from './bars.model';
+import { barsOver } from './bars.model';
 import { comparedDays, type Period } from './period.model';
 import { withShares } from './shares';
 
@@ -26,21 +26,29 @@ async function readBreakdowns(db: Reader, ledgerId: string, range: DayRange) {
   return { income: breakDown('income'), expense: breakDown('expense') };
 }
 
+/** A period's totals, and its days so far beside the same days of the period before. */
+export async function readHeadline(db: Reader, ledgerId: string, period: Period, today: Day) {
+  const totalsIn = (range: DayRange) => totalsOf(db, { ledgerId, range });
+  const days = comparedDays(period, today);
+  return {
+    totals: await totalsIn(period.range),
+    comparison: days && {
+      days,
+      soFar: await totalsIn(days.now),
+      before: await totalsIn(days.before),
+    },
+  };
+}
+
 export async function readReport(db: Reader, ledgerId: string, period: Period, today: Day) {
   const { range } = period;
-  const days = await sumsBy(db, { ledgerId, range }, 'date');
-  const compared = comparedDays(period, today);
   return {
     range,
-    totals: addUp(days),
-    bars: barsOver(range, days),
-    comparison: compared && {
-      days: compared,
-      soFar: totalsWithin(compared.now, days),
-      before: await totalsOf(db, { ledgerId, range: compared.before }),
-    },
+    bars: barsOver(range, await sumsBy(db, { ledgerId, range }, 'date')),
+    ...(await readHeadline(db, ledgerId, period, today)),
     ...(await readBreakdowns(db, ledgerId, range)),
   };
 }
 
+export type Headline = Awaited<ReturnType<typeof readHeadline>>;
 export type Report = Awaited<ReturnType<typeof readReport>>;

@@ -1,16 +1,10 @@
 import { formatSignedMoney, type MoneyStyle } from '@tillnote/core/money/format';
 import { signedAmount } from '@tillnote/core/records';
 import { memo } from 'react';
-import { IconTile } from '../../components/common/Icon';
 import { Tap } from '../../components/common/Tap';
-import { Text } from '../../components/common/Text';
-import { Row, Stack } from '../../components/layout/Stack';
 import type { Category, Entry } from '../../storage/schema';
-import { useFontScale } from '../../theme/lettering';
-import { space } from '../../theme/look';
-import { stylesFor } from '../../theme/useLook';
-import { categoryIcon } from './categoryIcon';
 import { PAYMENT_LABELS, SOURCE_LABELS } from './entryLabels';
+import { EntryLine, type EntryLineProps } from './EntryLine';
 
 interface Props {
   entry: Entry;
@@ -20,11 +14,13 @@ interface Props {
   onPress?(entry: Entry): unknown;
 }
 
+const SYNC_FLAGS: Partial<Record<Entry['syncState'], EntryLineProps['flag']>> = {
+  pending: { label: 'Waiting', tone: 'warn' },
+  error: { label: 'Refused', tone: 'bad' },
+};
+
 /** Memoised for long lists: give it a stable `onPress`. */
 export const EntryRow = memo(function EntryRow({ entry, category, money, author, onPress }: Props) {
-  const styles = useStyles();
-  const fontScale = useFontScale();
-  const isIncome = entry.type === 'income';
   const facts = [
     entry.note && category.name,
     SOURCE_LABELS[entry.source].label,
@@ -32,40 +28,15 @@ export const EntryRow = memo(function EntryRow({ entry, category, money, author,
     author,
   ];
   const row = (
-    <Row style={styles.row}>
-      <IconTile icon={categoryIcon(category)} tone={isIncome ? 'good' : 'accent'} />
-      <Row grow wrap style={styles.wording}>
-        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 90 * fontScale }}>
-          <Text variant="strong" numberOfLines={1}>
-            {entry.note || category.name}
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-        <Stack gap="none" style={styles.figure}>
-          <Text
-            variant="strong"
-            tone={isIncome ? 'good' : 'text'}
-            tabular
-            maxFontSizeMultiplier={1.6}
-          >
-            {formatSignedMoney(signedAmount(entry), money)}
-          </Text>
-          {entry.syncState === 'pending' && (
-            <Text variant="tag" tone="warn">
-              Waiting
-            </Text>
-          )}
-          {entry.syncState === 'error' && (
-            <Text variant="tag" tone="bad">
-              Refused
-            </Text>
-          )}
-        </Stack>
-      </Row>
-    </Row>
+    <EntryLine
+      category={category}
+      title={entry.note || category.name}
+      detail={facts.filter(Boolean).join(' · ')}
+      figure={formatSignedMoney(signedAmount(entry), money)}
+      flag={SYNC_FLAGS[entry.syncState]}
+    />
   );
+
   return onPress ? (
     <Tap testID="entry" onPress={() => onPress(entry)}>
       {row}
@@ -74,9 +45,3 @@ export const EntryRow = memo(function EntryRow({ entry, category, money, author,
     row
   );
 });
-
-const useStyles = stylesFor(() => ({
-  row: { paddingHorizontal: 14, paddingVertical: space.md },
-  wording: { columnGap: space.md, rowGap: 0 },
-  figure: { alignItems: 'flex-end', maxWidth: '100%' },
-}));

@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Notice } from '../../components/common/Notice';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../device/connection';
 
 /** Shows only while the device is offline. `toDo` ends the sentence "Needs internet to …". */
 export function OfflineNotice({ toDo }: { toDo: string }) {

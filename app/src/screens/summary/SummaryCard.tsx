@@ -6,7 +6,7 @@ import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { Stack } from '../../components/layout/Stack';
 import { useRuntime } from '../../context/runtime';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../device/connection';
 import { useTask } from '../../hooks/useTask';
 import { ensureConsent } from '../consent/useAiGate';
 import { useSummaryState } from './useSummaryState';

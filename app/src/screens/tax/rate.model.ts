@@ -1,15 +1,15 @@
 import { decimalMarkOf } from '@tillnote/core/money/format';
-import { parseAmount } from '@tillnote/core/money/parse';
 import { TAX_RATE_DIGITS, taxRateSchema } from '@tillnote/core/money/tax';
 import { Refusal } from '@tillnote/core/refusal';
+import { readOptionalAmount } from '../shared/optionalAmount';
 
 /** A rate never has thousands, so either mark is its decimal mark. */
 export function readRate(typed: string): number {
   const figure = typed.replace(/[%％٪]/, '');
   const decimalMark = figure.includes(',') ? ',' : '.';
-  const parsed = parseAmount(figure, { minorDigits: TAX_RATE_DIGITS, decimalMark });
-  if (!parsed.ok && parsed.problem === 'zero') return 0;
-  if (parsed.ok && taxRateSchema.safeParse(parsed.amountMinor).success) return parsed.amountMinor;
+  const { minor } = readOptionalAmount(figure, { minorDigits: TAX_RATE_DIGITS, decimalMark });
+  const rate = taxRateSchema.safeParse(minor);
+  if (rate.success) return rate.data;
   throw new Refusal(`Enter a rate from 0 to 100, with up to ${TAX_RATE_DIGITS} decimals.`);
 }
 

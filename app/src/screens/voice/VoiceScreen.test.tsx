@@ -1,8 +1,8 @@
-import { phone } from '../../device/testing/sensors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ApiError } from '../../backend/client';
-import { button, moveApp, openScreen, press, replyOf } from '../capture/testing/openScreen';
+import { moveApp, phone } from '../../testing/phone';
+import { button, openScreen, press, replyOf } from '../capture/testing/openScreen';
 
 const CLIP = btoa('a clip');
 const fingerAt = (pageY) => ({ nativeEvent: { pageX: 200, pageY } });
@@ -27,7 +27,7 @@ test('letting go sends the clip, removes its file and gives up the audio session
   fireEvent(await hold(), 'pressOut');
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12.00');
   expect(ai.mock.calls).toMatchObject([[{ audio: CLIP }, {}]]);
-  expect(phone).toMatchObject({ tempFiles: new Map(), isAudioActive: false });
+  expect(phone).toMatchObject({ files: new Map(), isAudioActive: false });
   expect(await saved()).toEqual([]);
 });
 
@@ -46,7 +46,7 @@ test.each([
   const { ai } = await openScreen('Voice');
   await cancel(await hold());
   await waitFor(() => expect(screen.queryByText('Listening')).toBeNull());
-  expect(phone).toMatchObject({ tempFiles: new Map(), isAudioActive: false });
+  expect(phone).toMatchObject({ files: new Map(), isAudioActive: false });
   expect(ai).not.toHaveBeenCalled();
 });
 

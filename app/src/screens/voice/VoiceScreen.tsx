@@ -4,7 +4,7 @@ import { MessageCard } from '../../components/common/MessageCard';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { useLedger } from '../../context/ledgers';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../device/connection';
 import type { ScreenProps } from '../../navigation/routes';
 import { readVoice } from '../../services/capture/readCapture';
 import { NoAccess } from '../capture/NoAccess';

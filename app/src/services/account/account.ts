@@ -3,7 +3,7 @@ import { postCodeRequest, postSignIn, postSignOut } from '../../backend/account/
 import { refreshOwnPlan } from '../plan/plan';
 import { storedEntitlement } from '../plan/standing';
 import type { Runtime } from '../runtime';
-import { ACCOUNT_TOKEN, asAccount, asInstall, readSecret, storedAccount } from './tokens';
+import { ACCOUNT_TOKEN, asInstall, readSecret, storedAccount } from './tokens';
 
 export const requestSignInCode = (runtime: Runtime, email: string) =>
   postCodeRequest(runtime.api, emailSchema.parse(email));

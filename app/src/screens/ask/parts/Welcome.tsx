@@ -14,7 +14,7 @@ import { STARTERS } from '../ask.model';
 
 export function Welcome({ onAsk }: { onAsk(question: string): void }) {
   const navigation = useNavigator();
-  const ledgerId = useLedger().id;
+  const { id: ledgerId, name } = useLedger();
   const totals = useStored(['allTimeTotals', ledgerId], (db) => totalsOf(db, { ledgerId }));
   return (
     <Loaded query={totals}>
@@ -34,7 +34,7 @@ export function Welcome({ onAsk }: { onAsk(question: string): void }) {
             <Intro
               icon={Sparkles}
               title="Ask about your numbers"
-              message="Answers are worked out from your totals. Notes and photos are never sent."
+              message={`Answers are worked out from the totals of ${name}. Notes and photos are never sent.`}
             />
             <Section title="Try asking">
               <RowsCard>

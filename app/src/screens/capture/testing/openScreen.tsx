@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { AppState, Image, Text } from 'react-native';
+import { Image, Text } from 'react-native';
 import { aiConsent } from '../../../services/ai/aiAction';
 import { draftOf } from '../../../services/capture/testing/drafts';
 import { listEntries } from '../../../storage/entryList';
@@ -17,14 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 notifyManager.setScheduler(queueMicrotask);
 Image.getSize = (_uri, measured) => measured(1600, 2400);
 
-const appStateListeners = new Set();
-AppState.addEventListener = (_event, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => appStateListeners.delete(listener) };
-};
-
-export const moveApp = (state) =>
-  act(async () => appStateListeners.forEach((listener) => listener(state)));
 export const button = (name) => screen.findByRole('button', { name });
 export const press = async (name, role = 'button') => {
   const target = await screen.findByRole(role, { name });

@@ -12,9 +12,10 @@ import { TextField } from '../../../components/forms/TextField';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../theme/look';
+import { readOptionalAmount } from '../../shared/optionalAmount';
 import { PaymentChips } from '../../shared/PaymentChips';
-import { hasTaxField, readOptional, taxAtRate } from '../check.model';
 import { doubtAbout } from '../editor.view';
+import { followingTax, hasTaxField, taxAtRate } from '../tax.model';
 import type { FieldsProps } from '../useEditor';
 import { Doubt } from './Doubt';
 
@@ -53,23 +54,24 @@ function When({ form, destination, change }: FieldsProps) {
 function Tax({ form, destination, problems, change }: FieldsProps) {
   const { money } = destination;
   const atRate = taxAtRate(form, destination);
-  const isOffRate = form.tax !== null && readOptional(form.tax, money).minor !== atRate;
+  const taxMinor =
+    form.tax === null ? followingTax(form, destination) : readOptionalAmount(form.tax, money).minor;
   return (
     <Stack gap="xs">
       <AmountField
         label="Tax included"
         money={money}
         placeholder="None"
-        value={form.tax ?? (atRate === null ? '' : toAmountInput(atRate, money))}
+        value={form.tax ?? (taxMinor === null ? '' : toAmountInput(taxMinor, money))}
         error={problems.tax}
         onChangeText={(tax) => change({ tax })}
       />
-      {isOffRate && atRate !== null && (
+      {atRate !== null && taxMinor !== atRate && (
         <Row>
           <Chip
             icon={Percent}
             label={`Use your rate: ${formatMoney(atRate, money)}`}
-            onPress={() => change({ tax: null })}
+            onPress={() => change({ tax: null, savedTax: null })}
           />
         </Row>
       )}

@@ -2,14 +2,17 @@ import X from 'lucide-react-native/icons/x';
 import { IconButton } from '../../../components/common/Button';
 import { Tap } from '../../../components/common/Tap';
 import { Row, Stack } from '../../../components/layout/Stack';
+import { useToday } from '../../../hooks/useToday';
 import { radius, space } from '../../../theme/look';
 import { stylesFor } from '../../../theme/useLook';
+import { EntryLine } from '../../shared/EntryLine';
+import { summarise } from '../editor.view';
 import type { Editor } from '../useEditor';
-import { DraftSummary } from './DraftSummary';
 
 /** The entries from one breath. The fields below belong to the chosen one. */
 export function DraftList({ editor }: { editor: Editor }) {
   const styles = useStyles();
+  const today = useToday();
   return (
     <Stack role="group" aria-label="Drafts" gap="sm">
       {editor.forms.map((form, index) => {
@@ -22,7 +25,7 @@ export function DraftList({ editor }: { editor: Editor }) {
               onPress={() => editor.show(form.id)}
               style={styles.summary}
             >
-              <DraftSummary form={form} destination={editor.destination} />
+              <EntryLine {...summarise(form, editor.destination, today)} />
             </Tap>
             <IconButton
               icon={X}
@@ -46,5 +49,5 @@ const useStyles = stylesFor((look) => ({
     backgroundColor: look.card,
   },
   shown: { padding: 0, borderWidth: 2, borderColor: look.accent },
-  summary: { flex: 1, paddingVertical: 10, paddingLeft: space.md },
+  summary: { flex: 1, marginRight: -space.md },
 }));

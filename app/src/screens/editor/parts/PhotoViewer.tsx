@@ -2,26 +2,16 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { Image, View } from 'react-native';
-import {
-  fitContainer,
-  ResumableZoom,
-  useImageResolution,
-  type ResumableZoomRefType,
-} from 'react-native-zoom-toolkit';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../../components/common/Button';
+import { FullScreen } from '../../../components/overlays/FullScreen';
 import { imageSource, type Jpeg } from '../../../device/photo';
-import { FullScreen } from './FullScreen';
 
 const MAX_ZOOM = 8;
 
 /** Zooms by a pinch, a double tap or its buttons. */
 export function PhotoViewer({ jpeg, onClose }: { jpeg: Jpeg; onClose(): void }) {
-  const source = imageSource(jpeg);
-  const { resolution } = useImageResolution(source);
-  const [room, setRoom] = useState({ width: 1, height: 1 });
-  const { width, height } = resolution
-    ? fitContainer(resolution.width / resolution.height, room)
-    : room;
+  const [{ width, height }, setRoom] = useState({ width: 1, height: 1 });
   const lens = useRef<ResumableZoomRefType>(null);
   const zoomBy = (factor: number) => lens.current?.zoom(lens.current.getState().scale * factor);
 
@@ -32,12 +22,12 @@ export function PhotoViewer({ jpeg, onClose }: { jpeg: Jpeg; onClose(): void }) 
     </>
   );
   return (
-    <FullScreen title="Photo" actions={actions} onClose={onClose}>
+    <FullScreen title="Photo" action={actions} onClose={onClose}>
       <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
         <ResumableZoom ref={lens} maxScale={MAX_ZOOM} extendGestures>
           <Image
             accessibilityLabel="Receipt photo"
-            source={source}
+            source={imageSource(jpeg)}
             resizeMode="contain"
             // Android would otherwise keep only as many pixels as the unzoomed view has.
             resizeMethod="scale"

@@ -2,12 +2,9 @@ import type { MoneyStyle } from '@tillnote/core/money/format';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { memo } from 'react';
 import { MessageCard } from '../../../components/common/MessageCard';
-import { Text } from '../../../components/common/Text';
-import { Stack } from '../../../components/layout/Stack';
 import { useLedger } from '../../../context/ledgers';
 import { useNavigator } from '../../../navigation/routes';
-import { TotalCards } from '../../shared/TotalCards';
-import { describeComparison } from '../period.view';
+import { HeadlineCards } from '../HeadlineCards';
 import type { Report } from '../reports.model';
 import { CategoriesCard } from './CategoriesCard';
 import { OverTimeCard } from './OverTimeCard';
@@ -34,19 +31,7 @@ export const Figures = memo(function Figures(props: { report: Report; money: Mon
   const { totals, comparison } = props.report;
   return (
     <>
-      <Stack gap="sm">
-        <TotalCards
-          totals={totals}
-          soFar={comparison?.soFar}
-          before={comparison?.before}
-          money={money}
-        />
-        {comparison && (
-          <Text variant="caption" tone="muted" center>
-            {describeComparison(comparison.days, comparison.before.count, money.locale)}
-          </Text>
-        )}
-      </Stack>
+      <HeadlineCards totals={totals} comparison={comparison} money={money} />
       {totals.count === 0 ? (
         <NothingRecorded />
       ) : (

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
-import { Card } from '../../../components/common/Card';
+import { RowsCard } from '../../../components/common/Card';
 import { Intro } from '../../../components/common/Intro';
 import { useRuntime } from '../../../context/runtime';
 import { useToday } from '../../../hooks/useToday';
 import type { VoiceCapture } from '../../../services/capture/capture';
 import { readDestination } from '../../editor/destination.model';
+import { summarise } from '../../editor/editor.view';
 import { formsOfCapture } from '../../editor/form.model';
-import { DraftSummary } from '../../editor/parts/DraftSummary';
+import { EntryLine } from '../../shared/EntryLine';
 
 export function Heard({ ledgerId, capture }: { ledgerId: string; capture: VoiceCapture }) {
   const runtime = useRuntime();
@@ -22,9 +23,9 @@ export function Heard({ ledgerId, capture }: { ledgerId: string; capture: VoiceC
       <Intro icon={Check} tone="good" title={`“${capture.transcript}”`} />
       {destination &&
         formsOfCapture(capture, destination, today).map((form, index) => (
-          <Card key={index}>
-            <DraftSummary form={form} destination={destination} />
-          </Card>
+          <RowsCard key={index}>
+            <EntryLine {...summarise(form, destination, today)} />
+          </RowsCard>
         ))}
     </>
   );

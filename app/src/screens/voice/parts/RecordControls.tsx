@@ -51,7 +51,11 @@ export function RecordControls({ recording, onType }: Props) {
       left={isRecording && <SideButton icon={X} label="Cancel" onPress={recording.cancel} />}
       right={!isRecording && <SideButton icon={PenLine} label="Type it" onPress={onType} />}
     >
-      <Tap {...handlers} aria-label={isRecording ? 'Finish recording' : 'Record'}>
+      <Tap
+        {...handlers}
+        aria-label={isRecording ? 'Finish recording' : 'Record'}
+        style={styles.button}
+      >
         <View style={styles.face}>
           <Dial
             seconds={recording.meter?.seconds ?? 0}
@@ -65,6 +69,8 @@ export function RecordControls({ recording, onType }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Dimmed like other pressed buttons, it would look switched off while it records.
+  button: { opacity: 1 },
   face: {
     width: SIZE,
     height: SIZE,

@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { onBackKey } from '../../device/backKey';
+import { takeFocus } from '../../device/focus';
+
+interface Props extends ViewProps {
+  title: string;
+  onClose(): void;
+}
+
+/** What lies over the page: a screen reader stays inside it, and the back key closes it. */
+export function Overlay({ title, onClose, ...props }: Props) {
+  // Listening anew at each render would put it ahead of an overlay that opened above it.
+  const close = useEffectEvent(onClose);
+  useEffect(() => onBackKey(() => close()), []);
+
+  return <View {...props} ref={takeFocus} role="dialog" aria-modal aria-label={title} />;
+}
