@@ -50,6 +50,10 @@ test.each([
   ['income from January to March', 4200],
   ['income from December to January', 8500],
   ['December against January', 7500],
+  ["Friday's spending", 800],
+  ['how much went through the till last month', 8000],
+  ['how much did we bank last month', 8000],
+  ["I'm doing my tax return, what was my income last year?", 17200],
 ])('at the turn of the year, "%s" is %i', (question, figure) => {
   expect(figureOf(question)).toBe(figure);
 });
@@ -98,21 +102,28 @@ test("the ledger's own categories win over built-in words, and a renamed one kee
     ...STARTER_CATEGORIES.map((each) => (each.name === 'Wages' ? { ...each, name: 'Crew' } : each)),
     { name: 'Packaging', type: 'expense', builtInName: null },
     { name: 'Café & bar', type: 'expense', builtInName: null },
+    { name: 'Dry goods', type: 'expense', builtInName: null },
   ];
-  const entries = ['Packaging', 'Supplies', 'Crew', 'Café & bar'].map((name, at) => [
+  const entries = ['Packaging', 'Supplies', 'Crew', 'Café & bar', 'Dry goods'].map((name, at) => [
     TODAY,
     name,
     2 ** at,
   ]);
-  const asked = ['packaging', 'pakaging', 'salaries', 'cafe and bar', 'expenses'];
+  const asked = ['packaging', 'pakaging', 'salaries', 'cafe and bar', 'dry goods', 'expenses'];
   expect(asked.map((word) => figureOf(`${word} today`, { categories }, entries))).toEqual([
-    1, 1, 4, 8, 15,
+    1, 1, 4, 8, 16, 31,
   ]);
 });
 
 test.each([
   ['rent and milk last month', '“milk”'],
-  ['what did I spend on books', '“books”'],
+  ['what did I spend on tops', '“tops”'],
+  ['what did we make from books', 'not people, products'],
+  ['how much did I pay Bill', 'not people, products'],
+  ['how much did we spend with booker', '“booker”'],
+  ['what did we make from posters', 'Marketing is money going out'],
+  ["what's a normal profit for a bakery", 'other shops'],
+  ['rent between mach and august', 'could not follow'],
   ['income on 31 February', 'not in the calendar'],
   ['income in 2031', 'not started yet'],
   ['is income higher than ever', 'do not go back that far'],

@@ -3,7 +3,7 @@ import { listOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
 import { ORDERS, type Category, type Query } from '../query';
 import { tooTangled, Unanswerable } from '../unanswerable';
-import { SMALL_WORDS } from '../vocabulary/filler';
+import { FILLER, SMALL_WORDS } from '../vocabulary/filler';
 import { COMMANDS } from '../vocabulary/outOfScope';
 import { namesSubject } from './subjects';
 import { hasCue, isUnknown, mentions, says, type Term } from './terms';
@@ -14,10 +14,12 @@ export const notAboutTheBooks = () =>
   new Unanswerable('I can answer questions about your income, expenses and profit.');
 
 /** In "spent on books" or "spent on tops", a word that usually says little names the goods. */
-function isThingBought(term: Term, before: Term[]): boolean {
+function isThingBought(term: Term, at: number, terms: Term[]): boolean {
+  const before = terms.slice(0, at);
   const followsSpentOn =
     before.at(-1)?.words.at(-1) === 'on' && mentions(before.slice(-2), 'paying');
   if (!followsSpentOn || !term.cues || namesSubject(term)) return false;
+  if (terms[at + 1]?.categories && says([term], ...listOf(FILLER.theShop))) return false;
   return (
     !hasCue(term, 'asking', 'and', 'per', 'breakdown', 'followUp') &&
     !says([term], ...listOf(SMALL_WORDS))
@@ -33,7 +35,7 @@ export function checkUnderstood(terms: Term[], categories: Category[]): void {
   if (reason) throw new Unanswerable(reason);
 
   const unknown = terms
-    .filter((term, at) => isUnknown(term) || isThingBought(term, terms.slice(0, at)))
+    .filter((term, at) => isUnknown(term) || isThingBought(term, at, terms))
     .flatMap(({ words }) => words);
   if (unknown.length === 0) return;
   if (unknown.length > MOST_WORDS_QUOTED) throw notAboutTheBooks();
@@ -78,6 +80,13 @@ const hasUnjoinedPeriods = (terms: Term[], { intent, periods }: Query) =>
   terms.filter(({ period }) => period).length > 1 &&
   !mentions(terms, 'and', 'or');
 
+/** "Between" with one thing after it has lost the other. */
+const lacksOtherEnd = (terms: Term[], { intent }: Query) =>
+  intent === 'total' &&
+  terms.some(({ words }) => words.join() === 'between') &&
+  terms.filter(namesSubject).length < 2 &&
+  terms.filter((term) => term.period ?? term.relative ?? term.weekdays).length < 2;
+
 /** Profit has had the wages taken off already. */
 const takesOffTwice = (terms: Term[], { subjects }: Query) =>
   mentions(terms, 'minus') && subjects.length > 1 && subjects[0]?.measure === 'profit';
@@ -92,6 +101,7 @@ export function checkNothingDropped(terms: Term[], query: Query): void {
   if (
     pairsSubjectsWithPeriods(terms, query) ||
     hasUnjoinedPeriods(terms, query) ||
+    lacksOtherEnd(terms, query) ||
     takesOffTwice(terms, query) ||
     (intent !== 'total' && query.subjects.length < 2 && asksTwice(terms)) ||
     (intent !== 'rank' && (top || place || mentions(terms, 'when'))) ||

@@ -99,8 +99,11 @@ const seenFromTheOtherSide: Rereading = (term, at, terms) => {
   const payee = terms.findIndex(({ categories }) => categories?.every(isExpense));
   if (payee < 0 || mentions(terms, 'versus', 'share', 'minus', 'except', 'and')) return;
   const theyEarned = hasCue(term, 'earning') && payee === at - 1 && terms[payee]?.isAlias;
-  const weLost = hasCue(term, 'loss') && isOneOf(terms[at + 1], 'to', 'on', 'in') && payee > at;
-  if (theyEarned || weLost) return { ...term, cues: ['paying'] };
+  const wentToThem =
+    (hasCue(term, 'loss') || isOneOf(term, 'been paid')) &&
+    isOneOf(terms[at + 1], 'to', 'on', 'in', 'for', 'out') &&
+    payee > at;
+  if (theyEarned || wentToThem) return { ...term, cues: ['paying'] };
 };
 
 const REREADINGS = [

@@ -1,12 +1,14 @@
 import { STARTER_CATEGORIES } from '@tillnote/core/categories';
-import { stemOf } from '../../categories/phrases';
+import { listOf, stemOf } from '../../categories/phrases';
 import { rankCategories } from '../../categories/pickCategory';
+import { CUES } from '../vocabulary/cues';
 import { EVERYDAY_WORDS } from '../vocabulary/shorthand';
 
 const SHORTEST_MENDED = 4;
 const LONG_WORD = 6;
 const VERY_LONG_WORD = 8;
 const RUN_TOGETHER = /^(last|this|how|what|total)(.{3,})$/;
+const IDLE_WORDS = listOf(CUES.filler).filter((word) => !EVERYDAY_WORDS.includes(word));
 
 const withOneDropped = (word: string) =>
   Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1));
@@ -49,8 +51,10 @@ export function mendSpelling(word: string, known: readonly string[]): string[] {
 
   const near = alike.filter(({ length }) => Math.abs(length - word.length) <= 2);
   for (const isSlip of [isSmallSlip, hasStrayLetter, soundsLike]) {
-    const meant = near.find((each) => isSlip(word, each) || isSlip(stem, stemOf(each)));
-    if (meant) return [meant];
+    const meant =
+      near.find((each) => isSlip(word, each)) ?? near.find((each) => isSlip(stem, stemOf(each)));
+    // A name taken for a word that says nothing would drop out of the question.
+    if (meant && (isSlip === isSmallSlip || !IDLE_WORDS.includes(meant))) return [meant];
   }
   const [, first, second = ''] = RUN_TOGETHER.exec(word) ?? [];
   return first && known.includes(second) ? [first, second] : [word];

@@ -21,7 +21,9 @@ function splitAt(terms: Term[], isCut: (term: Term) => boolean): Term[][] {
 /** The side of the books that the words beside a category point to. */
 function typeImplied(terms: Term[]): EntryType | undefined {
   if (mentions(terms, 'expense', 'paying')) return 'expense';
-  return mentions(terms, 'income', 'earning') ? 'income' : undefined;
+  const isMadeFrom =
+    mentions(terms, 'making') && terms.some(({ words }) => words.join() === 'from');
+  return isMadeFrom || mentions(terms, 'income', 'earning') ? 'income' : undefined;
 }
 
 /** A name can belong to both sides, as Other does. The rest of the question chooses. */

@@ -2,7 +2,7 @@ import { dateOrderOf } from '@tillnote/core/dateOrder';
 import { toAsciiDigits } from '@tillnote/core/money/digits';
 import { fold } from '@tillnote/core/text';
 import type { AiContext } from '@tillnote/core/wire/ai';
-import { wordsOf } from '../../categories/phrases';
+import { listOf, wordsOf } from '../../categories/phrases';
 import { CARDINALS, ORDINALS } from '../../sentences/vocabulary/numbers';
 import { tooTangled } from '../unanswerable';
 import { MONTHS, PERIOD_WORDS, SEASONS, WEEKDAYS } from '../vocabulary/calendar';
@@ -36,6 +36,9 @@ const RANGE_DASH = new RegExp(
   'g',
 );
 
+/** Without its apostrophe, "Monday's takings" would be those of all Mondays. */
+const ONE_DAYS_OWN = new RegExp(`\\b(${WEEKDAYS.join('|')}|weekend)['’]s\\b`, 'g');
+
 /** Writes out the dates and signs that would be lost with the punctuation. */
 function spellOut(question: string, locale: string): string {
   const date = (day = '', month = '', year = '') =>
@@ -53,6 +56,7 @@ function spellOut(question: string, locale: string): string {
     .replace(/\b(\d\d?)\/(\d{4})\b/g, (_, month, year) => date('', month, year))
     .replace(/\b(\d\d?)\/(\d\d?)()\b/g, localDate)
     .replace(/ ['’](\d\d)\b/g, ' 20$1')
+    .replace(ONE_DAYS_OWN, '$1')
     .replace(RANGE_DASH, ' to ')
     .replace(/[£$€¥₹] ?\d[\d,.]*/g, ' given amount ')
     .replace(/%/g, ' percent ')
@@ -64,18 +68,37 @@ const IDIOM_PATTERNS = IDIOMS.map(([pattern, plainer]) => ({
   plainer,
 }));
 
-const withoutIdioms = (text: string) =>
-  IDIOM_PATTERNS.reduce((current, { pattern, plainer }) => current.replace(pattern, plainer), text);
+/** An idiom within a category's name, as in "Baked goods", is no idiom in that ledger. */
+const withoutIdioms = (text: string, names: string[]) =>
+  IDIOM_PATTERNS.filter(({ pattern }) => names.every((name) => name.search(pattern) < 0)).reduce(
+    (current, { pattern, plainer }) => current.replace(pattern, plainer),
+    text,
+  );
+
+const PAYEE = /(?<=\b(?:pay|paid|spen[dt] (?:with|at)) )\p{Lu}\p{Ll}+/gu;
+const NOT_PAYEES = [
+  ...MONTHS,
+  ...WEEKDAYS,
+  ...listOf(PERIOD_WORDS),
+  ...ALIASES.map(([phrase]) => phrase),
+];
+
+/** Only its capital tells that "Bill" or "Total" is somebody. */
+const withPayeesMarked = (question: string, ownWords: string[]) =>
+  question.replace(PAYEE, (name) =>
+    [...ownWords, ...NOT_PAYEES].includes(fold(name)) ? name : 'whom',
+  );
 
 /** The question as plain words, with abbreviations written out and slips of the thumb mended. */
 export function plainWords(question: string, { locale, categories }: AiContext): string[] {
   if (wordsOf(question).length > MOST_WORDS) throw tooTangled();
-  const ownWords = categories.flatMap(({ name }) => wordsOf(name));
-  const mended = wordsOf(spellOut(question, locale)).flatMap((word) => {
+  const names = categories.map(({ name }) => wordsOf(name).join(' '));
+  const ownWords = names.flatMap(wordsOf);
+  const mended = wordsOf(spellOut(withPayeesMarked(question, ownWords), locale)).flatMap((word) => {
     if (ownWords.includes(word)) return word;
     const inFull = SHORTHAND.get(word);
     if (inFull) return inFull.split(' ');
     return KNOWN_WORDS.has(word) ? word : mendSpelling(word, [...ownWords, ...KNOWN_WORDS]);
   });
-  return wordsOf(withoutIdioms(joinSpokenNumbers(mended.join(' '))));
+  return wordsOf(withoutIdioms(joinSpokenNumbers(mended.join(' ')), names));
 }

@@ -3,12 +3,14 @@ import type { BuiltInName } from '@tillnote/core/categories';
 /** Other ways to name the whole of a built-in category. */
 export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
   Sales: 'sell, sold, am i selling, are we selling, product sales, merchandise sold',
-  Tips: 'staff tips, customer tips, customers tip, tips from customers, gratuity, tipped, tip jar',
-  Stock: 'inventory, stock purchases',
+  Tips: `staff tips, customer tips, customers tip, people tip, tips from customers, gratuity, tipped,
+    tip jar`,
+  Stock: 'inventory, stock purchases, stock orders, stocking, stocking up, stock up',
   Wages: `staff, staffing, staff wages, staff salary, staff pay, employee, employee wages, labour,
     labor, team, workers, salary, payroll, the girls, my girls, the lads, the boys, my boys,
     the guys, my guys, crew, my people, personnel, paycheck, pay packet`,
-  Rent: 'rental',
+  Rent: 'rental, renting',
+  Insurance: 'premiums, insurance cover, insurance policy, insuring',
   Office: 'office supplies',
   Transport: 'transportation, travel, travelling, travel costs',
   Marketing: 'advertising',
@@ -24,6 +26,7 @@ export const SYNONYMS: Partial<Record<BuiltInName, string>> = {
 export const LARGE_PARTS: Partial<Record<BuiltInName, string>> = {
   Stock: `merchandise, cost of merchandise sold, cogs, food costs, suppliers, restocking, wholesaler,
     cash and carry`,
+  Rent: 'premises',
   Supplies: 'cleaning supplies',
   Utilities: 'lighting, lights',
   Transport: 'getting around, delivery, van, vehicle',

@@ -14,14 +14,14 @@ export const SHORTHAND = new Map(Object.entries({
   avg: 'average', ave: 'average', tot: 'total', amt: 'amount', pct: 'percent', diff: 'difference',
   rev: 'revenue', exp: 'expenses', exps: 'expenses', elec: 'electricity', biz: 'business',
   stok: 'stock', rnt: 'rent', payed: 'paid', mad: 'made', mak: 'make', tak: 'take',
-  ern: 'earn', sails: 'sales',
+  ern: 'earn', sails: 'sales', los: 'loss', fess: 'fees',
   prophet: 'profit', loose: 'lose', hw: 'how', hwo: 'how', howd: 'how did',
   mch: 'much', wat: 'what', wht: 'what', wot: 'what', wats: 'whats', whatd: 'what did',
   whatve: 'what have', whatre: 'what are', wich: 'which', teh: 'the', waz: 'was', u: 'you',
   r: 'are', n: 'and', pls: 'please', plz: 'please', thx: 'thanks', abt: 'about', gimme: 'give me',
   lemme: 'let me', upto: 'up to', btw: 'between', frm: 'from', whr: 'where', hv: 'have', ystd: 'yesterday',
   wknd: 'weekend', util: 'utilities', utils: 'utilities', mktg: 'marketing', fy: 'financial year',
-  xpense: 'expense', xpenses: 'expenses',
+  dys: 'days', xpense: 'expense', xpenses: 'expenses',
 }));
 
 /** So common in questions that anything near one is taken for it. */
