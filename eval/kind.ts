@@ -5,7 +5,7 @@ import { type AiContext, aiContextSchema } from '@tillnote/core/wire/ai';
 /** A wrong result is a figure given that is not the right one. A blank is neither. */
 export type Verdict = 'right' | 'blank' | 'wrong';
 
-export interface Case {
+interface Case {
   /** The case's whole line, for the kind to parse with its own schema. */
   fields: unknown;
   /** The case's day, locale and currency, with the built-in categories. */

@@ -16,7 +16,7 @@ import { LockGate } from './screens/lock/LockGate';
 import { paperTheme } from './theme/libraryThemes';
 import { useLook } from './theme/useLook';
 
-export function Tillnote({ edition }: { edition: Edition }) {
+function Tillnote({ edition }: { edition: Edition }) {
   const look = useLook();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: look.page }}>

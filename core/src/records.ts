@@ -114,21 +114,19 @@ export const dayCloseSchema = z.object({
   countedMinor: amountOrZeroSchema,
 });
 
-export const ledgerRecordSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('ledger'), value: ledgerSettingsSchema }),
-  z.object({ kind: z.literal('category'), value: categorySchema }),
-  z.object({ kind: z.literal('entry'), value: entrySchema }),
-  z.object({ kind: z.literal('repeatRule'), value: repeatRuleSchema }),
-  z.object({ kind: z.literal('dayClose'), value: dayCloseSchema }),
-]);
+interface RecordSchemas {
+  ledger: typeof ledgerSettingsSchema;
+  category: typeof categorySchema;
+  entry: typeof entrySchema;
+  repeatRule: typeof repeatRuleSchema;
+  dayClose: typeof dayCloseSchema;
+}
 
 export type EntryType = (typeof ENTRY_TYPES)[number];
 export type EntrySource = (typeof ENTRY_SOURCES)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type ReceiptItem = z.infer<typeof receiptItemSchema>;
-export type LedgerRecord = z.infer<typeof ledgerRecordSchema>;
-export type RecordKind = LedgerRecord['kind'];
-export type RecordOf<Kind extends RecordKind> = Extract<LedgerRecord, { kind: Kind }>['value'];
+export type RecordOf<Kind extends keyof RecordSchemas> = z.infer<RecordSchemas[Kind]>;
 
 /** Positive for money in, negative for money out. */
 export const signedAmount = ({ type, amountMinor }: { type: EntryType; amountMinor: number }) =>

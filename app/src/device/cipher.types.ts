@@ -1,5 +1,5 @@
 /** AES-256-GCM. A sealed message is a fresh 12-byte nonce, the ciphertext and a 16-byte tag. */
-export interface CipherKey {
+interface CipherKey {
   seal(plain: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
   /** Rejects unless this key sealed exactly these bytes with this additional data. */
   open(sealed: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;

@@ -77,7 +77,7 @@ export const photoCheckSchema = z.object({ ids: z.array(z.uuid()).max(MAX_PHOTO_
 export const heldPhotoSchema = z.object({ id: z.uuid(), remoteKey: z.string() });
 export const heldPhotosSchema = z.object({ photos: z.array(heldPhotoSchema) });
 
-export type Edit = z.infer<typeof editSchema>;
+type Edit = z.infer<typeof editSchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;

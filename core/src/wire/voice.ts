@@ -10,7 +10,7 @@ export const voiceRequestSchema = aiContextSchema.extend({
     .describe('The recording in base64: m4a, WebM, Ogg or WAV'),
 });
 
-export const voiceResultSchema = z.object({
+const voiceResultSchema = z.object({
   ...draftSchema.pick({ type: true, category: true, date: true, note: true }).shape,
   amount: z.string().nullable().describe('The first draft\'s amount as a decimal, such as "45.00"'),
   transcript: z.string(),

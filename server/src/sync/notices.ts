@@ -8,7 +8,7 @@ const CHANNEL = 'ledger_notices';
 /** PostgreSQL takes a notice of up to 8,000 bytes. */
 const MAX_NAMED_AUTHORS = 16;
 
-export interface Notice {
+interface Notice {
   ledgerId: string;
   /** Of the Entry-only members, the change concerns just these. Left out, it concerns all. */
   authors?: string[];

@@ -11,7 +11,7 @@ import { eventually } from './eventually';
 import { emptyPostgresDatabase } from './postgres';
 
 export const ENGINES = ['sqlite', 'postgres'] as const;
-export type Engine = (typeof ENGINES)[number];
+type Engine = (typeof ENGINES)[number];
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 interface Options extends Partial<ServerParts> {
