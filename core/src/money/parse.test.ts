@@ -80,3 +80,26 @@ test('whatever the app writes, in a field or on a row, reads back as the same am
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test('any jumble of characters gives an amount within the limits, or a reason', () => {
+  const piece = fc.oneof(
+    fc.nat(9999).map(String),
+    fc.constantFrom(...".,' -$€٫٣e", 'Rs.', 'USD'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(piece, { maxLength: 6 }),
+      fc.constantFrom(0, 2, 3),
+      fc.constantFrom('en-US', 'de-DE', 'ar-EG'),
+      (pieces, minorDigits, locale) => {
+        const result = parseAmount(pieces.join(''), { minorDigits, locale });
+        if (!result.ok) return expect(result.message).toMatch(/\.$/);
+        expect(Number.isInteger(result.amountMinor)).toBe(true);
+        expect(result.amountMinor).toBeGreaterThan(0);
+        expect(result.amountMinor).toBeLessThanOrEqual(MAX_AMOUNT_MINOR);
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+});

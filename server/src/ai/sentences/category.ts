@@ -1,13 +1,20 @@
 import { OTHER } from '@tillnote/core/categories';
 import type { AiContext } from '@tillnote/core/wire/ai';
-import { pickCategory } from '../categories/pickCategory';
+import { pickCategory, WEIGHTS } from '../categories/pickCategory';
 import type { Direction } from './direction';
-import { has, is, type Part, textOf } from './part';
+import { has, is, type Part, textOf, until } from './part';
+import { leaningOf } from './verbs';
 import { LOCAL_MEANINGS } from './vocabulary/words';
+
+/** "Hemmed trousers 12" is work on a thing. "Did 400 at the market" is not. */
+function isWork(clause: Part[]): boolean {
+  const verbAt = clause.findIndex((part) => is(part, 'work'));
+  return verbAt >= 0 && has(until(clause.slice(verbAt), 'price'), 'thing');
+}
 
 /** The built-in category that a clause's shape points to, where its words point to none. */
 function usualCategory(clause: Part[], { type, isStated }: Direction) {
-  if (type === 'income') return has(clause, 'work') ? 'Services' : 'Sales';
+  if (type === 'income') return isWork(clause) ? 'Services' : 'Sales';
   if (has(clause, 'buy', 'measure', 'container') && has(clause, 'thing')) return 'Stock';
   // "Paid Sam 85" or "paid Sam for the week".
   const [name, next] = clause.filter(
@@ -43,7 +50,12 @@ export function categoryOf(
   const ofType = categories.filter(({ type }) => type === direction.type);
 
   const { name, sure } = pickCategory(topicOf(clause, currency), direction.type, categories);
-  if (sure || name !== OTHER) {
+  // Goods that were worked on were not sold.
+  const isOverruled =
+    direction.type === 'income' &&
+    isWork(clause) &&
+    leaningOf(clause, categories).income < WEIGHTS.things;
+  if (!isOverruled && (sure || name !== OTHER)) {
     return { name, sure, builtInName: ofType.find((each) => each.name === name)?.builtInName };
   }
   const builtInName = usualCategory(clause, direction);

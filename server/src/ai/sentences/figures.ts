@@ -1,7 +1,7 @@
 import { stemOf } from '../categories/phrases';
 import { readCurrency } from './currencies';
 import { type Exact, exact, isWhole, isWholeBetween, ONE } from './exact';
-import { readNumber } from './numbers';
+import { readAddedFraction, readNumber } from './numbers';
 import { type Figure, phraseIs } from './part';
 import { type Read, runOn, type Sentence, skip } from './sentence';
 import { BANKNOTES, SMALL_CHANGE } from './vocabulary/money';
@@ -50,8 +50,12 @@ function readBare(sentence: Sentence, at: number): Read<Figure> {
     : { value: { value, asHundreds }, end: second.end };
 }
 
-/** What follows the pounds or dollars: "eighty", or "and 15 cents". */
+/** What follows the pounds or dollars: "eighty", "and 15 cents" or "and a half". */
 function readChange(sentence: Sentence, at: number): Read<Exact> {
+  const fraction = readAddedFraction(sentence, at);
+  // In "9 pounds and a half loaf" the half is of something else.
+  if (fraction && ['', 'for', 'on'].includes(runOn(sentence, fraction.end))) return fraction;
+
   const start = skip(sentence, at, 'and', ...ZEROS);
   const digits = changeDigits(sentence);
   const said = readBare(sentence, start);

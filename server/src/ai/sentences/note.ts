@@ -1,11 +1,13 @@
 import { MAX_NOTE_LENGTH } from '@tillnote/core/limits';
-import { GLUE, is, type Part, PAYMENTS, type SaidDate, VERBS } from './part';
+import { GLUE, has, is, type Part, PAYMENTS, type SaidDate, VERBS } from './part';
 
 /** Whether the draft's other fields already say this. */
 function isSaidElsewhere(clause: Part[], index: number, date?: SaidDate): boolean {
   const part = clause[index];
   const startsRate = (at: number) => is(clause[at], 'per') && is(clause[at - 1], 'price');
-  if (startsRate(index) || (startsRate(index - 1) && !is(part, 'known'))) return true;
+  if (startsRate(index)) return true;
+  // "3 a loaf" may be all that says what was sold.
+  if (startsRate(index - 1)) return !is(part, 'known') || has(clause.slice(0, index), 'known');
   if (is(part, 'date')) return part?.date === date;
   if (is(part, 'thing')) return false;
   return is(part, 'price', 'filler', 'speaker', 'us', 'each', 'total', ...VERBS, ...PAYMENTS);
@@ -14,6 +16,14 @@ function isSaidElsewhere(clause: Part[], index: number, date?: SaidDate): boolea
 /** A note neither starts nor ends on one of these. */
 const isLoose = (part: Part) => is(part, ...GLUE, 'times', 'less', 'including', 'beforeAside');
 
+/** "Paid Jo her wages" is noted as "Jo, wages". */
+const startsWhatWasGiven = (clause: Part[], index: number) =>
+  ['his', 'her', 'their'].includes(clause[index]?.word ?? '') && is(clause[index - 1], 'thing');
+
+/** A name such as "iPad" keeps its own capitals. */
+const capitalised = (text: string) =>
+  text.replace(/^\p{Ll}(?!\p{Lu})/u, (first) => first.toUpperCase());
+
 /** What the entry was for, in the speaker's own words: "Coffee beans". */
 export function noteOf(clause: Part[], date?: SaidDate): string {
   const kept: Part[] = [];
@@ -21,6 +31,7 @@ export function noteOf(clause: Part[], date?: SaidDate): string {
   for (const [index, part] of clause.entries()) {
     // "For" goes out with its price, and "on" with its day.
     if (isSaidElsewhere(clause, index, date)) trimEnd();
+    else if (startsWhatWasGiven(clause, index - 1)) kept.splice(-1, 1, { ...part, gap: ', ' });
     else if (kept.length > 0 || !isLoose(part) || clause[index + 1]?.gap === '') {
       const keepsGap = !isSaidElsewhere(clause, index - 1, date) && /^[ ,.'’/-]*$/.test(part.gap);
       kept.push(keepsGap ? part : { ...part, gap: ' ' });
@@ -28,5 +39,5 @@ export function noteOf(clause: Part[], date?: SaidDate): string {
   }
   trimEnd();
   const note = kept.map(({ gap, text }, index) => (index > 0 ? gap : '') + text).join('');
-  return (note.charAt(0).toUpperCase() + note.slice(1)).slice(0, MAX_NOTE_LENGTH);
+  return capitalised(note).slice(0, MAX_NOTE_LENGTH);
 }

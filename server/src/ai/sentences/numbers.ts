@@ -57,7 +57,7 @@ function readFraction(sentence: Sentence, at: number): Read<Exact> {
 }
 
 /** "And a half". */
-function readAddedFraction(sentence: Sentence, at: number): Read<Exact> {
+export function readAddedFraction(sentence: Sentence, at: number): Read<Exact> {
   const fraction = runOn(sentence, at) === 'and' ? readFraction(sentence, at + 1) : null;
   const isAdded = fraction && /^(half|quarters?)$/.test(sentence.words[fraction.end - 1] ?? '');
   return isAdded ? fraction : null;

@@ -55,6 +55,12 @@ test.each([
   ['Acme refunded 20', 'income', 'Other'],
   ['wrong order, refunded 20', 'expense', 'Refunds'],
   ['spent 20', 'expense', 'Other'],
+  ['we did 20 at the market', 'income', 'Sales'],
+  ['hemmed trousers 20', 'income', 'Services'],
+  ['card machine total 20', 'income', 'Sales'],
+  ["Ben's pay 20", 'expense', 'Wages'],
+  ['cakes from the bakery 20', 'expense', 'Stock'],
+  ['got my deposit back 20', 'income', 'Other'],
 ])('"%s" is %s under %s', (text, type, category) => {
   expect(read(text)).toMatchObject([{ type, category, amountMinor: 2000 }]);
 });
@@ -110,6 +116,10 @@ test.each([
   ['A4 paper & envelopes 11.49', 'A4 paper & envelopes'],
   ['bought milk, sorry, cream 4', 'Cream'],
   ['took 300 today', ''],
+  ['12 loaves at 1.10 a loaf', '12 loaves'],
+  ['paid May her wages 220', 'May, wages'],
+  ['bought an iPad for 329', 'iPad'],
+  ['sold a few candles', 'Candles'],
 ])('"%s" is noted as "%s"', (text, note) => {
   expect(read(text)).toMatchObject([{ note }]);
 });

@@ -25,11 +25,18 @@ function isAside({ before, after, earlier, later }: Setting): boolean {
   return hasCompany && (is(before, 'including', 'beforeAside') || is(after, 'afterAside'));
 }
 
-/** "Size 12", "3 pm", "A4", or "table 5" with its price to come. */
+/** "Size 12", "3 pm", "A4", "7up", or "table 5" with its price to come. */
 function isLabel(setting: Setting): boolean {
   const { part, figure, before, after, earlier } = setting;
   if (is(before, 'numbering') || is(after, 'size')) return true;
   if (part.gap === '' && before && !is(before, 'times', 'total', 'joiner')) return true;
+  if (
+    after?.gap === '' &&
+    is(after, 'thing') &&
+    !is(after, 'known', ...UNITS) &&
+    isWhole(figure.value)
+  )
+    return true;
   const isDescribed = is(earlier[1], 'thing', 'article') && !is(earlier[1], 'customer', 'payee');
   const hasPrice = priceFollows(setting) || until(earlier, 'joiner').some((each) => each.figure);
   return is(before, 'numbered') && isWhole(figure.value) && !isDescribed && hasPrice;

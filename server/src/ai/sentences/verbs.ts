@@ -29,6 +29,8 @@ function doerOf({ verb, earlier, categories }: Setting): 'shop' | 'customer' | '
   if (has(subject, 'speaker') || !has(subject, 'thing', 'count')) return 'shop';
   if (has(subject, 'payee')) return 'payee';
   if (has(subject, 'customer', 'label')) return 'customer';
+  // In "Ben's pay" nobody does the paying.
+  if (verb.word === 'pay' && is(earlier.at(-1), 'thing')) return 'shop';
   const { income, expense } = leaningOf(subject, categories);
   // In "spring order, paid 90" the doer is left out.
   if (isPause(verb.gap) && income < WEIGHTS.things) return 'shop';
@@ -109,7 +111,10 @@ function typeOfRefund(clause: Part[]): EntryType | undefined {
 
 /** Which way the first telling verb of a clause says that the money went. */
 export function statedType(clause: Part[], categories: Categories): EntryType | undefined {
-  let type = has(clause, 'refund') ? typeOfRefund(clause) : undefined;
+  const isRefund =
+    has(clause, 'refund') ||
+    (says(clause, 'got') && clause.some(({ word }) => /\bback$/.test(word)));
+  let type = isRefund ? typeOfRefund(clause) : undefined;
   for (const [index, verb] of clause.entries()) {
     if (!is(verb, ...VERBS, 'work')) continue;
     type ??= typeOfVerb({

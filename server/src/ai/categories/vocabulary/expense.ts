@@ -43,6 +43,11 @@ const PAYMENT_FEES = pairsOf(
   deliveroo, doordash, uber eats, just eat, swiggy, zomato`,
   'fee, charge, commission',
 );
+const PART_TIMERS = pairsOf(
+  'monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend, shop, paper, delivery',
+  'girl, boy, lad, lass, kid, staff, help, helper, assistant',
+);
+const COURSES = pairsOf('hygiene, safety, first aid, barista, online', 'course, training');
 const TREATS = pairsOf(
   'lunch, dinner, meal, food, tea, chai, coffee, drink, snack, cake, pizza, gift, present',
   'for staff, for the staff, for the team, for workers, for the workers',
@@ -91,13 +96,12 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
       superannuation, bonus`,
     things: `shift, employee, worker, assistant, helper, apprentice, barista, waiter, waitress,
       chef, cook, cashier, stylist, receptionist, labourer, laborer, labour, labor, casual, temp,
-      part timer, subcontractor, subbie, contractor, freelancer, saturday girl, saturday boy,
-      delivery boy, watchman, security guard, bartender, barman, barmaid, kitchen porter,
-      pot washer, intern, trainee, junior, weekend girl, weekend boy, saturday lad, shop boy,
-      shop girl, stipend, kiwisaver, super, kitchen hand, kitchen help, farm hand, shop hand,
-      sales girl, server, manager, supervisor, therapist, barber, hairdresser, beautician,
-      seamstress, packer, maid, teenager, niece, nephew, locum, paycheck, pay cheque, pay packet,
-      pay run, weeks pay, days pay, weekly pay, monthly pay, her pay, his pay`,
+      part timer, subcontractor, subbie, contractor, freelancer, watchman, security guard,
+      bartender, barman, barmaid, kitchen porter, pot washer, intern, trainee, junior, stipend,
+      kiwisaver, super, kitchen hand, kitchen help, farm hand, shop hand, sales girl, server,
+      manager, supervisor, therapist, barber, hairdresser, beautician, seamstress, packer, maid,
+      teenager, niece, nephew, locum, paycheck, pay cheque, pay packet, pay run, weeks pay,
+      days pay, weekly pay, monthly pay, her pay, his pay, ${PART_TIMERS}`,
     hints: `staff, team, crew, hour, work, working, help, helping, covering, driver, lad, advance,
       girl, boy`,
   },
@@ -106,7 +110,7 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
     things: `${PLACES_HIRED}, pitch, storage unit, lock up, coworking, co working, desk space,
       mortgage, for the stall, for the market stall, for the booth, service charge, ground rent,
       allotment, warehouse, stall money, storage container, self storage, table at, stall at,
-      stand at, spot at, space at, booth at, hot desk`,
+      stand at, spot at, space at, booth at, hot desk, commissary`,
     hints: 'stall, booth, rental, storage, premises, studio, unit, space, spot, hall, venue',
   },
   Utilities: {
@@ -130,7 +134,7 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
       clipboard, whiteboard, planner, order pad, appointment book, cash book, laminating,
       recorded delivery, po box, web hosting, website hosting, icloud, squarespace, wix,
       google workspace, spotify`,
-    hints: 'office, admin, post, posted, parcel, lamination',
+    hints: 'office, admin, post, posted, parcel, lamination, mail, mailed',
   },
   Insurance: {
     names: `${POLICIES}, insurance, insurer, public liability, liability, indemnity, workers comp`,
@@ -140,7 +144,7 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
     names: `repair, repaired, repairing, fix, fixed, fixing, mend, mended, mending, maintenance,
       serviced, servicing, plumber, electrician, handyman, locksmith, mechanic, sparky, sparkie,
       ${TRADESPEOPLE}, sharpened, repainted, unblocked, unclogged, regassed, descaled, rewired,
-      patched, welded, recalibrated`,
+      patched, welded, recalibrated, came to look at`,
     things: `${UPKEEP}, engineer, technician, carpenter, joiner, builder, painter, decorator,
       glazier, roofer, welder, tradie, repairman, leaking, leaky, blocked, replacing, rewiring,
       descaling, plumbing, wiring, paint, painting, repainting, leak, drain, unblock, unblocking,
@@ -212,7 +216,8 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
   },
   'Bank fees': {
     names: `${PAYMENT_FEES}, card machine rental, terminal rental, overdraft, chargeback,
-      card processing, cash handling, cheque book, merchant service`,
+      card processing, cash handling, cheque book, merchant service, loan interest,
+      interest on the loan, interest charge`,
     things: 'interest, bounced',
     hints: 'bank, fee, charge, paypal, stripe, square, sumup, zettle, commission',
   },
@@ -241,7 +246,7 @@ export const EXPENSE_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.expense)[number]
   Other: {
     names: `donation, donated, charity, miscellaneous, misc, sundries, drawings, loan repayment,
       loan payment, emi, staff lunch, team lunch, staff meal, staff party, parking fine,
-      paid myself, speeding fine, ${TREATS}, staff drinks, christmas party`,
+      paid myself, speeding fine, ${TREATS}, staff drinks, christmas party, ${COURSES}`,
     things: `penalty, loan, training, course, membership, hotel, laundry, dry cleaning,
       conference, seminar, raffle, accommodation`,
     hints: 'tip, tipped, party, stuff, thing, something, bits, odds and ends',

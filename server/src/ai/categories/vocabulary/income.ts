@@ -1,18 +1,23 @@
 import type { BUILT_IN_CATEGORIES } from '@tillnote/core/categories';
 import { INGREDIENTS, MERCHANDISE, SERVED } from './goods';
-import type { Topic } from './topic';
+import { pairsOf, type Topic } from './topic';
+
+const TILL_TOTALS = pairsOf(
+  'z, x, till, register, drawer, card machine, card reader, terminal, square, sumup, zettle',
+  'total, count, read, reading, report',
+);
 
 export const INCOME_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.income)[number], Topic> = {
   Sales: {
-    names: 'takings, z report, z reading, x report, end of day, sales report, daily sales',
-    things: `${SERVED}, sale, turnover, revenue, till total, online order, walk in, deliveroo,
-      doordash, uber eats, just eat, grubhub, swiggy, zomato, menulog, etsy, ebay, vinted, depop,
+    names: `takings, end of day, sales report, daily sales, ${TILL_TOTALS}, through the till`,
+    things: `${SERVED}, sale, turnover, revenue, online order, walk in, deliveroo, doordash,
+      uber eats, just eat, grubhub, swiggy, zomato, menulog, etsy, ebay, vinted, depop,
       lunch rush, from square, from sumup, from zettle, from stripe, website order, web order,
-      website sale, phone order, pre order, custom order`,
+      website sale, phone order, pre order, custom order, good day, busy day, quiet day, slow day`,
     hints: `${INGREDIENTS}, ${MERCHANDISE}, wedding, party, sold, sell, took, taken, made, till,
       register, order, market, stall, fair, festival, counter, shop, store, trade, retail,
       wholesale, goods, product, stock, online, takeaway, payout, collection, customer, table,
-      bought`,
+      bought, painting, business, closed, closing`,
   },
   Services: {
     things: `haircut, hair cut, cut, trim, blow dry, blowdry, blowout, colour, color, highlights,
@@ -21,8 +26,8 @@ export const INCOME_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.income)[number], 
       acrylics, full set, infill, shellac, lashes, lash lift, brows, eyebrows, threading, waxing,
       leg wax, back wax, bikini wax, brow wax, eyebrow wax, facial, massage, spray tan, makeup,
       make up, bridal, mehndi, henna, tattoo, piercing, treatment, therapy, appointment, session,
-      consultation, consulting, consultancy, coaching, lesson, class, tuition, tutoring, workshop,
-      personal training, alteration, hemming, tailoring, stitching, ironing, grooming,
+      consultation, consulting, consultancy, coaching, lesson, class, tuition, tutoring,
+      workshop, personal training, alteration, hemming, tailoring, stitching, ironing, grooming,
       dog walking, dog walk, pet sitting, babysitting, childminding, catering, photo shoot,
       photoshoot, shoot, photography, portrait, headshot, editing, proofreading, copywriting,
       translation, design, logo, illustration, freelance, retainer, day rate, project, job, gig,
@@ -38,8 +43,8 @@ export const INCOME_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.income)[number], 
       face painting, taken up, taken in, reading, cut and finish, dry cut, wet cut,
       bleach and tone, straightening, hair up, twists, dreadlocks, full body wax, lip wax,
       chest wax, brazilian, gel removal, soak off, makeover, body scrub, chiropody,
-      bath and brush, full valet, resize, restring, tuning, tutorial, masterclass, passport photo,
-      root touch up, edit, video editing, web design`,
+      bath and brush, full valet, resize, restring, tuning, tutorial, masterclass,
+      passport photo, root touch up, edit, video editing, web design, key cutting`,
     hints: `service, servicing, client, invoice, invoiced, billed, charged, fee, work, labour,
       labor, hour, booking, deposit, repair, repaired, repairing, fix, fixed, fixing, mending,
       replacement, clean, cleaning, wash, laundry, painting, decorating, plumbing, install,
@@ -53,7 +58,8 @@ export const INCOME_TOPICS: Record<(typeof BUILT_IN_CATEGORIES.income)[number], 
       insurance payout, insurance claim, supplier refund, sublet, royalty, sponsorship,
       keep the change, left me, left us`,
     things: `refund, refunded, interest, loan, borrowed, reimbursed, donation, rent, insurance,
-      cash prize, scrap, winnings, settlement, back from, back on`,
+      cash prize, scrap, winnings, settlement, back from, back on, credit from, credit note,
+      deposit back`,
     hints: 'tax, bank, insurer, landlord, supplier, wholesaler, hmrc, irs, back, found, prize',
   },
 };

@@ -13,7 +13,7 @@ export const UNITS = [
   { code: 'AUD', words: 'australian dollar, aussie dollar', prefixes: 'au $' },
   { code: 'CAD', words: 'canadian dollar', prefixes: 'ca $' },
   { code: 'NZD', words: 'new zealand dollar', prefixes: 'nz $' },
-  { code: 'SGD', words: 'singapore dollar' },
+  { code: 'SGD', words: 'singapore dollar', prefixes: 's $' },
   { code: 'HKD', words: 'hong kong dollar', prefixes: 'hk $' },
   { code: 'GBP', family: /pound/i, words: '£, pound, pounds sterling', prefixes: '£' },
   { code: 'GBP', family: /pound|euro/i, words: 'quid' },
@@ -74,6 +74,7 @@ export const LEAST_BY_CATEGORY: Record<string, bigint> = {
 export const LEAST_BY_WORD = {
   10: `took, made, earned, sales, till, invoice, invoiced, project, job, deposit, catering,
     wedding, website, consulting, logo, photoshoot, stock, wholesaler, supplier, cash and carry,
-    grant, loan, furniture, sofa, wardrobe, bike, bicycle, laptop, guitar`,
+    grant, loan, furniture, sofa, wardrobe, bike, bicycle, laptop, guitar, brought in, pulled in,
+    cashed up, banked, turnover, revenue, payout`,
   20: 'rent, payroll, salary, takings',
 };
