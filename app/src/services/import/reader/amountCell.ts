@@ -19,7 +19,11 @@ export interface CellAmount {
 
 const MAX_AMOUNT_LENGTH = 64;
 const MARKER = /^(dr|cr)\b\.?|([^a-z])(dr|db|debit|d|s|cr|credit|c|h)\.?$/i;
+/** A spreadsheet's apostrophe, N for naira, KD for dinars, and the "no cents" of 12.– or 1,200/-. */
+const ORNAMENTS = /^'|\b(?:N|[BJK]D)(?= ?-?\d)|[.,/]-+$|\/=$/g;
 const NOTHING = /^[\s$£€¥₹–—-]*$/;
+/** An accountant's zero is a dash beside the currency: "R$ -". */
+const DASH_FOR_ZERO = /^([^\d-]*)-([^\d-]*)$/;
 
 const CURRENCIES_BY_SIGN: Record<string, RegExp> = {
   '€': /EUR/,
@@ -55,7 +59,8 @@ export function readAmount(
     .slice(0, MAX_AMOUNT_LENGTH + 1)
     .normalize('NFKC')
     .replace(/[−–—]/g, '-')
-    .replace(/^'|[.,]-+$/g, '');
+    .replace(DASH_FOR_ZERO, '$1 0 $2')
+    .replace(ORNAMENTS, '');
   const [, before, , after] = MARKER.exec(text) ?? [];
   const word = before ?? after;
   const marker = word ? (/^[ds]/i.test(word) ? 'debit' : 'credit') : undefined;

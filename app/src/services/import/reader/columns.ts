@@ -77,6 +77,8 @@ function headerOf(rows: Row[]): Row | undefined {
       cells.flatMap((cell) => KEY_HEADINGS.find((name) => HEADINGS[name].isIn(plain(cell))) ?? []),
     ).size;
   const filled = ({ cells }: Row) => cells.filter((cell) => cell.trim()).length;
+  const spansEntries = ({ cells }: Row) =>
+    entries.length === 0 || entries.some((entry) => filled(entry) <= cells.length);
   return (
     bestOf(
       above(entries[MOST_ENTRY_LIKE_TITLES]).filter((row) => known(row) > 1),
@@ -84,11 +86,28 @@ function headerOf(rows: Row[]): Row | undefined {
     ) ??
     bestOf(
       above(entries[0])
-        .filter((row) => filled(row) > 1)
+        .filter((row) => filled(row) > 1 && spansEntries(row))
         .reverse(),
       filled,
     )
   );
+}
+
+/** A heading that comes twice is told apart by the merged cell above it: "Income Amount". */
+function headingsIn(header: Row, above?: Row): string[] {
+  const own = header.cells.map((cell) => cell.trim());
+  const groups = above?.cells.map((cell) => cell.trim()) ?? [];
+  const isRepeated = (heading: string) => own.indexOf(heading) !== own.lastIndexOf(heading);
+  // With a date of its own, each group is a table to itself.
+  const hasTwoDates = own.some((each) => isRepeated(each) && HEADINGS.date.isIn(plain(each)));
+  if (hasTwoDates || groups.filter(Boolean).length < 2) return own;
+  return own.map((heading, at) => {
+    const group = groups
+      .slice(0, at + 1)
+      .filter(Boolean)
+      .at(-1);
+    return heading && group && isRepeated(heading) ? `${group} ${heading}` : heading;
+  });
 }
 
 function describe(index: number, title: string, rows: Row[]): Column {
@@ -131,7 +150,7 @@ async function sheetOf(all: Row[], pace: Pace): Promise<Sheet> {
   if (rows.length === 0) throw new Refusal('That file has no rows under its headings.');
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
 
-  const headings = header?.cells.map((cell) => cell.trim()) ?? [];
+  const headings = header ? headingsIn(header, all[all.indexOf(header) - 1]) : [];
   const width = Math.max(headings.length, mostCommon(rows.map(({ cells }) => cells.length)) ?? 0);
   const columns: Column[] = [];
   const titles = Array.from({ length: width }, (_, index) => headings[index] ?? '');

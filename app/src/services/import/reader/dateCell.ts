@@ -19,14 +19,17 @@ const MONTH_NAMES = [
   'december dezember decembre diciembre dicembre dezembro',
 ];
 
-const MAX_DATE_LENGTH = 60;
+const MAX_DATE_LENGTH = 80;
 const TIME =
-  /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?$/i;
+  /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?(?: \([a-z ]+\))?$/i;
 const WEEKDAY =
   /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b|^[a-z-]+\.?,|^[a-z]{2}\.? /;
 const ORNAMENTS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|del?)\b/g;
+const PACKED = /^((?:19|20)\d\d)([01]\d)(\d\d)$|^(\d\d)(\d\d)(20\d\d)$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const LEAP_YEAR = 2000;
+/** Thai banks write 2026 as 2569. */
+const BUDDHIST_YEARS_AHEAD = 543;
 
 function monthNamed(word: string): number {
   const fits = MONTH_NAMES.filter((names) => word.length >= 3 && ` ${names}`.includes(` ${word}`));
@@ -39,15 +42,21 @@ function partsOf(cell: string): string[] {
   if (cell.length > MAX_DATE_LENGTH) return [];
   const text = withoutTime(toAsciiDigits(fold(cell)))
     .replace(WEEKDAY, '')
-    .replace(ORNAMENTS, '$1');
+    .replace(ORNAMENTS, '$1')
+    .replace(PACKED, '$1$4 $2$5 $3$6');
   return /^[a-z\d ,.][a-z\d ,./'年月日-]*$/.test(text) ? (text.match(/\d+|[a-z]+/g) ?? []) : [];
+}
+
+function fullYear(text: string): number {
+  const year = Number(text);
+  if (text.length === 2) return year + (year < 70 ? 2000 : 1900);
+  return text.startsWith('25') ? year - BUDDHIST_YEARS_AHEAD : year;
 }
 
 function build(year = '', month = '', day = ''): Day | null {
   if (!/^(\d\d){1,2}$/.test(year) || day.length > 2) return null;
-  const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
   return dayFrom(
-    century + Number(year),
+    fullYear(year),
     /^\d\d?$/.test(month) ? Number(month) : monthNamed(month),
     Number(day),
   );
@@ -58,10 +67,6 @@ export function readDate(cell: string, order: DateOrder, year?: number): Day | n
   const parts = partsOf(cell);
   if (parts.length === 2 && year) parts.push(String(year));
   const [first = '', second = '', third = ''] = parts;
-  if (parts.length === 1) {
-    const [, ...packed] = /^((?:19|20)\d\d)(\d\d)(\d\d)$/.exec(first) ?? [];
-    return build(...packed);
-  }
   if (parts.length !== 3) return null;
   if (/^\d{4}$/.test(first)) return build(first, second, third);
   if (/\D/.test(first)) return build(third, first, second);

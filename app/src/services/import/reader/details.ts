@@ -66,10 +66,12 @@ export function detailsReader(
     headed('payee').filter(({ heading }) => !heading.includes('account')),
     variety,
   );
-  const note = bestOf(headed('note'), variety) ?? payee ?? bestOf(free, variety);
+  const notes = headed('note');
+  const note = bestOf(notes, variety) ?? payee ?? bestOf(free, variety);
 
   return (row) => {
-    const [who = '', what = ''] = [payee, note].map((column) => tidy(cellAt(row, column)));
+    const filledNote = [note, ...notes].find((column) => cellAt(row, column));
+    const [who = '', what = ''] = [payee, filledNote].map((column) => tidy(cellAt(row, column)));
     return {
       note: what.includes(who) ? what : tidy([who, what].filter(Boolean).join(' – ')),
       payee: who || what,

@@ -1,10 +1,10 @@
 import { ENTRY_TYPES, type EntryType } from '@tillnote/core/records';
 import { balanceMoves, type AmountAt } from './balance';
 import { isHeaded, sampleOf, shareOf, type Column, type Sheet } from './columns';
-import type { MoneyColumn } from './money';
+import { nameOf, type MoneyColumn } from './money';
 import { quoted } from './question';
 import { bestOf, cellAt, remembered, type Reading, type Row } from './statement';
-import { CARD_REPAYMENT, EITHER_WAY, TYPE_WORDS } from './vocabulary/cells';
+import { CARD_REPAYMENT, EITHER_WAY, REFUND, TYPE_WORDS } from './vocabulary/cells';
 import { plain, wordsIn } from './vocabulary/wordList';
 
 /** The side that a positive amount in a row is on. A negative one is on the other. */
@@ -37,8 +37,16 @@ const choices = (income: string, expense: string) => [
   { value: 'expense' as const, label: expense },
 ];
 
+/** Among sales a refund is money out, and among purchases it is money in. */
+function refundAmong(cells: string[]): EntryType | undefined {
+  const words = [...new Set(cells)].filter((cell) => !EITHER_WAY.is(plain(cell)));
+  const [type, other] = new Set(words.flatMap((cell) => typeNamed(cell) ?? []));
+  return type && !other ? opposite(type) : undefined;
+}
+
 /** Under "Income/Expense" an E is an expense, and under "Einnahme/Ausgabe" it is income. */
-function typeIn({ heading }: Column, cell: string): EntryType | undefined {
+function typeIn({ heading, sample }: Column, cell: string): EntryType | undefined {
+  if (REFUND.is(plain(cell))) return refundAmong(sample);
   const spelt = heading.split(' ').find((word) => word[0] === cell.toLowerCase());
   return typeNamed(spelt ?? '') ?? typeNamed(cell);
 }
@@ -144,6 +152,21 @@ function bySign(evidence: Evidence): SideOf | undefined {
   return () => opposite(minus);
 }
 
+/** Some banks put a minus before everything under "Debit", and some cards under "Credit". */
+function byHeading(type: EntryType, { rows, column, amountAt, reading }: Evidence): SideOf {
+  const isNegative = (row: Row) => amountAt(row, column).signedMinor < 0;
+  if (shareOf(sampleOf(rows), isNegative) <= 0.5) return () => type;
+  const minus = reading.ask(
+    {
+      id: `signs ${column.index}`,
+      text: `What are the negative amounts in ${nameOf(column)}?`,
+      choices: choices('Money in', 'Money out'),
+    },
+    type,
+  );
+  return () => opposite(minus);
+}
+
 function askAboutRows(open: Row[], { rows, reading }: Evidence): SideOf {
   if (open.length <= MOST_ROWS_ASKED_ABOUT) {
     const ask = (row: Row) =>
@@ -170,14 +193,8 @@ function askAboutRows(open: Row[], { rows, reading }: Evidence): SideOf {
 
 /** Works out which of a column's amounts are money in and which are money out. */
 export async function sideFinder(evidence: Evidence): Promise<SideOf> {
-  const { rows, column, amountAt, reading } = evidence;
-  if (column.type) {
-    // Some banks put a minus before everything under "Money out".
-    const isNegated =
-      column.type === 'expense' &&
-      shareOf(sampleOf(rows), (row) => amountAt(row, column).signedMinor < 0) > 0.5;
-    return () => (isNegated ? 'income' : column.type);
-  }
+  const { rows, column, reading } = evidence;
+  if (column.type) return byHeading(column.type, evidence);
   const signed = bySign(evidence);
   if (signed) return signed;
 

@@ -1,9 +1,10 @@
 import { ENTRY_TYPES, type EntryType } from '@tillnote/core/records';
 import { Refusal } from '@tillnote/core/refusal';
 import { balanceMoves, type AmountAt } from './balance';
-import { isHeaded, type Column, type Sheet } from './columns';
+import { isHeaded, sampleOf, type Column, type Sheet } from './columns';
 import { quoted } from './question';
 import type { Reading, Row } from './statement';
+import { partsOfTotal } from './totalColumn';
 import { HEADINGS } from './vocabulary/headings';
 import { plain } from './vocabulary/wordList';
 
@@ -22,21 +23,33 @@ export interface Money {
 const ROWS_TO_JUDGE = 200;
 const MOST_COLUMNS_TRIED = 12;
 
-const isPriced = ({ sample }: Column) => sample.some((cell) => /\D/.test(cell));
+/** An apostrophe before an account number only keeps its zeros. */
+const isPriced = ({ sample }: Column) => sample.some((cell) => !/^'?\d+'?$/.test(cell));
 
 const hasMoney = ({ sample }: Column) => sample.some((cell) => /[1-9]/.test(cell));
 
-const nameOf = ({ title, index, sample }: Column) =>
+/** Invoice or account numbers: long, and all of one length. */
+const isNumbering = ({ sample }: Column) =>
+  sample.length > 2 &&
+  sample.every((cell) => /^\d{6,}$/.test(cell) && cell.length === sample[0]?.length) &&
+  sample.some((cell) => !cell.endsWith('0'));
+
+const saysTotal = ({ heading }: Column) => /\btotal/.test(heading);
+
+export const nameOf = ({ title, index, sample }: Column) =>
   `${title ? quoted(title) : `column ${index + 1}`} (such as ${quoted(sample[0] ?? '')})`;
 
 /** What a heading says of its column's side: "Paid in", or a category such as "Wages". */
-function withSide(column: Column, { categories }: Reading): MoneyColumn {
+function withSide(column: Column, all: Column[], { categories }: Reading): MoneyColumn {
   const [category, twin] = categories.filter(({ name }) => plain(name) === column.heading);
   if (category && !twin) return { ...column, type: category.type, category: category.name };
-  // The "in" of "Amount in EUR" is not money in.
-  const heading = column.heading.replace(/\b(?!paid|money|cash)(\w+) in \w{3}$/, '$1');
+  // The "in" of "Amount in EUR" is not money in, unless "Amount out EUR" stands beside it.
+  const hasOut = all.some((each) => each.heading === column.heading.replace(' in ', ' out '));
+  const heading = hasOut
+    ? column.heading
+    : column.heading.replace(/\b(?!paid|money|cash)(\w+) in \w{3}$/, '$1');
   const [type, other] = ENTRY_TYPES.filter((each) => isHeaded({ heading }, each));
-  return other ? column : { ...column, type };
+  return other || /^(credit|debit) cards?$/.test(heading) ? column : { ...column, type };
 }
 
 function askAbout(column: Column, { ask }: Reading): MoneyColumn[] {
@@ -54,15 +67,18 @@ function askAbout(column: Column, { ask }: Reading): MoneyColumn[] {
   return [holds === 'both' ? column : { ...column, type: holds }];
 }
 
-/** The likeliest first. A figure before tax or fees comes last. */
+/** "Amount" comes before "Discount amount", and a figure before tax or fees comes last. */
 const amountAmong = (columns: Column[]) =>
   (['gross', 'amount', 'payment', 'total', 'price', 'net'] as const)
-    .flatMap((name) => columns.filter((column) => isHeaded(column, name)))
+    .flatMap((name) => [
+      ...columns.filter(({ heading }) => HEADINGS[name].is(heading)),
+      ...columns.filter((column) => isHeaded(column, name)),
+    ])
     .sort((a, b) => Number(isHeaded(a, 'net')) - Number(isHeaded(b, 'net')))[0];
 
 /** "Total sales" beside "Cash sales" and "Card sales" would count them twice. */
 function withoutSums(columns: MoneyColumn[]): MoneyColumn[] {
-  const parts = columns.filter((each) => !/\btotal/.test(each.heading) && !isHeaded(each, 'net'));
+  const parts = columns.filter((each) => !saysTotal(each) && !isHeaded(each, 'net'));
   return parts.length > 0 ? parts : columns.slice(0, 1);
 }
 
@@ -76,9 +92,29 @@ function totalPaid(sided: MoneyColumn[], hasBothSides: boolean): MoneyColumn | u
   return step && total && { ...total, type: step.type };
 }
 
+/** A total that its neighbours add up to, such as amount, tax and tip, is what was paid. */
+function provenTotal(
+  numbers: Column[],
+  sheet: Sheet,
+  amountAt: AmountAt,
+  reading: Reading,
+): MoneyColumn | undefined {
+  const sided = numbers.map((column) => withSide(column, numbers, reading));
+  const total = sided.filter(saysTotal).at(-1);
+  const others = sided.filter((column) => column !== total && hasMoney(column));
+  const parts = total && partsOfTotal(sampleOf(sheet.rows), total, others, amountAt);
+  if (!total || !parts || parts.some(({ category }) => category)) return undefined;
+  const [side, otherSide] = new Set([total, ...others].flatMap(({ type }) => type ?? []));
+  if (otherSide || others.some((column) => column.type && !parts.includes(column)))
+    return undefined;
+  // A card reader's "Purchase amount" is a sale, as its type column says.
+  const hasTypes = sheet.columns.some((column) => isHeaded(column, 'type'));
+  return { ...total, type: hasTypes ? total.type : side };
+}
+
 /** By their headings: one amount, money in beside money out, or a column for each category. */
 function namedColumns(numbers: Column[], reading: Reading): MoneyColumn[] {
-  const sided = numbers.map((column) => withSide(column, reading));
+  const sided = numbers.map((column) => withSide(column, numbers, reading));
   const on = (type?: EntryType) => sided.filter((column) => column.type === type);
   const paid = on().find((column) => isHeaded(column, 'payment'));
   if (paid && on('income').length > 0 && on('expense').length === 0) paid.type = 'expense';
@@ -96,11 +132,20 @@ function namedColumns(numbers: Column[], reading: Reading): MoneyColumn[] {
   const unknown = unsided.filter(
     (column) =>
       hasMoney(column) &&
+      !isNumbering(column) &&
       !isHeaded(column, 'amount', 'total', 'net') &&
       (!hasBothSides || isPriced(column) || !sides.some(isPriced)),
   );
   return [...sides, ...unknown.flatMap((column) => askAbout(column, reading))];
 }
+
+/** Under an unknown heading, such as "Temperature", bare figures may be anything. */
+const looksLikeMoney = ({ title, heading, sample }: Column, { currency, minorDigits }: Reading) =>
+  !heading ||
+  title.includes(currency) ||
+  sample.some((cell) =>
+    new RegExp(`[.,]\\d{${minorDigits || 3}}|\\d\\D?\\d{3}|[$£€¥₹]`).test(cell),
+  );
 
 /** With no headings to go by: decimals tell money from numbering, and a balance tells the sides. */
 function unnamedColumns(
@@ -110,7 +155,8 @@ function unnamedColumns(
   reading: Reading,
 ): MoneyColumn[] {
   const amounts = numbers.some(isPriced) ? numbers.filter(isPriced) : numbers;
-  if (amounts.length < 2) return amounts;
+  if (amounts.length < 2 && (moves || amounts.every((each) => looksLikeMoney(each, reading))))
+    return amounts;
 
   return amounts.flatMap((column): MoneyColumn[] => {
     const standsAlone = (row: Row) =>
@@ -150,10 +196,10 @@ export function moneyOf(sheet: Sheet, amountAt: AmountAt, reading: Reading): Mon
     (column) => ['numbers', 'nothing'].includes(column.holds) && !isHeaded(column, 'notMoney'),
   );
   const balances = numeric.filter((column) => isHeaded(column, 'balance'));
-  const taxes = numeric.filter(
-    (column) => isHeaded(column, 'tax') && !isHeaded(column, 'gross', 'net'),
-  );
   const fee = numeric.find(({ heading }) => HEADINGS.fee.is(heading));
+  const taxes = numeric.filter(
+    (column) => column !== fee && isHeaded(column, 'tax') && !isHeaded(column, 'gross', 'net'),
+  );
   const numbers = numeric.filter((column) => ![...balances, ...taxes, fee].includes(column));
 
   const filled = numbers.filter(({ holds }) => holds === 'numbers').slice(0, MOST_COLUMNS_TRIED);
@@ -165,7 +211,9 @@ export function moneyOf(sheet: Sheet, amountAt: AmountAt, reading: Reading): Mon
     balances[0] ??
     filled.find((column) => !isHeaded(column, 'amount', 'gross', 'net') && movesOf(column));
 
-  const named = namedColumns(besides(numbers, balance), reading);
+  const addable = numeric.filter((column) => ![...balances, balance, fee].includes(column));
+  const total = provenTotal(addable.slice(0, MOST_COLUMNS_TRIED), sheet, amountAt, reading);
+  const named = total ? [total] : namedColumns(besides(numbers, balance), reading);
   const columns = named.some(({ holds }) => holds === 'numbers')
     ? named
     : unnamedColumns(besides(filled, balance), balance && movesOf(balance), amountAt, reading);

@@ -29,7 +29,11 @@ function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
     decimalMark: decimalMarkIn(cells, setting),
   };
   const read = remembered((cell) => readAmount(cell, conventions));
-  return (row, column) => read(cellAt(row, column));
+  const readMinor = remembered((cell) => readAmount(cell, { ...conventions, minorDigits: 0 }));
+  const readers = columns.map((column) =>
+    isHeaded(column, 'minorUnits') && !/[.,]/.test(column.sample.join('')) ? readMinor : read,
+  );
+  return (row, column) => (readers[column?.index ?? -1] ?? read)(cellAt(row, column));
 }
 
 async function readSheet(sheet: Sheet, reading: Reading): Promise<Statement> {

@@ -6,10 +6,10 @@ import { isHeaded, type Column, type Sheet } from './columns';
 import { withoutTime } from './dateCell';
 import { readDates } from './dates';
 import { quoted } from './question';
-import { cellAt, type LeftOutRow, type Reading, type Row } from './statement';
+import { bestOf, cellAt, type LeftOutRow, type Reading, type Row } from './statement';
 import { looksLikeEntry } from './table';
 import { totalSpotter } from './totalRows';
-import { NEVER_PAID } from './vocabulary/cells';
+import { NEVER_PAID, WENT_THROUGH } from './vocabulary/cells';
 import { plain } from './vocabulary/wordList';
 
 const FEWEST_DITTO_DATES = 3;
@@ -32,10 +32,19 @@ export const leaveOut = (
 
 type Objection = [reason: string, isUnreadable?: boolean];
 
+/** One whose heading is in another language is known by its cells. */
+function statusColumnOf({ columns }: Sheet): Column | undefined {
+  const isState = (cell: string) => [WENT_THROUGH, NEVER_PAID].some(({ is }) => is(plain(cell)));
+  return (
+    columns.find((column) => isHeaded(column, 'status')) ??
+    columns.find(({ holds, sample }) => holds === 'text' && sample.every(isState))
+  );
+}
+
 /** Makes the check of a row's money, which says why the row is no entry if it is none. */
 function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt) {
-  const status = sheet.columns.find((column) => isHeaded(column, 'status'));
-  const isTotal = totalSpotter(money, amountAt);
+  const status = statusColumnOf(sheet);
+  const isTotal = totalSpotter(sheet.rows, money, amountAt);
 
   return (row: Row, isDated: boolean): Objection | undefined => {
     const isFilled = (column: Column) => !['', column.title].includes(cellAt(row, column));
@@ -77,8 +86,9 @@ const takesDateAbove = (undated: Row[], { ask }: Reading) =>
 /** The rows in another currency. If all are in the same one, the owner may take them as they are. */
 async function foreignRows(rows: Row[], sheet: Sheet, money: Column[], reading: Reading) {
   const { currency, ask, pace } = reading;
-  const column = sheet.columns.find(
-    (each) => isHeaded(each, 'currency') && !isHeaded(each, 'notMoney'),
+  const column = bestOf(
+    sheet.columns.filter((each) => isHeaded(each, 'currency') && !isHeaded(each, 'notMoney')),
+    ({ index }) => -Math.abs(index - (money[0]?.index ?? 0)),
   );
   const headed = foreignCurrencyIn(money.map(({ title }) => title).join(' '), currency);
   const foreign = new Map<Row, string>();

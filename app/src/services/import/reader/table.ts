@@ -55,6 +55,10 @@ function separatorOf(text: string, newline: '\n' | '\r'): string {
 
 const isFilled = (cell: string) => cell.trim() !== '';
 
+/** Banks write ="007" to stop a spreadsheet from changing the cell. */
+const unwrapped = (cell: string) =>
+  cell.startsWith('="') ? cell.replace(/^="([^"]*)"\s*$/, '$1') : cell;
+
 /** The rows of a chunk that have anything in them. `before` counts the rows of earlier chunks. */
 function rowsOf({ data, errors }: Papa.ParseResult<string[]>, before: number): Row[] {
   if (data.length === 0) {
@@ -71,7 +75,10 @@ function rowsOf({ data, errors }: Papa.ParseResult<string[]>, before: number): R
     throw tooBig(`${MAX_COLUMNS} columns`);
   }
   return data
-    .map((cells, at) => ({ number: before + at + 1, cells: cells.slice(0, MAX_COLUMNS) }))
+    .map((cells, at) => ({
+      number: before + at + 1,
+      cells: cells.slice(0, MAX_COLUMNS).map(unwrapped),
+    }))
     .filter(({ cells }) => cells.some(isFilled));
 }
 

@@ -1,14 +1,23 @@
 import type { AmountAt } from './balance';
 import type { Column } from './columns';
 import type { Row } from './statement';
-import { BALANCE_LINES, TOTAL_WORDS } from './vocabulary/cells';
-import { wordsIn } from './vocabulary/wordList';
+import { BALANCE_LINES, BALANCE_WORDS, TOTAL_WORDS } from './vocabulary/cells';
+import { plain, wordsIn } from './vocabulary/wordList';
+
+const MOST_WORDS_IN_A_LABEL = 4;
+
+/** "Cash brought forward" is a label. "Mrs Lee paid previous balance" is a sale. */
+function namesBalance(cell: string): boolean {
+  const words = plain(cell.replace(/\d/g, ' ')).split(' ');
+  const label = words.length > MOST_WORDS_IN_A_LABEL ? words.slice(0, 2) : words;
+  return BALANCE_LINES.isIn(label.join(' ')) || words[0] === 'balance';
+}
 
 /**
  * Makes the test for totals and balances, to be called on each row in turn. A dated "Total" may be
  * a petrol station or a day's takings, so there the sum of the rows above must prove it.
  */
-export function totalSpotter(money: Column[], amountAt: AmountAt) {
+export function totalSpotter(rows: Row[], money: Column[], amountAt: AmountAt) {
   const sums = money.map((column) => ({ column, overall: 0, sinceLast: 0 }));
   let rowsAdded = 0;
 
@@ -21,7 +30,9 @@ export function totalSpotter(money: Column[], amountAt: AmountAt) {
 
   function isTotal(row: Row, isDated: boolean): boolean {
     const words = wordsIn(row);
-    if (BALANCE_LINES.isIn(words)) return true;
+    if (BALANCE_LINES.isIn(words)) return !isDated || row.cells.some(namesBalance);
+    const isAtAnEnd = row === rows[0] || row === rows.at(-1);
+    if (isAtAnEnd && BALANCE_WORDS.is(words.replaceAll(' ', ''))) return true;
     if (TOTAL_WORDS.isIn(words)) return !isDated || addsUp(row);
     return !isDated && !/[a-z]{4}/.test(words) && addsUp(row);
   }

@@ -3,7 +3,7 @@ import { wordList } from './wordList';
 
 export const TYPE_WORDS = {
   income: wordList(
-    `${MONEY_IN}, c, h, i, crdt, money in, paid in, cash in, receipt, sold, inc, dep`,
+    `${MONEY_IN}, c, h, i, k, crdt, money in, paid in, cash in, receipt, sold, inc, dep`,
   ),
   expense:
     wordList(`${MONEY_OUT}, d, s, o, db, dbit, money out, paid out, cash out, paid, payment, bought,
@@ -13,21 +13,35 @@ export const TYPE_WORDS = {
 /** A card reader's word for a sale, and a bank's for spending. */
 export const EITHER_WAY = wordList('payment, paid, charge, bill');
 
+/** Money going back the way that the file's other rows came. */
+export const REFUND = wordList(
+  'refund, refunded, return, chargeback, erstattung, remboursement, reembolso',
+);
+
 export const METHOD_WORDS = {
   cash: wordList('cash, bar, especes, efectivo'),
   card: wordList('card, contactless, visa, mastercard, amex, karte, carte, tarjeta'),
   transfer: wordList('transfer, bacs, uberweisung, virement, transferencia'),
 };
 
+export const WENT_THROUGH =
+  wordList(`ok, success, successful, succeeded, complete, completed, approved,
+  cleared, settled, posted, paid`);
+
 export const NEVER_PAID = wordList(`declined, denied, failed, cancelled, canceled, reverted, void,
-  voided, rejected, pending, unpaid`);
+  voided, rejected, pending, unpaid, fail, failure, unsuccessful, refused, expired, abandoned,
+  abgelehnt, fehlgeschlagen, vorgemerkt, refuse, annule, echoue, en attente, rechazado, rechazada,
+  fallido, pendiente, recusado, recusada, pendente, rifiutato, annullato, geweigerd, mislukt`);
 
 export const TOTAL_WORDS = wordList(`total, subtotal, sum, net, profit, balance, summe, gesamt,
   zwischensumme, gesamtsumme, saldo, solde, totale, totaal, totaux, итого, 合计, 合計`);
 
+export const BALANCE_WORDS = wordList('balance, saldo, solde');
+
 export const BALANCE_LINES = wordList(`opening balance, closing balance, starting balance,
   start balance, beginning balance, ending balance, end balance, previous balance,
-  brought forward, carried forward, balance forward, balance b f, balance c f, balance b d,
+  brought forward, carried forward, daily balance, saldo do dia,
+  saldo del dia, tagessaldo, balance forward, balance b f, balance c f, balance b d,
   balance c d, anfangssaldo, endsaldo, anfangsbestand, endbestand, kontostand, solde initial,
   solde final, ancien solde, nouveau solde, saldo inicial, saldo final, saldo anterior,
   saldo iniziale, saldo finale, beginsaldo, eindsaldo`);

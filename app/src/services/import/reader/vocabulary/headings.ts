@@ -1,10 +1,12 @@
 import { wordList } from './wordList';
 
 export const MONEY_IN = `in, credit, cr, deposit, income, incoming, inflow, received, takings,
-  revenue, sale, earnings, turnover, lodgement, receipts, haben, gutschrift, einnahme, einnahmen,
+  revenue, sale, earnings, earned, turnover, lodgement, receipts, haben, gutschrift, einnahme, einnahmen,
   eingang, einzahlung, recette, entree, encaissement, vente, ingreso, abono, haber, venta, credito,
   deposito, entrada, receita, venda, entrata, entrate, avere, accredito, accrediti, bij, inkomsten,
   ontvangen, insattning, inn, wplata, uznanie, uznania, przychod, kredit, masuk, pemasukan, gelir,
+  you got, incasso, incassi, recebimento, cobro, ontvangsten, kreedit,
+  inntekt, inntekter, inkomst, inkomster, indtægt, tulo, tulot, prijem, prijmy, bevetel, εσοδα,
   alacak, доход, приход, 收入, 入金, 収入, 입금, 수입`;
 
 export const MONEY_OUT = `out, debit, dr, withdrawal, withdrawn, expense, expenditure, outgoing,
@@ -12,6 +14,7 @@ export const MONEY_OUT = `out, debit, dr, withdrawal, withdrawn, expense, expend
   ausgang, auszahlung, depense, sortie, achat, retrait, gasto, cargo, debe, egreso, retiro, salida,
   compra, debito, saida, despesa, uscita, uscite, spesa, dare, addebito, addebiti, af, uitgaven,
   debet, uttag, ut, wyplata, obciazenie, obciazenia, wydatek, keluar, pengeluaran, gider, borc,
+  you gave, pagamenti, deebet, utgift, utgifter, udgift, meno, menot, vydaj, vydaje, kiadas, εξοδα,
   расход, 支出, 出金, 출금, 지출`;
 
 /** The words in a column's heading that tell what it holds. */
@@ -25,18 +28,20 @@ export const HEADINGS = {
     余额, 残高, 잔액`),
   notMoney: wordList(`id, no, nr, num, number, ref, reference, code, qty, quantity, count, unit,
     rate, percent, year, month, hours, customers, covers, profit, margin, difference, float, local,
-    original, foreign, digits, phone, mobile, serial,
+    original, orig, foreign, digits, phone, mobile, serial,
     iban, blz, kontonummer, belegnummer`),
+  minorUnits: wordList('cent, pence, pennies, paise, kobo, minor'),
   gross: wordList('gross, inc, incl, including, brutto, bruto, brut, ttc, lordo'),
   net: wordList('net, ex, excl, excluding, subtotal, netto, neto, ht'),
   tax: wordList('tax, vat, gst, hst, mwst, ust, tva, iva, btw'),
-  fee: wordList('fee, fee amount, processing fee, transaction fee, commission, gebuhr, frais'),
+  fee: wordList(`fee, fee amount, fees taxes, processing fee, transaction fee, commission, gebuhr,
+    frais`),
   income: wordList(MONEY_IN),
   expense: wordList(MONEY_OUT),
   /** Money out beside a column of money in, and otherwise just the amount. */
   payment: wordList('paid, payment, charge'),
   amount: wordList(`amount, amt, betrag, umsatz, montant, importe, monto, importo, bedrag, belopp,
-    beløb, beløp, kwota, castka, tutar, jumlah, сумма, 金额, 金額, 금액`),
+    beløb, beløp, kwota, castka, osszeg, tutar, jumlah, сумма, 金额, 金額, 금액`),
   total: wordList('total, sum, value, money, summe, gesamt, somme, valor, totale, totaal'),
   totalPaid: wordList('total collected, total paid, total amount'),
   price: wordList('price, each, preis, prix, precio'),
@@ -51,5 +56,5 @@ export const HEADINGS = {
     описание, 摘要, 备注, 内容, 적요`),
   method: wordList('method, paid by, paid with, payment, mode, tender, zahlungsart'),
   currency: wordList('currency, ccy, wahrung, devise, moneda, divisa, moeda'),
-  status: wordList('status, state'),
+  status: wordList('status, state, result, outcome, statut, etat, estado, stato, situacao'),
 };

@@ -1,0 +1,24 @@
+import type { AmountAt } from './balance';
+import { shareOf, type Column } from './columns';
+import type { Row } from './statement';
+
+const LEAST_SHARE_ADDING_UP = 0.9;
+
+/** The neighbouring columns, two or more, that add up to `total` row by row. */
+export function partsOfTotal<Part extends Column>(
+  rows: Row[],
+  total: Column,
+  others: Part[],
+  amountAt: AmountAt,
+): Part[] | undefined {
+  const sumOf = (row: Row, columns: Column[]) =>
+    columns.reduce((sum, column) => sum + amountAt(row, column).signedMinor, 0);
+  const filled = rows.filter((row) => sumOf(row, [total]) !== 0);
+  const runs = others.flatMap((_, first) =>
+    others.slice(first + 1).map((_, more) => others.slice(first, first + more + 2)),
+  );
+  return runs.find(
+    (run) =>
+      shareOf(filled, (row) => sumOf(row, run) === sumOf(row, [total])) >= LEAST_SHARE_ADDING_UP,
+  );
+}
