@@ -25,7 +25,7 @@ export interface Database {
 }
 
 const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
-  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`;
+  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 8000000;`;
 const WRITTEN_TABLE = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
 
 export async function openDatabase(driver: SqlDriver, clock: Clock): Promise<Database> {
