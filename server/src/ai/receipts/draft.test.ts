@@ -15,6 +15,11 @@ test.each([
   ['Paper cups|2 x 3.00  6.00|Straws|1 x 1.50  1.50|Total  7.50', 'Paper cups=600, Straws=150'],
   ['Item  Qty  Price|4711  2  6.00|Paper cups|4712  1  1.50|Straws|Total  7.50', 'Paper cups=600, Straws=150'],
   ['Birthday card  3.00|Steak tips  12.00|Subtotal  15.00|Total  15.00', 'Birthday card=300, Steak tips=1200'],
+  ['Tender combo  8.99|Shake  3.99|Subtotal  12.98', 'Tender combo=899, Shake=399'],
+  ['Stew  9.00|Pie  6.00|Ale  5.00|Food  15.00|Beer  5.00|Tax  1.60|Total  21.60', 'Stew=900, Pie=600, Ale=500'],
+  ['Stew  9.00|Pie  6.00|Ale  5.00|Food Total  15.00|Bar Total  5.00|Total  20.00', 'Stew=900, Pie=600, Ale=500'],
+  ['Stew  9.00|Pie  650|Total  15.50', 'Stew=900, Pie=650'],
+  ['Stew  9.00|Pie  6.58?|Total  15.50', 'Stew=900, Pie=null'],
   ['PUMP# 4|GALLONS  11.468|FUEL SALE  $41.27|CREDIT  $41.27', 'Fuel=4127'],
 ])('the items of "%s" are %s', (text, items) => {
   expect(itemsOf(text)).toBe(items);

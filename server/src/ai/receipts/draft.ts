@@ -20,7 +20,8 @@ function categoryOf({ kind, shop, items, isFuel }: Receipt, { categories }: AiCo
 
 function itemsOf({ kind, items, isFuel, total }: Receipt): Item[] {
   if (kind === 'dayReport') return [];
-  if (kind === 'refund') return items.map(({ name, value }) => ({ name, value: Math.abs(value) }));
+  if (kind === 'refund')
+    return items.map(({ name, value }) => ({ name, value: value && Math.abs(value) }));
   return isFuel && total.value && items.length === 0 ? [{ name: FUEL, value: total.value }] : items;
 }
 

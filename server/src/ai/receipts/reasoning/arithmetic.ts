@@ -1,5 +1,5 @@
 import { type Line, readingsOf, valueOf } from './lines';
-import { isAdjustment, isPayment } from './roles';
+import { isAdjustment, isPayment, isSum } from './roles';
 
 const MAX_RUNS = 64;
 const MAX_RUN_LENGTH = 250;
@@ -45,6 +45,22 @@ export function partsOf(value: number, above: Line[]): Line[] | null {
     runs = [...longer, ...(line.role === 'plain' ? [] : runs)].slice(0, MAX_RUNS);
   }
   return null;
+}
+
+/** The sum that the taxes, tips or roundings just above turn into this value. */
+export function sumAdjustedTo(value: number, above: Line[]): Line | null {
+  const [base, ...rest] = partsOf(value, above) ?? [];
+  const isBill = base && (isSum(base) || base.role === 'amount');
+  return isBill && rest.every(isAdjustment) ? base : null;
+}
+
+export const changeIn = (lines: Line[]) =>
+  lines.find(({ role }) => role === 'change')?.figure?.value ?? 0;
+
+/** What a line says that the bill came to: its figure, less the change if it was handed over. */
+export function claimsOf(line: Line, lines: Line[]): number[] {
+  const change = line.role === 'cash' || line.role === 'paid' ? changeIn(lines) : 0;
+  return readingsOf(line).map((value) => value - change);
 }
 
 /** The last subtotal with the taxes, fees and discounts printed under it, worked out afresh. */

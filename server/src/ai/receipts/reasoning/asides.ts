@@ -17,10 +17,11 @@ function isTipSuggestion(lines: Line[], index: number): boolean {
 const isReduction = (line: Line) => ['discount', 'rounding'].includes(line.role) && valueOf(line);
 const isTableRow = (line: Line) => pricesOf(line).length > 1;
 
-/** What is left after a part payment, the bill without its tax, or with a suggested tip. */
+/** What is left after a part payment, or the bill less tax, or plus cash back or a suggested tip. */
 function isSideTotal(value: number, bill: number, between: Line[], below: Line[]): boolean {
   const previous = between.at(-1);
-  if (value > bill) return previous?.role === 'aside' && valueOf(previous) === value - bill;
+  const isExtra = previous?.role === 'aside' || previous?.role === 'change';
+  if (value > bill) return isExtra && valueOf(previous) === value - bill;
   const breakdown = [
     ...between.filter((line) => line.role === 'tax' || isTableRow(line)),
     ...below,

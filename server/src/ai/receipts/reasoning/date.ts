@@ -6,14 +6,14 @@ import { localOrder, meaningsOf, orderShown, startsWithYear } from './dateOrder'
 import type { Line } from './lines';
 import { datesIn } from './printedDates';
 import { tally } from './votes';
-import { anyOf } from './wording';
+import { anyOf, wordingOf } from './wording';
 
 const LABEL = anyOf(DATE_LABEL);
 const OTHER_LABEL = anyOf(OTHER_DATE_LABEL);
 const TIME = /\d:\d\d/;
 
-/** A clearly printed date weighs 1, and twice that beside a time or the word for date. */
-const SUPPORTED = 2;
+/** What a clear date weighs: beside a time or the word for date, a row from a time, or alone. */
+const WEIGHTS = { labelled: 3, nearTime: 2, alone: 1 };
 /** How clearly a date must be read to be given, and to need no other look. */
 const CLARITY = { enough: 0.6, sure: 0.85 };
 /** How many times the runner-up's weight the winner needs. */
@@ -30,26 +30,27 @@ interface ReceiptDate {
   others: Day[];
 }
 
-/** Its label may be on the row above. */
-const isOtherDate = (line: Line, above?: Line) =>
-  OTHER_LABEL.test(line.wording) ||
-  (!!above &&
-    OTHER_LABEL.test(above.wording) &&
-    !/\d/.test(above.print.text) &&
-    !TIME.test(line.print.text));
+const showsTime = (line?: Line) => !!line && TIME.test(line.print.text);
+
+/** The words before a date, with the row above when that holds nothing but words. */
+function wordsBefore(start: number, line: Line, above?: Line): string {
+  const isHeading = above && !/\d/.test(above.print.text) && !showsTime(line);
+  return `${isHeading ? above.wording : ''} ${wordingOf(line.print.text.slice(0, start))}`;
+}
+
+function weightOf(line: Line, neighbours: Line[]): number {
+  if (LABEL.test(line.wording) || showsTime(line)) return WEIGHTS.labelled;
+  return neighbours.some(showsTime) ? WEIGHTS.nearTime : WEIGHTS.alone;
+}
 
 function datesOfSale(lines: Line[]) {
   return lines.flatMap((line, index) => {
-    if (isOtherDate(line, lines[index - 1])) return [];
-    const nearby = lines.slice(Math.max(index - 1, 0), index + 2);
-    const isSupported =
-      LABEL.test(line.wording) || nearby.some(({ print }) => TIME.test(print.text));
+    const weight = weightOf(line, lines.slice(Math.max(index - 1, 0), index + 2));
     const dates = datesIn(line.print);
-    const isPeriod = dates.length > 1 && !isSupported;
-    return (isPeriod ? [] : dates).map((date) => ({
-      ...date,
-      weight: date.clarity * (isSupported ? SUPPORTED : 1),
-    }));
+    const isPeriod = dates.length > 1 && weight === WEIGHTS.alone;
+    return (isPeriod ? [] : dates)
+      .filter(({ start }) => !OTHER_LABEL.test(wordsBefore(start, line, lines[index - 1])))
+      .map((date) => ({ ...date, weight: weight * date.clarity }));
   });
 }
 

@@ -26,7 +26,7 @@ export function orderShown(lines: Line[]): DateOrder | undefined {
   );
   if (plain) return plain.days.dmy ? 'dmy' : 'mdy';
   if (lines.some(({ print }) => US_ADDRESS.test(print.text))) return 'mdy';
-  return dates.some(({ text }) => /^\d\d?\.\d\d?\./.test(text)) ? 'dmy' : undefined;
+  return dates.some(({ text }) => /^\d\d\.\d\d\.|\.\d{4}$/.test(text)) ? 'dmy' : undefined;
 }
 
 /** The days that a date may mean, the likeliest first. */

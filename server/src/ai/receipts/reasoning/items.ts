@@ -1,32 +1,58 @@
 import { COLUMN_GAP, slicePrint, spelled } from '../print';
 import { COLUMNS } from '../vocabulary/headings';
-import { partsOf, signedValueOf } from './arithmetic';
-import { hasWords, type Line, valueOf } from './lines';
-import { isPayment, isSum } from './roles';
+import { partsOf, signedValueOf, sumOf } from './arithmetic';
+import { hasWords, type Line, readingsOf, valueOf } from './lines';
+import { isAddition, isPayment, isSum } from './roles';
 import { anyOf } from './wording';
 
 const COLUMN_HEADING = anyOf(COLUMNS);
 const CODE_OR_LOOSE_END = /\d{6,}|\([^)]*$|[^\p{L}\d)%]+$/gu;
 const QUANTITY_OF_ONE = /^1 ?x? (?=\p{L})/iu;
+/** How certain a price's digits must be when no sum bears them out. */
+const CLEAR = 0.8;
 
 export interface Item {
   name: string;
-  value: number;
+  value: number | null;
 }
 
-/** The priced lines above the first sum: just those that add up to it, where some do. */
-function itemLines(lines: Line[]): Line[] {
-  const priced = lines.filter((line) => valueOf(line) && line.role !== 'aside');
-  const end = priced.findIndex(
-    (line) => isSum(line) || isPayment(line) || line.role === 'tax' || line.role === 'amount',
-  );
-  const listed = end < 0 ? priced : priced.slice(0, end);
-  const sum = priced.find(isSum)?.figure?.value ?? Infinity;
-  const last = listed.at(-1);
-  const parts = partsOf(sum, listed) ?? partsOf(sum, listed.slice(0, -1));
-  if (parts) return parts;
-  if (last && valueOf(last) === sum) return [last];
-  return listed.filter(({ role }) => role === 'plain' || role === 'discount' || role === 'fee');
+const endsList = (line: Line) =>
+  valueOf(line) && (isSum(line) || isPayment(line) || ['tax', 'amount'].includes(line.role));
+
+/** A price that lost its mark is put right when it is just what the sum lacks. */
+function pricedLines(list: Line[], sum: number): Line[] {
+  const lack = sum - sumOf(list.map(signedValueOf));
+  const misread = list.findLast((line) => !valueOf(line) && readingsOf(line).includes(lack));
+  return list
+    .map((line) =>
+      line === misread && line.figure ? { ...line, figure: { ...line.figure, value: lack } } : line,
+    )
+    .filter(valueOf);
+}
+
+/** The lines from the top that make one of the sums. Any below them sum up food or drink. */
+function leadingParts(sums: number[], listed: Line[]): Line[] | null {
+  const values = listed.map(signedValueOf);
+  const last = values.findLastIndex((_, index) => sums.includes(sumOf(values.slice(0, index + 1))));
+  return last < 0 ? null : listed.slice(0, last + 1);
+}
+
+/** The priced lines above the first sum: just those that add up, where some do. */
+function itemLines(lines: Line[], total: number | null) {
+  const end = lines.findIndex(endsList);
+  const list = (end < 0 ? lines : lines.slice(0, end)).filter(({ role }) => role !== 'aside');
+  const sum = lines.filter(isSum).map(valueOf).find(Boolean) ?? Infinity;
+  const additions = sumOf(lines.filter(isAddition).map(signedValueOf));
+  const listed = pricedLines(list, sum);
+  const parts =
+    leadingParts(total ? [sum, total, total - additions] : [sum], listed) ??
+    partsOf(sum, listed) ??
+    partsOf(sum, listed.slice(0, -1)) ??
+    leadingParts([sum], listed.slice(-1));
+  return {
+    priced: (parts ?? listed).filter(({ role }) => ['plain', 'discount', 'fee'].includes(role)),
+    addsUp: parts !== null,
+  };
 }
 
 /** The line's words, without its prices and product codes. */
@@ -44,8 +70,8 @@ function nameOn({ print, figures }: Line): string {
     .trim();
 }
 
-export function findItems(lines: Line[]): Item[] {
-  const priced = itemLines(lines);
+export function findItems(lines: Line[], total: number | null): Item[] {
+  const { priced, addsUp } = itemLines(lines, total);
   const nameAt = (line: Line, offset: number) => {
     const other = lines[lines.indexOf(line) + offset];
     const isName =
@@ -60,6 +86,6 @@ export function findItems(lines: Line[]): Item[] {
 
   return priced.map((line) => ({
     name: (nameless.includes(line) && nameAt(line, side)) || nameOn(line),
-    value: signedValueOf(line),
+    value: addsUp || (line.figure?.certainty ?? 0) >= CLEAR ? signedValueOf(line) : null,
   }));
 }

@@ -1,8 +1,8 @@
-import { partsOf, signedValueOf } from './arithmetic';
+import { partsOf, signedValueOf, sumAdjustedTo } from './arithmetic';
 import { withAsides } from './asides';
 import { isDayReport } from './kind';
 import { type Line, recast, valueOf } from './lines';
-import { isAdjustment, isPayment, isSum } from './roles';
+import { isAdjustment, isPayment, isSum, mentionsTotal } from './roles';
 
 /** "Birthday card" and "Steak tips" are items when the first sum needs them. */
 function withDisguisedItems(lines: Line[]): Line[] {
@@ -10,7 +10,7 @@ function withDisguisedItems(lines: Line[]): Line[] {
   const sum = lines[end];
   if (!sum) return lines;
   const couldBeItem = ({ role }: Line) =>
-    ['card', 'cash', 'change', 'aside'].includes(role) ||
+    ['card', 'cash', 'paid', 'change', 'aside'].includes(role) ||
     (sum.role === 'subtotal' && ['tip', 'amount', 'rounding'].includes(role));
   const asItems = recast(lines.slice(0, end), 'plain', couldBeItem);
   const parts = partsOf(valueOf(sum) ?? 0, asItems) ?? [];
@@ -24,12 +24,22 @@ function withDisguisedItems(lines: Line[]): Line[] {
 function withUnlabelledTotals(lines: Line[]): Line[] {
   return recast(lines, 'total', (line, index) => {
     const value = valueOf(line);
-    const previous = lines.slice(0, index).findLast(valueOf);
-    if (line.role !== 'plain' || !value || !previous || !isAdjustment(previous)) return false;
-    const [base, ...rest] = partsOf(value, lines.slice(0, index)) ?? [];
-    return !!base && isSum(base) && rest.every(isAdjustment);
+    const couldBeTotal =
+      ['plain', 'rounding'].includes(line.role) ||
+      (['tax', 'paid'].includes(line.role) && mentionsTotal(line.wording));
+    if (!value || !couldBeTotal) return false;
+    const above = lines.slice(0, index);
+    const previous = above.findLast(valueOf);
+    return !!previous && isAdjustment(previous) && !!sumAdjustedTo(value, above);
   });
 }
+
+/** A card slip calls the bill a subtotal when it leaves lines for a tip and a total by hand. */
+const withSlipAmounts = (lines: Line[]) =>
+  recast(lines, 'amount', ({ role }, index) => {
+    const next = lines[index + 1];
+    return role === 'subtotal' && next?.role === 'tip' && !/\d/.test(next.print.text);
+  });
 
 const isRound = (line: Line) => String(valueOf(line)).endsWith('00');
 
@@ -59,6 +69,7 @@ export const withRolesByLayout = (lines: Line[]) =>
     withoutRunningTotals,
     withDisguisedItems,
     withUnlabelledTotals,
+    withSlipAmounts,
     withUnlabelledChange,
     withAsides,
   ].reduce((soFar, correct) => correct(soFar), lines);

@@ -68,7 +68,8 @@ function withStrayFigures(lines: Line[]): Line[] {
   return lines
     .map((line, index) => {
       const stray = [lines[index + 1], lines[index - 1]].find(isStray);
-      if (!isSum(line) || line.figure || !stray || pricesOf(stray).length > 1) return line;
+      const isLabel = isSum(line) || (line.role === 'amount' && !line.wording.includes(' '));
+      if (!isLabel || line.figure || !stray || pricesOf(stray).length > 1) return line;
       taken.add(stray);
       return { ...line, figures: stray.figures, figure: stray.figure };
     })

@@ -3,7 +3,7 @@ const eitherOf = (flags: string, patterns: RegExp[]) =>
 
 const NOT_MONEY = eitherOf('gi', [
   /\d{1,2}(?:[.,] ?\d{1,4})? ?%/, // a rate
-  /\b\d{1,4}([/-])\d{1,2}\1\d{2,4}|\b\d{1,2}\.\d{1,2}\.\d{2,4}/, // a date
+  /\b\d{1,4}([/.-])\d{1,2}\1\d{2,4}/, // a date
   /\b\d{1,2}:\d\d(?::\d\d| ?[ap]m?\b)|\d{1,2}[.:]\d\d ?uhr/, // a time
   /[#*x]{3,20} ?\d{4}\b(?![.,]\d)|#\d{1,20}\b(?![.,]\d)/, // a card's or an order's number
 ]);
@@ -27,7 +27,7 @@ const LOOK_ALIKES: Record<string, string> = {
   B: '8',
 };
 const MISREAD_PRICE = eitherOf('g', [
-  /(?:\d[\dOo]{0,8}|(?<!EUR)O)[.,][\dOo][\dOoS]{1,2}\b/,
+  /(?:\d[\dOo]{0,8}|\bO)[.,][\dOo][\dOoS]{1,2}\b/,
   /(?<=\$)\d[\dOoIlLZSGB]{0,4}\.[\dOoIlLZSGB]{2}/,
 ]);
 

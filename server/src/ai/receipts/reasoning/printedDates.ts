@@ -10,6 +10,7 @@ export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 export interface PrintedDate {
   days: Partial<Record<DateOrder, Day>>;
   text: string;
+  start: number;
   clarity: number;
 }
 
@@ -23,11 +24,13 @@ interface Shape {
 const YEAR = String.raw`(20\d\d(?!:\d)|\d\d(?=\d\d?:\d\d|(?!:?\d)))`;
 // Beside a month's name, a price is no year: "1 Mayo 10.25" is a sauce.
 const YEAR_AFTER_NAME = String.raw`(?!(?<=\d[.,])\d\d(?!\d))${YEAR}(?![.,'/] ?\d\d(?!:))`;
-const FULL_YEAR = String.raw`(20\d\d)`;
+// A till's slashed zero is often read as an eight.
+const FULL_YEAR = String.raw`(2[08]\d\d)`;
 const PART = String.raw`(\d\d?)`;
+const PADDED_PART = String.raw`(\d\d)`;
 const NAME = '([a-z0][a-z01]{1,8}[a-z]|[a-z]{2}[189])';
 const MARK = ' ?[-/.,]{1,2} ?';
-const GAP = `[-/.,'’"* ]{0,3}`;
+const GAP = `[-/.,'’′"* ]{0,3}`;
 const DAY_AND_NAME = String.raw`(?<![\d:])${PART}(?!  )(?:st|nd|rd|th| de)?${GAP}${NAME}(?: de)?${GAP}`;
 const START = String.raw`(?:(?<!\d|\d[-/.])|(?<=\d:\d\d))`;
 
@@ -37,20 +40,26 @@ const shape = (source: string, orders: DateOrder[], clarity = 1): Shape => ({
   clarity,
 });
 
+const inDigits = (part: string, mark: string, clarity?: number) =>
+  shape(`${START}${part} ?${mark} ?${part} ?${mark} ?${YEAR}`, ['dmy', 'mdy', 'ymd'], clarity);
+
 /** The plainest first. The last few are what is left when the model misreads or drops a mark. */
 const SHAPES = [
   shape(`${START}${FULL_YEAR}(?:${MARK}| ?年 ?)${PART}(?:${MARK}| ?月 ?)${PART}`, ['ymd']),
-  ...['/', '-', '[.,]'].map((mark) =>
-    shape(`${START}${PART} ?${mark} ?${PART} ?${mark} ?${YEAR}`, ['dmy', 'mdy', 'ymd']),
-  ),
+  inDigits(PART, '/'),
+  ...['-', '[.,]'].map((mark) => inDigits(PADDED_PART, mark)),
+  shape(`(?<![a-z])${NAME} +${PART} +[\\d:]{5,8} [a-z ]{0,7}${FULL_YEAR}`, ['mdy']),
   shape(`${DAY_AND_NAME}${FULL_YEAR}`, ['dmy']),
   shape(`(?<![a-z])${NAME}${GAP}(\\d\\d|\\d(?!\\d))(?:st|nd|rd|th)?${GAP}${YEAR_AFTER_NAME}`, [
     'mdy',
   ]),
   shape(`${DAY_AND_NAME}${YEAR_AFTER_NAME}`, ['dmy']),
   shape(`${PART}${MARK}${PART}${MARK}${FULL_YEAR}`, ['dmy', 'mdy'], 0.9),
+  // Without its zeros, 1-12-13 is as likely to be a house number or a version.
+  ...['-', '[.,]'].map((mark) => inDigits(PART, mark, 0.7)),
+  shape(`${START}${PADDED_PART} ${PADDED_PART} ${FULL_YEAR}(?= +\\d\\d?:)`, ['dmy', 'mdy'], 0.7),
   shape(`${START}${PART}/${PART}[17 ]${YEAR}`, ['dmy', 'mdy'], 0.7),
-  shape(`${START}${PART}[17 ](\\d\\d)/${YEAR}`, ['dmy', 'mdy'], 0.7),
+  shape(`${START}${PART}[17 ]${PADDED_PART}/${YEAR}`, ['dmy', 'mdy'], 0.7),
   shape(`\\b${FULL_YEAR}(\\d\\d)(\\d\\d)(?=[ t]{0,2}[0-2]\\d:?[0-5]\\d)`, ['ymd'], 0.4),
 ];
 
@@ -70,11 +79,12 @@ function monthNumberOf(text: string, misreadLetters: number): number {
 
 function dayFrom(parts: string[], order: DateOrder, misreadLetters: number): Day | undefined {
   const part = (letter: string) => parts[order.indexOf(letter)] ?? '';
+  // No day or month is in the eighties, so that eight is a slashed zero too.
+  const mended = (letter: string) => part(letter).replace(/^8(?=\d$)/, '0');
   if (part('y').length < 2) return undefined;
-  const month = String(monthNumberOf(part('m'), misreadLetters)).padStart(2, '0');
-  return daySchema.safeParse(
-    `${part('y').padStart(4, '20')}-${month}-${part('d').padStart(2, '0')}`,
-  ).data;
+  const month = String(monthNumberOf(mended('m'), misreadLetters)).padStart(2, '0');
+  return daySchema.safeParse(`20${part('y').slice(-2)}-${month}-${mended('d').padStart(2, '0')}`)
+    .data;
 }
 
 export function datesIn(row: Print): PrintedDate[] {
@@ -98,6 +108,7 @@ export function datesIn(row: Print): PrintedDate[] {
       dates.push({
         days: Object.fromEntries(days),
         text: whole,
+        start: match.index,
         clarity: clarity * certainty ** 2,
       });
       text = text.replace(whole, ' '.repeat(whole.length));

@@ -45,7 +45,7 @@ export function understand(looks: Print[][], context: AiContext) {
       (line) => isTotal(line) && showsTotal(line) && line.figure?.isNegative,
     ),
     shop: findShop(lines),
-    items: findItems(lines),
+    items: findItems(lines, total.value),
     isFuel: isForFuel(lines),
     tax: total.value === null ? null : findTax(total.value, lines),
     paymentMethod: findPaymentMethod(lines, total.value),

@@ -33,6 +33,7 @@ export function roleOf(wording: string): Role {
   return found?.[0] ?? 'plain';
 }
 
+export const mentionsTotal = (wording: string) => TOTAL.test(wording);
 export const mentionsTax = (wording: string) => TAX.test(wording);
 
 const among =

@@ -36,6 +36,14 @@ const LAYOUTS: Case[] = [
   ['its change called a balance', 2160, 'Total  21.60|Cash  50.00|Balance  28.40'],
   ['a service charge', 6608, 'Subtotal  56.00|Gratuity 18%  10.08|Total  66.08'],
   ['a tip after the card', 5400, 'Total  45.00|Visa  45.00|Tip  9.00|Total  54.00'],
+  ['a total that names its tax', 2160, 'Pie  20.00|Net Total  20.00|Tax  1.60|Total + Tax  21.60'],
+  ['an unnamed charge between two totals', 4830, 'Subtotal  40.00|Tax  2.00|Total  42.00|Kitchen  6.30|Total  48.30'],
+  ['tax that only the payment holds', 2160, 'Pie  12.00|Tea  8.00|Sales Total  20.00|Tax  1.60|Cash  21.60'],
+  ['a tip that only the payment holds', 2560, 'Subtotal  20.00|Tax  1.60|Total  21.60|Tip  4.00|Amount Paid  25.60'],
+  ['rounding that only the change shows', 3390, 'Total  33.92|Rounding  -0.02|Cash  50.00|Change  16.10'],
+  ['its rounded total called rounding', 1270, 'Tea  7.90|Bun  4.82|Subtotal  12.72|Rounding Adj  -.02|Rounding  12.70'],
+  ['a slip that calls the bill a subtotal', 2706, 'Subtotal  27.06|Tip ______|Total ______'],
+  ['a slip’s figure under its label', 1690, 'AMOUNT|$16.90|DEBIT'],
   ['a lower price for cash', 2080, 'Subtotal  20.00|Tax  0.80|Total  20.80|Cash Total  20.18'],
 ];
 
@@ -72,9 +80,11 @@ const COUNTRIES: Case[] = [
   ['pl-PL PLN', 2460, 'Sprzedaż opodatk. A  24,60|PTU A 23,00%  4,60|SUMA PTU  4,60|SUMA PLN  24,60'],
   ['cs-CZ CZK', 24500, 'Polévka  65,00|Guláš  179,60|Zaokrouhlení  0,40|Celkem  245 Kč'],
   ['hu-HU HUF', 125000, 'Kávé  1 250|ÖSSZESEN:  1 250 Ft'],
+  ['hu-HU HUF', 348000, 'ÖSSZESEN:  3 480 Ft|2023.04.15.  13:20'],
   ['tr-TR TRY', 8500, 'TOPKDV  *7,73|TOPLAM  *85,00|NAKİT  *85,00'],
   ['zh-CN CNY', 5800, '拿铁  28|蛋糕  30|合计：58|现金：100|找零：42'],
   ['zh-CN CNY', 5850, '合计: 58.5|微信支付: 58.5'],
+  ['zh-CN CNY', 5200, '合计:  58.00|优惠:  6.00|实付:  52.00'],
   ['ja-JP JPY', 1100, '小計  ¥1,000|消費税  ¥100|合計  ¥1,100'],
   ['en-KW KWD', 1255, 'Dates  1.005|Water  0.250|Total KD  1.255'],
 ];
@@ -92,6 +102,10 @@ const MISREADINGS: Case[] = [
   ['a doubtful digit with nothing to check it by', null, 'Total  18?.40'],
   ['a total that is cut off', null, 'Pie  4.00|Stew  6.00|Subtotal  10.00|Tax  0.80'],
   ['a total and a tax that are unreadable', null, 'Pie  4.00|Stew  6.00|Subtotal  10.00|Total'],
+  ['an unreadable total below an unnamed charge', null, 'Pie  4.00|Stew  6.00|Subtotal  10.00|County  0.80|Total'],
+  ['an unreadable total below a first one', null, 'Pie  4.00|Stew  6.00|Total  10.00|Tax  0.80|Grand Total'],
+  ['an unreadable tax between two totals', 1080, 'Pie  4.00|Stew  6.00|Total  10.00|Tax|Grand Total  10.80'],
+  ['an unreadable total paid by two cards', 6420, 'Subtotal  60.00|Tax  4.20|Total|Visa  32.10|Amex  32.10'],
   ['a list of items alone', null, 'Tea  2.00|Bun  3.00|Pie  5.00'],
   ['two totals that disagree', null, 'Total  18.40|Total  13.40'],
   ['a tip and total in unreadable handwriting', null, 'Total  24.00|Tip  4?|Total  2?5?0'],
@@ -132,11 +146,14 @@ test.each([
   expect([draft.amountMinor, draft.amountChoices[0]]).toEqual([amountMinor, other]);
 });
 
-test('a slip with empty lines for a tip is marked for a second look', () => {
-  const draft = readText('Total  24.00|Visa  24.00|Tip ______|Total ______');
-  expect(draft.amountMinor).toBe(2400);
-  expect(draft.unsure).toContain('amount');
-});
+test.each(['Tip ______|Total ______', 'Tip  4.00'])(
+  'a slip that ends "%s" is marked for a second look',
+  (ending) => {
+    const draft = readText(`Total  24.00|Visa  24.00|${ending}`);
+    expect(draft.amountMinor).toBe(2400);
+    expect(draft.unsure).toContain('amount');
+  },
+);
 
 test('a total that the ledger cannot hold is left blank', () => {
   expect(readText('Tea  $2.50|Total  $2.50|Visa  $2.50', 'ja-JP JPY').amountMinor).toBeNull();

@@ -1,6 +1,6 @@
-import { partsOf } from './arithmetic';
+import { claimsOf, partsOf, sumAdjustedTo } from './arithmetic';
 import { type Line, readingsOf, valueOf } from './lines';
-import { isAdjustment, isSum, isTotal } from './roles';
+import { isAdjustment, isPayment, isSum, isTotal } from './roles';
 import { evidenceForTotal } from './totalEvidence';
 import { tally } from './votes';
 
@@ -18,18 +18,24 @@ interface Total {
   others: number[];
 }
 
-/** Figures that a later total is built on, such as the bill before its tip or rounding. */
+/** The sums that a total is built on. Where no line names a reduction, it can only have grown. */
+function sumsBehind(value: number, above: Line[]): Line[] {
+  const parts = partsOf(value, above) ?? [];
+  return parts
+    .filter((part) => isSum(part) || part.role === 'amount')
+    .filter((sum) => parts.some(isAdjustment) || (valueOf(sum) ?? value) < value);
+}
+
+/** Figures that a later total or payment is built on, such as the bill before its tip. */
 function stepsOnTheWay(lines: Line[]): number[] {
-  return lines.flatMap((line, index) => {
-    if (!isTotal(line) && line.role !== 'card') return [];
-    return readingsOf(line).flatMap((value) => {
-      const parts = partsOf(value, lines.slice(0, index)) ?? [];
-      const sums = parts.some(isAdjustment)
-        ? parts.filter((part) => isSum(part) || part.role === 'amount')
-        : [];
-      return sums.flatMap(readingsOf).filter((step) => step !== value);
-    });
-  });
+  return lines.flatMap((line, index) =>
+    claimsOf(line, lines).flatMap((value) => {
+      const above = lines.slice(0, index);
+      const settled = isPayment(line) ? sumAdjustedTo(value, above) : null;
+      const sums = isTotal(line) ? sumsBehind(value, above) : [];
+      return (settled ? [settled] : sums).flatMap(readingsOf).filter((step) => step !== value);
+    }),
+  );
 }
 
 /** The line for a tip below the bill, where one is printed or written in by hand. */
@@ -65,14 +71,12 @@ export function findTotal(looks: Line[][]): Total {
   const tipLines = looks.flatMap((lines) => tipBelow(best.value, lines));
   const hasUnreadTip = tipLines.flatMap(readingsOf).some(Boolean);
   const isFound = weight >= ENOUGH && lead >= LEAD.enough && !hasUnreadTip;
-  const isSure = weight >= CONFIRMED && lead >= LEAD.confirmed && tipLines.length === 0;
+  const byTip = looks.flatMap((lines) => tipChoices(best.value, lines));
+  const mayLackTip = tipLines.length > 0 || byTip.some((other) => other > best.value);
+  const isSure = weight >= CONFIRMED && lead >= LEAD.confirmed && !mayLackTip;
 
   const rivals = isSure ? [] : ranked.map(({ value }) => value);
-  const others = [
-    ...rivals.slice(0, 1),
-    ...looks.flatMap((lines) => tipChoices(best.value, lines)),
-    ...rivals,
-  ];
+  const others = [...rivals.slice(0, 1), ...byTip, ...rivals];
   const value = isFound ? best.value : null;
   return { value, isSure, others: [...new Set(others)].filter((other) => other !== value) };
 }

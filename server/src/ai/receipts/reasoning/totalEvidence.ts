@@ -1,4 +1,12 @@
-import { partsOf, signedValueOf, sumOf, workedTotal } from './arithmetic';
+import {
+  changeIn,
+  claimsOf,
+  partsOf,
+  signedValueOf,
+  sumAdjustedTo,
+  sumOf,
+  workedTotal,
+} from './arithmetic';
 import { type Line, pricesOf, readingsOf, valueOf } from './lines';
 import { isAddition, isAdjustment, isPayment, isSum, isTotal } from './roles';
 import { fading, type Vote } from './votes';
@@ -40,17 +48,24 @@ function isOutOfScale(value: number, above: Line[]): boolean {
   return value > 3 * size || (10 * value < 9 * size && !isReduced);
 }
 
-/** "Total" is only a step on the way when a tax or a discount and then another total follow. */
-function isInterim(line: Line, below: Line[]): boolean {
-  const next = below.findIndex((other) => isTotal(other) && valueOf(other));
-  const isAdjusted = below.slice(0, next).some((other) => isAdjustment(other) && valueOf(other));
-  return next > 0 && isAdjusted && below[next]?.figure?.value !== valueOf(line);
+/** A sum is only a step on the way when a charge and another total follow, legible or not. */
+function isInterim(line: Line, lines: Line[]): boolean {
+  const below = lines.slice(lines.indexOf(line) + 1);
+  const end = below.findIndex((other) => isTotal(other) || (isPayment(other) && valueOf(other)));
+  const next = below[end];
+  if (!next || !isTotal(next) || valueOf(next) === 0) return false;
+  const isCharge = (other: Line) =>
+    valueOf(other) === null
+      ? isAdjustment(other) && valueOf(next)
+      : isOfBill(other) && valueOf(other);
+  const isRepeat = readingsOf(next).some((value) => readingsOf(line).includes(value));
+  return !isRepeat && (line.role === 'subtotal' || below.slice(0, end).some(isCharge));
 }
 
 const labelled: Evidence = (lines) =>
   lines.flatMap((line, index) => {
     if (line.role !== 'due' && line.role !== 'total' && line.role !== 'amount') return [];
-    const isStep = isInterim(line, lines.slice(index + 1));
+    const isStep = isInterim(line, lines);
     return votesOf(line, WEIGHTS[line.role]).map(({ value, weight }) => ({
       value,
       weight: weight * (isStep || isOutOfScale(value, lines.slice(0, index)) ? DOUBTED : 1),
@@ -66,15 +81,22 @@ function closingFigures(lines: Line[]): Line[] {
     const next = told[index + 1];
     const isMoreToCome =
       next && ((isAddition(next) && valueOf(next) !== 0) || (isTotal(next) && !valueOf(next)));
-    return isOfBill(line) && valueOf(line) === most && !isMoreToCome;
+    return isOfBill(line) && valueOf(line) === most && !isMoreToCome && !isInterim(line, lines);
   });
 }
 
 const addsUp: Evidence = (lines) => {
-  const named = lines.filter(lines.some(isTotal) ? isTotal : isPayment);
-  return [...new Set([...named, ...closingFigures(lines)])].flatMap((line) =>
-    readingsOf(line)
-      .filter((value) => partsOf(value, lines.slice(0, lines.indexOf(line))))
+  const closing = closingFigures(lines);
+  const hasTotal = lines.some((line) => isTotal(line) && line.figure);
+  const isMadeUp = (line: Line, value: number, above: Line[]) => {
+    if (isTotal(line)) return !isInterim(line, lines) && partsOf(value, above);
+    if (closing.includes(line) || (isPayment(line) && !hasTotal)) return partsOf(value, above);
+    const adjusted = isPayment(line) && sumAdjustedTo(value, above);
+    return adjusted && isTotal(adjusted);
+  };
+  return lines.flatMap((line, index) =>
+    claimsOf(line, lines)
+      .filter((value) => isMadeUp(line, value, lines.slice(0, index)))
       .map((value) => ({ value, weight: WEIGHTS.addsUp })),
   );
 };
@@ -119,12 +141,12 @@ const paidInCash: Evidence = (lines) => {
   );
 };
 
-/** Payments that make a printed sum between them speak for it, and not each for itself. */
+/** Payments that make the bill between them speak for it, and not each for itself. */
 const paid: Evidence = (lines) => {
   const payments = lines.filter(isPayment).flatMap((line) => valueOf(line) || []);
-  const change = lines.find(({ role }) => role === 'change')?.figure?.value ?? 0;
-  const together = sumOf(payments) - change;
-  const isSplit = payments.length > 1 && lines.filter(isSum).flatMap(pricesOf).includes(together);
+  const together = sumOf(payments) - changeIn(lines);
+  const sums = [...lines.filter(isSum).flatMap(pricesOf), workedTotal(lines)?.sum];
+  const isSplit = payments.length > 1 && sums.includes(together);
   return isSplit
     ? [{ value: together, weight: WEIGHTS.payment }]
     : [...paidByCard(lines), ...paidInCash(lines)];

@@ -22,10 +22,10 @@ export const REFUND = listOf(`
   refund, refunded, return, credit note, credit memo, gutschrift, erstattung, retoure,
   remboursement, avoir, devolucion, reembolso, rimborso, reso, terugbetaling, zwrot, 退款, 退货`);
 
-/** Beside a word for refund, these make it the shop's policy. */
+/** Beside a word for refund, these make it the shop's policy, or a ticket there and back. */
 export const POLICY = listOf(`
   no, not, non, policy, within, days, for, or, if, only, keep, exchange, value, by, please, soon,
-  kein, keine, pas, ni, sin, tidak`);
+  day, adult, child, peak, trip, fare, kein, keine, pas, ni, sin, tidak`);
 
 /** The title of a till's report of the day's takings. */
 export const DAY_REPORT = listOf(`

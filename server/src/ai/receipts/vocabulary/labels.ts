@@ -8,7 +8,7 @@ import { listOf } from '../../categories/phrases';
 export const ASIDE = listOf(`
   total item, total items, item total count, items sold, item count, total qty, tot qty,
   total quantity, total number, total units, total saving, total saved, you saved, your saved,
-  your savings, points, rewards, remaining balance, card balance, available balance, previous balance,
+  your savings, points, reward, remaining balance, card balance, available balance, previous balance,
   new balance, ending balance, beginning balance, per person, per guest, average, gallons, litres,
   liters, price gal, opening float, suggested, suggestion, tip guide, anzahl, punkte, gespart,
   nombre d articles, total articles, total articulos, aantal, jumlah item, jumlah barang, hemat,
@@ -18,7 +18,7 @@ export const SUBTOTAL = listOf(`
   subtotal, sub tot, sub ttl, sbtl, subtl, stl, item total, food total, bar total, drink total,
   beverage total, merchandise total, total excl, sales excl, amount excl, amt excl, total ex,
   excluding, exclusive, before tax, pre tax, before rounding, before discount, taxable total,
-  total taxable, taxable amount, taxable sales, zwischensumme, zw summe, exkl, netto, nettobetrag,
+  total taxable, taxable amount, taxable sales, txbl, mdse st, zwischensumme, zw summe, exkl, netto, nettobetrag,
   nettoumsatz, sous total, total partiel, ht, hors taxe, base imponible, imponibile, subtotaal,
   delsumma, mellemsum, valisumma, mezisoucet, sprzedaz opod, sprzed opod, sp op, osnovica,
   bez dph, zaklad, ara toplam, sub jumlah, jumlah kecil, 小计, 原价`);
@@ -34,18 +34,19 @@ export const DUE = listOf(`
   应收, 应付`);
 
 export const TOTAL = listOf(`
-  total, tot, ttl, tl, due, net amt, net amount, nett, bill amount, net sales, gross sales, fuel sale,
+  total, totl, tot, ttl, tl, due, owed, owing, amount incl, amt incl, sales incl,
+  net amt, net amount, nett, bill amount, net sales, gross sales, fuel sale,
   takings, summe, gesamt, brutto, umsatz, ttc, totaal, summa, sum, i alt, yhteensa, samtals, suma,
   razem, celkem, celkom, spolu, ukupno, skupaj, osszesen, kokku, kopa, is viso, toplam, jumlah,
   tagihan, tong cong, tong tien, 合计, 总计, 总额, 总金额, 总价, 现价, 合計, 總計, eynoao, zynoao, ynoao`);
 
 /** Beside a word for total, these say that the tax named is inside it. */
 export const INCLUDING = listOf(`
-  incl, inc, inclusive, including, with, after, inkl, mit, con, com, avec, met, vcetne, s dph,
+  incl, inc, inclusive, including, with, w, after, inkl, mit, con, com, avec, met, vcetne, s dph,
   termasuk, 含税`);
 
 export const TAX = listOf(`
-  tax, taxes, salestax, tx, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, mwst, ust, steuer,
+  tax, taxes, salestax, tx, txtl, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, mwst, ust, steuer,
   mehrwertst, tva, tps, tvq, taxe, iva, igic, btw, moms, mva, alv, ptu, podatek, dph, pdv, ddv,
   porez, afa, kdv, topkdv, cukai, pajak, ppn, pb, pbl, thue, 税`);
 
@@ -67,7 +68,8 @@ export const ROUNDING = listOf(`
   avrundning, oresavr, pyoristys, zaokrouhleni, kerekites, pembulatan, pembundaran, 抹零`);
 
 export const CHANGE = listOf(`
-  change, chg, cg, cash back, ruckgeld, zuruck, wechselgeld, rendu, monnaie, cambio, vuelto,
+  change, chng, chg, cg, cash back, cash out, auszahlung,
+  ruckgeld, zuruck, wechselgeld, rendu, monnaie, cambio, vuelto,
   devolver, troco, resto, wisselgeld, terug, tillbaka, vaxel, tilbage, takaisin, reszta, vraceno,
   vratit, povrat, visszajaro, para ustu, baki, kembali, tien thua, 找零, 找回, pesta`);
 
@@ -87,7 +89,7 @@ export const CARD = listOf(`
 
 export const TRANSFER = listOf(`
   transfer, paypal, upi, uberweisung, virement, pix, bonifico, swish, vipps, mobilepay, twint,
-  blik, przelew, qris, duitnow, e wallet, 微信, 支付宝`);
+  blik, przelew, qris, duitnow, e wallet, e money, gopay, ovo, alipay, wechat, 微信, 支付宝`);
 
 /** Money handed over, without saying how. */
 export const PAID = listOf(`
