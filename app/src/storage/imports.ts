@@ -67,7 +67,9 @@ export async function findImported(db: Reader, ledgerId: string, ids: string[]) 
   const found = await db
     .select({ id, importId, wasUndone })
     .from(entries)
-    .where(and(eq(entries.ledgerId, ledgerId), isAnyOf(id, ids)));
+    .where(and(eq(entries.ledgerId, ledgerId), isAnyOf(id, ids)))
+    // Without it, SQLite passes over the index of ids and reads the whole ledger.
+    .orderBy(id);
   return new Map<string, Imported>(found.map((entry) => [entry.id, entry]));
 }
 

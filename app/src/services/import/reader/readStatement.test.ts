@@ -103,6 +103,12 @@ test('a negative expense is money back', async () => {
   ).toEqual([-500, -600, 200]);
 });
 
+test('a column of negative credits is money in, unless the owner says not', async () => {
+  const file = 'Date,Debit,Credit\n1/3/26,5.00,\n2/3/26,,-2.00';
+  expect(await amountsOf(file)).toEqual([-500, 200]);
+  expect(await amountsOf(file, { 'signs 2': 'expense' })).toEqual([-500, -200]);
+});
+
 test('a book in an Income part and an Expenses part takes its sides from them', async () => {
   expect(await amountsOf(`Income\n${HEAD}1/3/26,Stall,9\nExpenses\n${HEAD}1/3/26,Tea,2`)).toEqual([
     900, -200,
@@ -171,6 +177,10 @@ test.each([
   ['Row 2 is too long', HEAD + ','.repeat(10 ** 7)],
   ['a price and a quantity', 'Date,Qty,Price\n1/3/26,3,2.50'],
   ['up to 200,000 rows', HEAD + '1/3/26,,1\n'.repeat(MAX_IMPORT_ROWS + 1)],
+  [
+    'up to 400,000 amounts',
+    `Date${',Sales'.repeat(100)}${`\n1/3/26${',1'.repeat(100)}`.repeat(4001)}`,
+  ],
   ['up to 50 MB', Buffer.alloc(50 * 2 ** 20 + 1)],
 ])('a file is refused with "%s"', async (reason, file) => {
   await expect(read(file)).rejects.toThrow(reason);
@@ -187,6 +197,8 @@ test('any jumble of cells gives sound entries, a question or a refusal', async (
     'VAT',
     'Net',
     'Fee',
+    'Total',
+    'Cents',
     '',
   );
   const date = fc.constantFrom('2026-03-04', '1/2/26', '13/1/2026', '1/13/2026', '3 Nov', '');
@@ -199,6 +211,9 @@ test('any jumble of cells gives sound entries, a question or a refusal', async (
       'Total',
       'DR',
       'Income',
+      'Refund',
+      '="7"',
+      'R$ -',
       '1.234',
       '(5,00)',
       '9e99',

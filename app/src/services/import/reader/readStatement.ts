@@ -1,5 +1,6 @@
 import type { Day } from '@tillnote/core/days';
 import { MAX_AMOUNT_MINOR } from '@tillnote/core/limits';
+import { countOf } from '@tillnote/core/text';
 import { decimalMarkIn, readAmount } from './amountCell';
 import type { AmountAt } from './balance';
 import { isHeaded, sheetsOf, type Sheet } from './columns';
@@ -17,6 +18,10 @@ import {
   type Setting,
   type Statement,
 } from './statement';
+import { MAX_IMPORT_ROWS, tooBig } from './table';
+
+/** An amount and its fee in every row. */
+const MAX_AMOUNTS = 2 * MAX_IMPORT_ROWS;
 
 function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
   const cells = columns
@@ -36,9 +41,19 @@ function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
   return (row, column) => (readers[column?.index ?? -1] ?? read)(cellAt(row, column));
 }
 
+/** With a column for each category, one row makes many entries. */
+function checkAmountCount({ rows }: Sheet, columns: MoneyColumn[]): void {
+  let count = 0;
+  for (const row of rows) {
+    count += columns.filter((column) => /[1-9]/.test(cellAt(row, column))).length;
+    if (count > MAX_AMOUNTS) throw tooBig(countOf(MAX_AMOUNTS, 'amount'));
+  }
+}
+
 async function readSheet(sheet: Sheet, reading: Reading): Promise<Statement> {
   const amountAt = amountReader(sheet, reading);
   const { columns, balance, tax } = moneyOf(sheet, amountAt, reading);
+  checkAmountCount(sheet, columns);
   const { dated, leftOut } = await sortRows(sheet, columns, amountAt, reading);
   const detailsOf = detailsReader(sheet, reading.minorDigits);
   const sources: { column: MoneyColumn; sideOf: SideOf; isBeforeTax: boolean }[] = [];

@@ -28,7 +28,7 @@ const WORKBOOK_OR_PDF = ['PK\x03\x04', '%PDF', 'ÐÏ\x11à'];
 type ChunkedConfig = Papa.ParseConfig &
   Pick<Papa.ParseLocalConfig<string[]>, 'chunk' | 'chunkSize'>;
 
-const tooBig = (limit: string) =>
+export const tooBig = (limit: string) =>
   new Refusal(`A file can have up to ${limit}. Split it and import each part.`);
 
 export const tooManyRows = () => tooBig(countOf(MAX_IMPORT_ROWS, 'row'));
