@@ -6,11 +6,19 @@ import type { Cipher } from '../../../device/cipher.types';
 import type { KeptKind } from '../../../storage/frozenRecords';
 import { thawRows } from '../../../storage/frozenRows';
 import { gunzipUpTo } from './gzip';
-import { MANIFEST_PART, manifestSchema, type Manifest, type Page } from './manifest';
+import {
+  MANIFEST_PART,
+  manifestSchema,
+  pagePart,
+  type KeptLedger,
+  type Manifest,
+  type Page,
+} from './manifest';
 import { damagedBackup, orDamaged } from './refusals';
 
 /** About four million entries. */
 const MAX_UNPACKED_BYTES = 2 ** 30;
+const GZIP_OVERHEAD_BYTES = 2 ** 10;
 
 /** Gives a part exactly as it was written, or refuses. */
 type ReadPart = (name: string) => Promise<Uint8Array>;
@@ -24,6 +32,8 @@ export interface OpenSnapshot {
 export const parseJsonBytes = (bytes: Uint8Array): unknown =>
   JSON.parse(new TextDecoder().decode(bytes));
 
+const repeatsAPage = ({ pages }: KeptLedger) => new Set(pages.map(pagePart)).size < pages.length;
+
 export async function openSnapshot(readPart: ReadPart): Promise<OpenSnapshot> {
   const packed = await readPart(MANIFEST_PART);
   const manifest = await orDamaged(() =>
@@ -35,6 +45,7 @@ export async function openSnapshot(readPart: ReadPart): Promise<OpenSnapshot> {
       'This backup holds over 1 GB of records, which is more than can be restored.',
     );
   }
+  if (manifest.ledgers.some(repeatsAPage)) throw damagedBackup();
   return { manifest, readPart };
 }
 
@@ -45,6 +56,8 @@ function parseRecords<Kind extends KeptKind>(kind: Kind, json: Uint8Array) {
 
 export const checkPage = (cipher: Cipher, page: Page, packed: Uint8Array) =>
   orDamaged(async () => {
+    // Padding would cost time and memory that the limit on unpacked bytes does not count.
+    if (packed.length > page.size + GZIP_OVERHEAD_BYTES) throw damagedBackup();
     const json = gunzipUpTo(page.size, packed);
     if (bytesToHex(await cipher.sha256(json)) !== page.sha256) throw damagedBackup();
     parseRecords(page.kind, json);
