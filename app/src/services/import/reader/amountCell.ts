@@ -107,6 +107,10 @@ export function decimalMarkIn(cells: string[], { minorDigits, locale }: Setting)
   return mark === ',' ? ',' : '.';
 }
 
+/** Whether every amount has a third decimal of 0. "12.500" may be thousands, but "1234.500" is not. */
+export const hasSpareZeros = (cells: string[]) =>
+  cells.every((cell) => /\d[.,]\d\d0$/.test(cell)) && cells.some((cell) => /\d{4}/.test(cell));
+
 /** The sign or code in a text, if it is of another currency than the ledger's. */
 export function foreignCurrencyIn(text: string, currency: string): string | undefined {
   return text

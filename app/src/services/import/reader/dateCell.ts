@@ -24,7 +24,7 @@ const TIME =
   /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-]\d\d?:?\d*)?(?: \([a-z ]+\))?$/i;
 const WEEKDAY =
   /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b|^[a-z-]+\.?,|^[a-z]{2}\.? /;
-const ORNAMENTS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|del?)\b/g;
+const ORNAMENTS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|del?)\b| ?[гр]\.$/g;
 const PACKED = /^((?:19|20)\d\d)([01]\d)(\d\d)$|^(\d\d)(\d\d)(20\d\d)$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const LEAP_YEAR = 2000;

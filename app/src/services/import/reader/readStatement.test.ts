@@ -109,6 +109,16 @@ test('a column of negative credits is money in, unless the owner says not', asyn
   expect(await amountsOf(file, { 'signs 2': 'expense' })).toEqual([-500, -200]);
 });
 
+test('a third decimal of 0 is dropped only where the file shows that it is one', async () => {
+  const file = `${HEAD}1/3/26,Tea,-12.500`;
+  expect(await amountsOf(file)).toEqual([]);
+  expect(await amountsOf(`${file}\n2/3/26,Rent,-1234.560`)).toEqual([-1250, -123456]);
+});
+
+test('"n/a" on the other side of a row is no amount', async () => {
+  expect(await amountsOf('Date,In,Out\n1/3/26,5.00,n/a\n2/3/26,nil,2.00')).toEqual([500, -200]);
+});
+
 test('a book in an Income part and an Expenses part takes its sides from them', async () => {
   expect(await amountsOf(`Income\n${HEAD}1/3/26,Stall,9\nExpenses\n${HEAD}1/3/26,Tea,2`)).toEqual([
     900, -200,
@@ -162,6 +172,12 @@ test.each([
     'Date,Gross,Fee\n13/3/26,-50,-1',
     'add',
     { amountMinor: 100, category: 'Bank fees' },
+  ],
+  [
+    'a status in another language',
+    'Date,Status,Amount\n1/3/26,Gebucht,-1\n2/3/26,Gebucht,-2\n3/3/26,Ausstehend,-3',
+    'leave',
+    { amountMinor: 200 },
   ],
   ['another currency', `${HEAD}13/3/26,Tea,-$2`, 'same', { amountMinor: 200 }],
 ])('a file with %s is read once the owner has answered', async (_, file, answer, lastEntry) => {

@@ -1,7 +1,7 @@
 import type { Day } from '@tillnote/core/days';
 import { MAX_AMOUNT_MINOR } from '@tillnote/core/limits';
 import { countOf } from '@tillnote/core/text';
-import { decimalMarkIn, readAmount } from './amountCell';
+import { decimalMarkIn, hasSpareZeros, readAmount } from './amountCell';
 import type { AmountAt } from './balance';
 import { isHeaded, sheetsOf, type Sheet } from './columns';
 import { detailsReader } from './details';
@@ -33,7 +33,10 @@ function amountReader({ columns }: Sheet, setting: Setting): AmountAt {
     minorDigits: setting.minorDigits,
     decimalMark: decimalMarkIn(cells, setting),
   };
-  const read = remembered((cell) => readAmount(cell, conventions));
+  const isPadded = hasSpareZeros(cells.filter((cell) => /[.,]/.test(cell)));
+  const read = remembered((cell) =>
+    readAmount(isPadded ? cell.replace(/([.,]\d\d)0$/, '$1') : cell, conventions),
+  );
   const readMinor = remembered((cell) => readAmount(cell, { ...conventions, minorDigits: 0 }));
   const readers = columns.map((column) =>
     isHeaded(column, 'minorUnits') && !/[.,]/.test(column.sample.join('')) ? readMinor : read,

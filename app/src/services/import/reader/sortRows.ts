@@ -7,9 +7,10 @@ import { withoutTime } from './dateCell';
 import { readDates } from './dates';
 import { quoted } from './question';
 import { bestOf, cellAt, type LeftOutRow, type Reading, type Row } from './statement';
+import { unpaidSpotter } from './status';
 import { looksLikeEntry } from './table';
 import { totalSpotter } from './totalRows';
-import { NEVER_PAID, WENT_THROUGH } from './vocabulary/cells';
+import { NO_AMOUNT } from './vocabulary/cells';
 import { plain } from './vocabulary/wordList';
 
 const FEWEST_DITTO_DATES = 3;
@@ -32,18 +33,9 @@ export const leaveOut = (
 
 type Objection = [reason: string, isUnreadable?: boolean];
 
-/** One whose heading is in another language is known by its cells. */
-function statusColumnOf({ columns }: Sheet): Column | undefined {
-  const isState = (cell: string) => [WENT_THROUGH, NEVER_PAID].some(({ is }) => is(plain(cell)));
-  return (
-    columns.find((column) => isHeaded(column, 'status')) ??
-    columns.find(({ holds, sample }) => holds === 'text' && sample.every(isState))
-  );
-}
-
 /** Makes the check of a row's money, which says why the row is no entry if it is none. */
-function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt) {
-  const status = statusColumnOf(sheet);
+function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt, { ask }: Reading) {
+  const unpaidState = unpaidSpotter(sheet, ask);
   const isTotal = totalSpotter(sheet.rows, money, amountAt);
 
   return (row: Row, isDated: boolean): Objection | undefined => {
@@ -58,13 +50,13 @@ function moneyChecker(sheet: Sheet, money: Column[], amountAt: AmountAt) {
     if (sheet.overflows(row)) return [MISALIGNED];
 
     const amounts = money.map((column) => amountAt(row, column));
-    const problem = amounts.find((each) => each.problem)?.problem;
+    const hasAmount = amounts.some(({ signedMinor }) => signedMinor);
+    const isLeftBlank = (at: number) => hasAmount && NO_AMOUNT.is(plain(cellAt(row, money[at])));
+    const problem = amounts.find((each, at) => each.problem && !isLeftBlank(at))?.problem;
     if (problem) return [problem.message];
-    const state = cellAt(row, status);
-    if (state && NEVER_PAID.is(plain(state))) return [`Marked ${quoted(state)}.`, false];
-    return amounts.some(({ signedMinor }) => signedMinor)
-      ? undefined
-      : ['It has no amount.', false];
+    const state = unpaidState(row);
+    if (state) return [`Marked ${quoted(state)}.`, false];
+    return hasAmount ? undefined : ['It has no amount.', false];
   };
 }
 
@@ -121,7 +113,7 @@ export async function sortRows(
   await reading.pace.each('table', sheet.rows, (row) => dateCells.add(dateCell(row)));
   const days = readDates([...dateCells].filter(Boolean), reading);
 
-  const objectionTo = moneyChecker(sheet, money, amountAt);
+  const objectionTo = moneyChecker(sheet, money, amountAt, reading);
   const leftOut: LeftOutRow[] = [];
   const withMoney: Row[] = [];
   await eachRow((row) => {

@@ -26,12 +26,15 @@ export const METHOD_WORDS = {
 
 export const WENT_THROUGH =
   wordList(`ok, success, successful, succeeded, complete, completed, approved,
-  cleared, settled, posted, paid`);
+  cleared, settled, posted, paid, sent, received, processed, booked, reconciled, unreconciled`);
 
 export const NEVER_PAID = wordList(`declined, denied, failed, cancelled, canceled, reverted, void,
   voided, rejected, pending, unpaid, fail, failure, unsuccessful, refused, expired, abandoned,
   abgelehnt, fehlgeschlagen, vorgemerkt, refuse, annule, echoue, en attente, rechazado, rechazada,
   fallido, pendiente, recusado, recusada, pendente, rifiutato, annullato, geweigerd, mislukt`);
+
+/** Typed under "Paid out" in a row that was paid in. */
+export const NO_AMOUNT = wordList('n a, na, nil, none, null');
 
 export const TOTAL_WORDS = wordList(`total, subtotal, sum, net, profit, balance, summe, gesamt,
   zwischensumme, gesamtsumme, saldo, solde, totale, totaal, totaux, итого, 合计, 合計`);
