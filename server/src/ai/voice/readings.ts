@@ -1,6 +1,9 @@
 import type { AiContext, Draft } from '@tillnote/core/wire/ai';
 import { wordsOf } from '../categories/phrases';
+import { has, type Part } from '../sentences/part';
 import { readSentence } from '../sentences/readSentence';
+import { partsOf } from '../sentences/scan';
+import { sentenceOf } from '../sentences/sentence';
 import { CARDINALS } from '../sentences/vocabulary/numbers';
 import type { Transcript } from './beamSearch';
 
@@ -13,13 +16,16 @@ export interface Reading {
 
 /** What each of these adds to a transcript's log odds. A misheard one reads badly as entries. */
 const SENSE = {
-  amount: 2.5,
+  amount: 3,
+  loneDigit: -4.5,
+  priceWithoutTrade: -3,
   roundAmount: 0.7,
-  furtherEntry: -1.5,
-  doubt: -0.8,
+  furtherEntry: -2.5,
+  doubt: -1.4,
   foreignCurrency: -3,
   wordInNote: -0.6,
-  strayNumber: -1.7,
+  strayNumber: -2.2,
+  missingLetter: -0.25,
 };
 
 export const sumOf = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
@@ -27,7 +33,21 @@ export const sumOf = (numbers: number[]) => numbers.reduce((sum, number) => sum 
 /** 250 is commoner than 215, and 6.50 than 6.15. */
 const isRound = ({ amountMinor }: Draft) => /^\d\d?0*$|50$/.test(String(amountMinor));
 
-function senseOf(drafts: Draft[]): number {
+/** "Paid for parking" must not earn an amount by being heard as "paid four parking". */
+function hasLoneDigit(parts: Part[]): boolean {
+  const [only, another] = parts.filter(({ figure }) => figure);
+  const value = CARDINALS.get(only?.word ?? '') ?? Infinity;
+  return value <= 10 && !another && only !== parts.at(-1);
+}
+
+/** Things are sold or bought for a price. With no such verb, "for ninety nine" is likelier 4.99. */
+function hasPriceWithoutTrade(parts: Part[]): boolean {
+  const figureAt = parts.findIndex(({ figure }) => figure);
+  const isLinked = ['for', 'at'].includes(parts[figureAt - 1]?.word ?? '');
+  return isLinked && !has(parts, 'sell', 'buy', 'get', 'work', 'charge', 'refund');
+}
+
+function senseOf(drafts: Draft[], parts: Part[]): number {
   const noteWords = drafts.flatMap(({ note }) => wordsOf(note));
   // The number in "four scarves" has a use.
   const strays = noteWords.filter(
@@ -36,6 +56,8 @@ function senseOf(drafts: Draft[]): number {
   const doubts = drafts.flatMap(({ unsure }) => unsure).filter((field) => field !== 'amount');
   return sumOf([
     drafts[0]?.amountMinor ? SENSE.amount : 0,
+    hasLoneDigit(parts) ? SENSE.loneDigit : 0,
+    hasPriceWithoutTrade(parts) ? SENSE.priceWithoutTrade : 0,
     SENSE.roundAmount * drafts.filter(isRound).length,
     SENSE.furtherEntry * (drafts.length - 1),
     SENSE.doubt * doubts.length,
@@ -45,11 +67,23 @@ function senseOf(drafts: Draft[]): number {
   ]);
 }
 
+/** Two spellings of the same sounds differ in length by about this much. */
+const SPARE_LETTERS = 4;
+
+/** A transcript that stops early would otherwise gain by each hard word that it leaves out. */
+const missingLetters = ({ words }: Transcript, likeliest: Transcript) =>
+  Math.max(0, likeliest.words.length - words.length - SPARE_LETTERS);
+
 /** Reads each transcript of one hearing. The model's commas are guesses, so they are left out. */
 export function readingsOf(transcripts: Transcript[], context: AiContext): Reading[] {
+  const [likeliest] = transcripts.toSorted((a, b) => b.logProb - a.logProb);
+  if (!likeliest) return [];
   const scored = transcripts.map((transcript) => {
     const drafts = readSentence(transcript.words, context);
-    return { transcript, drafts, score: transcript.score + senseOf(drafts) };
+    const parts = partsOf(sentenceOf(transcript.words, context));
+    const sense =
+      senseOf(drafts, parts) + SENSE.missingLetter * missingLetters(transcript, likeliest);
+    return { transcript, drafts, score: transcript.score + sense };
   });
   const best = Math.max(...scored.map(({ score }) => score));
   const total = sumOf(scored.map(({ score }) => Math.exp(score - best)));

@@ -1,6 +1,6 @@
 import type { AiContext } from '@tillnote/core/wire/ai';
 import { wordsOf } from '../categories/phrases';
-import { ODD_PLACE, RUN_ON, WORD_KINDS } from './wordKinds';
+import { ODD_PLACE, SUSPECT_PAIRS, WORD_KINDS } from './wordKinds';
 
 type Kind = keyof typeof WORD_KINDS;
 
@@ -61,7 +61,7 @@ export function shopTalkOf({ categories }: AiContext): Favour {
     for (const [index, word] of words.entries()) {
       const pair = `${words[index - 1]} ${word}`;
       score.sum += Math.min(favourOf(score.last, kindOf(word)), pairs.has(pair) ? ECHO : Infinity);
-      if (RUN_ON.pair.test(pair)) score.sum += RUN_ON.odds;
+      score.sum += SUSPECT_PAIRS.find((suspect) => suspect.pair.test(pair))?.odds ?? 0;
       score.last = inPlace(score.last, kindOf(word));
       pairs.add(pair);
     }

@@ -52,3 +52,18 @@ test('a transcript that reads as an entry beats a slightly likelier one that doe
 test('words that hardly fit the sound give no amount, even unopposed', () => {
   expect(vote([hearing({ ten: -13 })]).drafts).toMatchObject([{ amountMinor: null }]);
 });
+
+test.each([
+  [{ 'paid for parking': -1, 'paid four parking': -2 }, null],
+  [{ 'paid rent to the landlord': -1, 'paid rent two to the landlord': -2 }, null],
+  [{ 'sold tea free': -1, 'sold tea three': -2 }, 300],
+  [{ 'labels for ninety nine': -1, 'labels four ninety nine': -1.5 }, 499],
+  [{ 'sold a lamp for ninety nine': -1, 'sold a lamp four ninety nine': -1.5 }, 9900],
+])('a small word becomes a number only where a price belongs: %j', (candidates, amountMinor) => {
+  expect(vote([hearing(candidates)]).drafts).toMatchObject([{ amountMinor }]);
+});
+
+test('a transcript gains nothing by stopping before the hard words', () => {
+  const whole = 'paid forty for galvanised gutter brackets';
+  expect(vote([hearing({ [whole]: -1, 'paid forty': -1.2 })]).transcript).toBe(whole);
+});

@@ -11,8 +11,8 @@ const SURE = 0.9;
  * lead that an amount needs to be filled in, and the greater its share of the vote to end the
  * listening after the first hearing, the second and so on.
  */
-const CLEAR = { fit: -0.8, leastLead: 0.1, settled: [0.98, 0.92, 0.85, 0.8] };
-const BLURRED = { fit: -1.2, leastLead: 0.1, settled: [Infinity, 0.97, 0.9, 0.8] };
+const CLEAR = { fit: -0.8, leastLead: 0.2, settled: [0.98, 0.92, 0.85, 0.8] };
+const BLURRED = { fit: -1.2, leastLead: 0.2, settled: [Infinity, 0.97, 0.9, 0.8] };
 const MUFFLED = { fit: -4, leastLead: 0.25, settled: [Infinity, Infinity, 0.9, 0.9] };
 const GUESSED = { fit: -Infinity, leastLead: Infinity, settled: [Infinity, 0] };
 

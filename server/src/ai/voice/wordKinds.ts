@@ -27,14 +27,14 @@ const TOPIC_WORDS = Object.values(TOPICS)
 
 const NUMBER = 'digit, teen, tens, compound, scale';
 const SUM = `${NUMBER}, currency, rareUnit, change, banknote`;
-const NOUN = 'thing, other, detail, ordinal';
+const NOUN = 'thing, other, detail, each, ordinal';
 const VERB = 'mainVerb, verb';
 const OPENING = `start, ${NOUN}, ${VERB}, for, preposition, and, link, aside, glue`;
 
 /** A word is of the first kind that lists it. */
 export const WORD_KINDS = {
   digit: { words: numbersFrom(1, 9), favour: 0.5, follows: `${OPENING}, scale, point` },
-  teen: { words: numbersFrom(10, 19), favour: 1, follows: `${OPENING}, scale, currency` },
+  teen: { words: numbersFrom(10, 19), favour: 1.3, follows: `${OPENING}, scale, currency` },
   tens: {
     words: numbersFrom(20, 90),
     favour: 1.5,
@@ -67,7 +67,8 @@ export const WORD_KINDS = {
   },
   speaker: { words: WORDS.speaker, favour: 0, follows: 'start, detail, and, aside, glue' },
   mainVerb: {
-    words: 'sold, bought, paid, spent, took',
+    // The last sound of "paid" and "spent" is often lost.
+    words: 'sold, bought, paid, pay, spent, spend, took',
     favour: 4,
     follows: `start, ${NOUN}, speaker, and, verb, aside, glue`,
   },
@@ -82,11 +83,12 @@ export const WORD_KINDS = {
     follows: `${NOUN}, ${VERB}, speaker, glue`,
   },
   detail: {
-    words: `today, yesterday, tomorrow, tonight, morning, afternoon, evening, ago, each, cash, card,
+    words: `today, yesterday, tomorrow, tonight, morning, afternoon, evening, ago, cash, card,
       ${fullNames(WEEKDAYS)}, ${fullNames(MONTHS)}`,
     favour: 1.5,
     follows: `${OPENING}, ${SUM}, article`,
   },
+  each: { words: 'each, apiece', favour: 0.5, follows: SUM },
   ordinal: { words: [...ORDINALS.keys()].join(), favour: 1, follows: 'article, detail' },
   aside: {
     words: 'no, sorry, actually, just, um, uh, okay',
@@ -124,8 +126,18 @@ export const WORD_KINDS = {
 /** For a word after a kind that it does not usually follow. */
 export const ODD_PLACE = -3.5;
 
-/** The model takes a "y" for the end of the number before it, and "six yesterday" for sixty. */
-export const RUN_ON = { pair: /(ty|teen) y/, odds: -3.5 };
+/** Pairs of words that the model writes more often than they are said. */
+export const SUSPECT_PAIRS = [
+  // The next word is taken into the number: "six yesterday", "thirty for a".
+  { pair: /(ty|teen) y/, odds: -3.5 },
+  { pair: /ty four$/, odds: -1.2 },
+  { pair: /^four (a|an|the|and|at|to)$/, odds: -1.2 },
+  // The end of a number is taken for a word: "for tea", "seven deep".
+  { pair: /^(for|four|six|seven|eight|nine) (t|d|k|ch)e[aey]\w{0,2}$/, odds: -2.5 },
+  // A short number is swallowed: "eight hundred", "eight tacos".
+  { pair: /^an? hundred$/, odds: -1 },
+  { pair: /^an? \w+[^s]s$/, odds: -1.5 },
+];
 
 /** Only the words around them can tell these apart, and the model leans the wrong way. */
 export const SOUND_ALIKES = [
@@ -138,4 +150,5 @@ export const SOUND_ALIKES = [
   { written: 'free', said: 'three', odds: -1.5 },
   { written: 'tree', said: 'three', odds: -1.5 },
   { written: 'a', said: 'eight', odds: -3 },
+  { written: 'at', said: 'eight', odds: -3 },
 ];

@@ -61,9 +61,10 @@ const DIRECTION = {
   cost: `cost, costing, set me back, set us back, went out, came out, money out, owe, gave back,
     going out, goes out`,
   charge: 'charged, billed, invoiced, deducted',
-  earn: `earned, earnt, got paid, get paid, getting paid, i was paid, we were paid, ive been paid,
-    got tipped, came through, came in, come in, brought in, pulled in, took in, money in,
-    cashed up, banked, credited, was given, were given, been given, got given, cashed out`,
+  earn: `earned, earnt, got paid, get paid, getting paid, i was paid, we were paid,
+    ive been paid, got tipped, came through, came in, come in, brought in, pulled in, took in,
+    money in, cashed up, banked, credited, was given, were given, been given, got given,
+    cashed out, hired out, rented out`,
   /** Income when a sum follows, but not in "took a taxi" or "got milk". */
   get: 'got, get, took, take, taken, made, received, recieved, collected, did, done, cleared',
   /** Income when done to what is someone else's: "fixed a boiler". */
@@ -71,7 +72,8 @@ const DIRECTION = {
     installed, fitted, built, designed, edited, wrote, taught, tutored, mowed, walked, delivered,
     catered, altered, hemmed, stitched, translated, photographed, unblocked, replaced, groomed,
     trimmed, styled, braided, waxed, shortened, restored, tuned, valeted, assembled, coached,
-    detailed, resoled, engraved, framed, ironed, pierced`,
+    detailed, resoled, engraved, framed, ironed, pierced, pressure washed, jet washed,
+    deep cleaned`,
   income: `income, revenue, sale, takings, earnings, turnover, payout, payment from,
     deposit from, check from, cheque from, credit from`,
   expense: 'expense, purchase, outgoing, payment to, invoice from, bill',
