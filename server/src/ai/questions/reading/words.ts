@@ -91,10 +91,11 @@ const withPayeesMarked = (question: string, ownWords: string[]) =>
 
 /** The question as plain words, with abbreviations written out and slips of the thumb mended. */
 export function plainWords(question: string, { locale, categories }: AiContext): string[] {
-  if (wordsOf(question).length > MOST_WORDS) throw tooTangled();
   const names = categories.map(({ name }) => wordsOf(name).join(' '));
   const ownWords = names.flatMap(wordsOf);
-  const mended = wordsOf(spellOut(withPayeesMarked(question, ownWords), locale)).flatMap((word) => {
+  const typed = wordsOf(spellOut(withPayeesMarked(question, ownWords), locale));
+  if (typed.length > MOST_WORDS) throw tooTangled();
+  const mended = typed.flatMap((word) => {
     if (ownWords.includes(word)) return word;
     const inFull = SHORTHAND.get(word);
     if (inFull) return inFull.split(' ');
