@@ -85,6 +85,8 @@ test.each([
   '',
   'bought napkins',
   'sold 3 cakes',
+  'paid for two deliveries',
+  'gave 3 refunds',
   'paid the rent on the 3rd',
   'paid thirty um thirty five for milk',
   'paid 0',

@@ -9,7 +9,8 @@ function isSaidElsewhere(clause: Part[], index: number, date?: SaidDate): boolea
   // "3 a loaf" may be all that says what was sold.
   if (startsRate(index - 1)) return !is(part, 'known') || has(clause.slice(0, index), 'known');
   if (is(part, 'date')) return part?.date === date;
-  if (is(part, 'thing')) return false;
+  // "Pay" is a thing in "Ben's pay", and only the verb in "pay the baker".
+  if (is(part, 'thing')) return index === 0 && is(part, 'pay');
   return is(part, 'price', 'filler', 'speaker', 'us', 'each', 'total', ...VERBS, ...PAYMENTS);
 }
 
@@ -18,7 +19,7 @@ const isLoose = (part: Part) => is(part, ...GLUE, 'times', 'less', 'including', 
 
 /** "Paid Jo her wages" is noted as "Jo, wages". */
 const startsWhatWasGiven = (clause: Part[], index: number) =>
-  ['his', 'her', 'their'].includes(clause[index]?.word ?? '') && is(clause[index - 1], 'thing');
+  has(clause, 'pay') && is(clause[index - 1], 'thing') && is(clause[index], 'article');
 
 /** A name such as "iPad" keeps its own capitals. */
 const capitalised = (text: string) =>

@@ -118,6 +118,8 @@ test.each([
   ['took 300 today', ''],
   ['12 loaves at 1.10 a loaf', '12 loaves'],
   ['paid May her wages 220', 'May, wages'],
+  ['gave a client a refund of 22', 'Client, refund'],
+  ['pay the baker 62', 'Baker'],
   ['bought an iPad for 329', 'iPad'],
   ['sold a few candles', 'Candles'],
 ])('"%s" is noted as "%s"', (text, note) => {

@@ -60,6 +60,7 @@ function countsThing(setting: Setting): boolean {
   const isFew = figure.value < exact(10);
 
   if (is(before, 'known')) return false;
+  if (isFew && is(after, 'countedSum') && after?.word.endsWith('s')) return true;
   if (is(after, 'sum')) return isFew && has(phrase, 'price');
   if (has(phrase, 'price') || (is(before, 'preposition') && earlier[1]?.figure)) return true;
   // "Paid 60 cleaners" and "made 190 doing nails".

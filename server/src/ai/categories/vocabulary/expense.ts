@@ -45,7 +45,7 @@ const PAYMENT_FEES = pairsOf(
 );
 const PART_TIMERS = pairsOf(
   'monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend, shop, paper, delivery',
-  'girl, boy, lad, lass, kid, staff, help, helper, assistant',
+  'girl, boy, lad, lass, kid, staff, help, helper, assistant, cleaner, barista, chef, stylist',
 );
 const COURSES = pairsOf('hygiene, safety, first aid, barista, online', 'course, training');
 const TREATS = pairsOf(

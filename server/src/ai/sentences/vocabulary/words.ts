@@ -50,6 +50,8 @@ const AROUND_FIGURES = {
     charge, rates, deposit, advance, refund, tax, vat, interest, commission, insurance, parking,
     postage, petrol, diesel, fuel, gas, supplies, groceries, expense, utilities, sale, delivery,
     shipping, labour, labor, electric, electricity`,
+  /** Those of them that are also counted: "two sales". */
+  countedSum: 'sale, delivery, refund, deposit, salary',
 };
 
 const DIRECTION = {
