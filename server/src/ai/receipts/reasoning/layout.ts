@@ -2,7 +2,7 @@ import { partsOf, signedValueOf, sumAdjustedTo } from './arithmetic';
 import { withAsides } from './asides';
 import { isDayReport } from './kind';
 import { type Line, recast, valueOf } from './lines';
-import { isAdjustment, isPayment, isSum, mentionsTotal } from './roles';
+import { isAdjustment, isPayment, isSum, isTotal, mentionsTotal } from './roles';
 
 /** "Birthday card" and "Steak tips" are items when the first sum needs them. */
 function withDisguisedItems(lines: Line[]): Line[] {
@@ -30,7 +30,10 @@ function withUnlabelledTotals(lines: Line[]): Line[] {
     if (!value || !couldBeTotal) return false;
     const above = lines.slice(0, index);
     const previous = above.findLast(valueOf);
-    return !!previous && isAdjustment(previous) && !!sumAdjustedTo(value, above);
+    if (!previous) return false;
+    // A rounding is a few cents, so one as large as the total above it is the rounded total.
+    if (isTotal(previous)) return line.role === 'rounding' && 2 * value > (valueOf(previous) ?? 0);
+    return isAdjustment(previous) && !!sumAdjustedTo(value, above);
   });
 }
 

@@ -31,7 +31,7 @@ const PADDED_PART = String.raw`(\d\d)`;
 const NAME = '([a-z0][a-z01]{1,8}[a-z]|[a-z]{2}[189])';
 const MARK = ' ?[-/.,]{1,2} ?';
 const GAP = `[-/.,'’′"* ]{0,3}`;
-const DAY_AND_NAME = String.raw`(?<![\d:])${PART}(?!  )(?:st|nd|rd|th| de)?${GAP}${NAME}(?: de)?${GAP}`;
+const DAY_AND_NAME = String.raw`(?<!\d:?)${PART}(?!  )(?:st|nd|rd|th| de)?${GAP}${NAME}(?: de)?${GAP}`;
 const START = String.raw`(?:(?<!\d|\d[-/.])|(?<=\d:\d\d))`;
 
 const shape = (source: string, orders: DateOrder[], clarity = 1): Shape => ({

@@ -2,6 +2,7 @@ import * as labels from '../vocabulary/labels';
 import { anyOf } from './wording';
 
 const TOTAL = anyOf(labels.TOTAL);
+const ROUNDING = anyOf(labels.ROUNDING);
 const TAX = anyOf(labels.TAX);
 
 /** The first that fits decides, so "total tax" is tax and "cash change" is change. */
@@ -10,7 +11,7 @@ const ROLES = [
   ['subtotal', anyOf(labels.SUBTOTAL)],
   ['due', anyOf(labels.DUE)],
   ['total', TOTAL, anyOf(labels.INCLUDING)],
-  ['rounding', anyOf(labels.ROUNDING)],
+  ['rounding', ROUNDING],
   ['tip', anyOf(labels.TIP)],
   ['discount', anyOf(labels.DISCOUNT)],
   ['tax', TAX],
@@ -34,6 +35,7 @@ export function roleOf(wording: string): Role {
 }
 
 export const mentionsTotal = (wording: string) => TOTAL.test(wording);
+export const mentionsRounding = (wording: string) => ROUNDING.test(wording);
 export const mentionsTax = (wording: string) => TAX.test(wording);
 
 const among =

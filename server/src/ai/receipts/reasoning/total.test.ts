@@ -14,6 +14,8 @@ const LAYOUTS: Case[] = [
   ['a balance of nothing', 1620, 'Subtotal  15.00|Tax  1.20|Total  16.20|Visa  16.20|Balance Due  0.00'],
   ['a gift card and the rest to pay', 5000, 'Total  50.00|Gift Card  20.00|Balance Due  30.00|Visa  30.00'],
   ['a gift card’s own balance', 850, 'Total  8.50|Gift Card  8.50|Balance  41.50'],
+  ['a deposit and the rest to pay', 11990, 'Total  119.90|Deposit Applied  -50.00|Balance  69.90'],
+  ['a rounded total for cash', 1130, 'Total  11.28|Rounded  11.30|Cash  20.00|Change  8.70'],
   ['two cards', 6000, 'Total  60.00|Visa  30.00|Amex  30.00'],
   ['cash back', 2340, 'SUBTOTAL  22.00|TAX  1.40|TOTAL  23.40|DEBIT TEND  43.40|CASH BACK  20.00|CHANGE DUE  20.00'],
   ['a total before tax and one after', 3240, 'Wings  30.00|Total  30.00|Sales Tax  2.40|Total  32.40'],

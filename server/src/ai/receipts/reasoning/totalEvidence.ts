@@ -8,7 +8,7 @@ import {
   workedTotal,
 } from './arithmetic';
 import { type Line, pricesOf, readingsOf, valueOf } from './lines';
-import { isAddition, isAdjustment, isPayment, isSum, isTotal } from './roles';
+import { isAddition, isAdjustment, isPayment, isSum, isTotal, mentionsRounding } from './roles';
 import { fading, type Vote } from './votes';
 
 /** What each kind of evidence for a total is worth when it is clearly printed. */
@@ -48,7 +48,7 @@ function isOutOfScale(value: number, above: Line[]): boolean {
   return value > 3 * size || (10 * value < 9 * size && !isReduced);
 }
 
-/** A sum is only a step on the way when a charge and another total follow, legible or not. */
+/** A sum is a step on the way when a total follows, legible or not, with a reason to differ. */
 function isInterim(line: Line, lines: Line[]): boolean {
   const below = lines.slice(lines.indexOf(line) + 1);
   const end = below.findIndex((other) => isTotal(other) || (isPayment(other) && valueOf(other)));
@@ -59,7 +59,8 @@ function isInterim(line: Line, lines: Line[]): boolean {
       ? isAdjustment(other) && valueOf(next)
       : isOfBill(other) && valueOf(other);
   const isRepeat = readingsOf(next).some((value) => readingsOf(line).includes(value));
-  return !isRepeat && (line.role === 'subtotal' || below.slice(0, end).some(isCharge));
+  const isSuperseded = line.role === 'subtotal' || mentionsRounding(next.wording);
+  return !isRepeat && (isSuperseded || below.slice(0, end).some(isCharge));
 }
 
 const labelled: Evidence = (lines) =>

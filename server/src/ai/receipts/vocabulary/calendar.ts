@@ -22,6 +22,6 @@ export const DATE_LABEL = listOf(`
 /** Beside a date that is not the day of the sale. */
 export const OTHER_DATE_LABEL = listOf(`
   expire, expiry, expiration, exp, valid, until, before, ends, through, due date, date due, due by,
-  payment due, return by, returns, since, deadline, good thru, orig, original, as at, as of,
-  gultig, bis, fallig, ablauf, valable, jusqu,
-  echeance, hasta, vence, caduca, scadenza, geldig, byttefrist, berlaku, pengukuhan, 有效期`);
+  payment due, return by, returns, since, deadline, good thru, orig, original, as at, as of, gultig,
+  bis, fallig, ablauf, valable, jusqu, echeance, hasta, vence, caduca, scadenza, geldig, byttefrist,
+  berlaku, pengukuhan, 有效期`);

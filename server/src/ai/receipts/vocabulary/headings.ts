@@ -3,10 +3,10 @@ import { listOf } from '../../categories/phrases';
 /** Near the top, but not the shop's name. */
 export const NOT_A_NAME = listOf(`
   receipt, invoice, bill, copy, duplicate, reprint, order, ticket, check, table, server, cashier,
-  guest, guests, dine in, take out, takeaway, to go, walk in, purchase, sale, refund, report,
-  thank, thanks, survey, feedback, tel, phone, fax, www, http, date, quittung, rechnung,
-  kassenbon, beleg, kundenbeleg, facture, vente, factura, recibo, scontrino, documento, kassabon,
-  kvitto, paragon, uctenka, racun, resit, struk, nota, 收据, 小票, 结账单`);
+  guest, guests, dine in, take out, takeaway, to go, walk in, purchase, sale, refund, report, thank,
+  thanks, survey, feedback, tel, phone, fax, www, http, date, quittung, rechnung, kassenbon, beleg,
+  kundenbeleg, facture, vente, factura, recibo, scontrino, documento, kassabon, kvitto, paragon,
+  uctenka, racun, resit, struk, nota, 收据, 小票, 结账单`);
 
 /** Comes before the shop's name, on its row or the one above. */
 export const GREETING =
@@ -29,7 +29,7 @@ export const POLICY = listOf(`
 
 /** The title of a till's report of the day's takings. */
 export const DAY_REPORT = listOf(`
-  z report, x report, z read, z reading, x reading, end of day, daily report, daily sales,
+  z report, x report, z read, z reading, x reading, daily z, end of day, daily report, daily sales,
   sales report, sales summary, closing report, close out report, shift report, z bon, z bericht,
   tagesabschluss, tagesbericht, kassenabschluss, ticket z, rapport z, cloture de caisse,
   cierre de caja, informe z, corte de caja, fecho de caixa, chiusura giornaliera, dagafsluiting,
