@@ -44,7 +44,7 @@ export const OUT_OF_SCOPE: Record<string, string> = {
   'I see what came in and went out, not what is in the bank or on the shelves.': `balance,
     in the bank, bank account, in stock, stock level, stock do i have, stock do we have,
     money do i have, money do we have, money have i got, net worth, business worth, shop worth,
-    stock worth, stock value, savings, in my pension`,
+    stock worth, stock value, savings, my pension`,
 
   'I can give your profit after all expenses, but your books do not hold the cost of each thing sold.':
     'gross profit, gross margin, markup, mark up',
