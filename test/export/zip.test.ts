@@ -106,7 +106,7 @@ test('in Germany a row has semicolons, a decimal comma and the exact note', asyn
   const note = '12" boxes, red; large\npaid cash';
   await shop.add({ amountMinor: 123_450, note });
   const zip = await zipOf(shop, { programs: ['quickbooks'] });
-  expect(zip.text('records.csv')).toContain(';Expense;Other;1234,50;EUR;');
+  expect(zip.text('records.csv')).toContain(';Expense;Other;"1234,50";EUR;');
   expect(zip.rows('records.csv')).toMatchObject([{ Amount: '1234,50', Note: note }]);
   expect(Object.keys(zip.rows('records.csv')[0])).toHaveLength(11);
   expect(zip.rows('quickbooks.csv')).toMatchObject([

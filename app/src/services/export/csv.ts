@@ -18,7 +18,7 @@ export function csvDialectOf(locale: string): CsvDialect {
 }
 
 // Some spreadsheets split at every one of these at once.
-const holdsAnyDelimiter = (cell: string) => /[;\t]/.test(cell) || /,(?!\d+$)/.test(cell);
+const holdsAnyDelimiter = (cell: string) => /[,;\t]/.test(cell);
 
 export function csvLines(rows: readonly (readonly string[])[], delimiter = ','): string {
   const options = { delimiter, newline: LINE_END, quotes: holdsAnyDelimiter };
