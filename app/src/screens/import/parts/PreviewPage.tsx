@@ -3,6 +3,7 @@ import { formatDayRange } from '@tillnote/core/dayFormat';
 import { countOf } from '@tillnote/core/text';
 import { useMemo, useState } from 'react';
 import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { Progress } from '../../../components/common/Progress';
 import { Text } from '../../../components/common/Text';
@@ -62,6 +63,17 @@ export function PreviewPage({
     };
   }, [preview, choices]);
   const list = lists.find(({ value }) => value === listName) ?? lists[0];
+  const heading = { title: 'Check and import', subtitle: `${fileName} into ${ledger.name}` };
+
+  if (savedShare !== undefined) {
+    return (
+      <Page {...heading}>
+        <Card>
+          <Progress label="Importing…" share={savedShare} />
+        </Card>
+      </Page>
+    );
+  }
 
   const keep = (some: Candidate[], isKept: boolean) => setChoices(withRows(choices, some, isKept));
   const offerOf = ({ leaveOut, show }: Warning) =>
@@ -97,28 +109,20 @@ export function PreviewPage({
     </Stack>
   );
 
-  const footer =
-    savedShare === undefined ? (
-      <Row wrap gap="sm">
-        <Button kind="neutral" label="Cancel" onPress={onCancel} style={{ flexGrow: 1 }} />
-        <Button
-          label={`Import ${countOf(rows.length, 'entry', 'entries')}`}
-          disabled={rows.length === 0}
-          onPress={() => onImport(rows, [...choices.leftOut])}
-          style={{ flexGrow: 4 }}
-        />
-      </Row>
-    ) : (
-      <Progress label="Importing…" share={savedShare} />
-    );
+  const footer = (
+    <Row wrap gap="sm">
+      <Button kind="neutral" label="Cancel" onPress={onCancel} style={{ flexGrow: 1 }} />
+      <Button
+        label={`Import ${countOf(rows.length, 'entry', 'entries')}`}
+        disabled={rows.length === 0}
+        onPress={() => onImport(rows, [...choices.leftOut])}
+        style={{ flexGrow: 4 }}
+      />
+    </Row>
+  );
 
   return (
-    <Page
-      title="Check and import"
-      subtitle={`${fileName} into ${ledger.name}`}
-      scrolls={false}
-      footer={footer}
-    >
+    <Page {...heading} scrolls={false} footer={footer}>
       <FlashList
         data={list?.items}
         CellRendererComponent={ListCell}
