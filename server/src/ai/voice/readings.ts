@@ -6,6 +6,7 @@ import { partsOf } from '../sentences/scan';
 import { sentenceOf } from '../sentences/sentence';
 import { CARDINALS } from '../sentences/vocabulary/numbers';
 import type { Transcript } from './beamSearch';
+import { SOUND_ALIKES } from './wordKinds';
 
 /** One thing that may have been said. The weights of one hearing's readings add up to 1. */
 export interface Reading {
@@ -28,6 +29,9 @@ const SENSE = {
   missingLetter: -0.25,
 };
 
+/** A transcript this close behind another is its rival. */
+const RIVAL_MARGIN = 1;
+
 export const sumOf = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
 
 /** 250 is commoner than 215, and 6.50 than 6.15. */
@@ -36,8 +40,8 @@ const isRound = ({ amountMinor }: Draft) => /^\d\d?0*$|50$/.test(String(amountMi
 /** "Paid for parking" must not earn an amount by being heard as "paid four parking". */
 function hasLoneDigit(parts: Part[]): boolean {
   const [only, another] = parts.filter(({ figure }) => figure);
-  const value = CARDINALS.get(only?.word ?? '') ?? Infinity;
-  return value <= 10 && !another && only !== parts.at(-1);
+  const soundsLikeAWord = SOUND_ALIKES.some(({ said }) => said === only?.word);
+  return soundsLikeAWord && !another && only !== parts.at(-1);
 }
 
 /** Things are sold or bought for a price. With no such verb, "for ninety nine" is likelier 4.99. */
@@ -56,7 +60,6 @@ function senseOf(drafts: Draft[], parts: Part[]): number {
   const doubts = drafts.flatMap(({ unsure }) => unsure).filter((field) => field !== 'amount');
   return sumOf([
     drafts[0]?.amountMinor ? SENSE.amount : 0,
-    hasLoneDigit(parts) ? SENSE.loneDigit : 0,
     hasPriceWithoutTrade(parts) ? SENSE.priceWithoutTrade : 0,
     SENSE.roundAmount * drafts.filter(isRound).length,
     SENSE.furtherEntry * (drafts.length - 1),
@@ -78,12 +81,26 @@ const missingLetters = ({ words }: Transcript, likeliest: Transcript) =>
 export function readingsOf(transcripts: Transcript[], context: AiContext): Reading[] {
   const [likeliest] = transcripts.toSorted((a, b) => b.logProb - a.logProb);
   if (!likeliest) return [];
-  const scored = transcripts.map((transcript) => {
-    const drafts = readSentence(transcript.words, context);
+  const read = transcripts.map((transcript) => ({
+    transcript,
+    drafts: readSentence(transcript.words, context),
+  }));
+  const bestBlank = Math.max(
+    ...read
+      .filter(({ drafts }) => !drafts[0]?.amountMinor)
+      .map(({ transcript }) => transcript.score),
+  );
+  const scored = read.map(({ transcript, drafts }) => {
     const parts = partsOf(sentenceOf(transcript.words, context));
-    const sense =
-      senseOf(drafts, parts) + SENSE.missingLetter * missingLetters(transcript, likeliest);
-    return { transcript, drafts, score: transcript.score + sense };
+    // With no blank to rival it, doubting "eight" would only help "eighty".
+    const isInvented = hasLoneDigit(parts) && bestBlank > transcript.score - RIVAL_MARGIN;
+    const score = sumOf([
+      transcript.score,
+      senseOf(drafts, parts),
+      isInvented ? SENSE.loneDigit : 0,
+      SENSE.missingLetter * missingLetters(transcript, likeliest),
+    ]);
+    return { transcript, drafts, score };
   });
   const best = Math.max(...scored.map(({ score }) => score));
   const total = sumOf(scored.map(({ score }) => Math.exp(score - best)));

@@ -56,6 +56,7 @@ test('words that hardly fit the sound give no amount, even unopposed', () => {
 test.each([
   [{ 'paid for parking': -1, 'paid four parking': -2 }, null],
   [{ 'paid rent to the landlord': -1, 'paid rent two to the landlord': -2 }, null],
+  [{ 'spent eight on stamps': -1, 'spent eighty on stamps': -3 }, 800],
   [{ 'sold tea free': -1, 'sold tea three': -2 }, 300],
   [{ 'labels for ninety nine': -1, 'labels four ninety nine': -1.5 }, 499],
   [{ 'sold a lamp for ninety nine': -1, 'sold a lamp four ninety nine': -1.5 }, 9900],
