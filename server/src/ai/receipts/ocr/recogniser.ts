@@ -51,7 +51,10 @@ function decode(chances: Float32Array, alphabet: string[]): Print {
 
 export async function loadRecogniser(modelsDir?: string): Promise<Recogniser> {
   const { Tensor } = await loadRuntime();
-  const session = await openSession(modelPath('text-recogniser.onnx', modelsDir));
+  // A strip has a largest size, so an arena stays small and saves allocating for every line.
+  const session = await openSession(modelPath('text-recogniser.onnx', modelsDir), {
+    enableCpuMemArena: true,
+  });
   const dictionary = await readFile(modelPath('text-dictionary.txt', modelsDir), 'utf8');
   const alphabet = ['', ...dictionary.replace(/\r?\n$/, '').split(/\r?\n/), ' '];
 
