@@ -87,6 +87,10 @@ function dayFrom(parts: string[], order: DateOrder, misreadLetters: number): Day
     .data;
 }
 
+/** A till that prints 04 would not go on with 3. */
+const hasLostDigit = ([first = '', second = '']: string[]) =>
+  /^0\d$/.test(first) && second.length < 2;
+
 export function datesIn(row: Print): PrintedDate[] {
   let text = row.text
     .replace(/\p{L}/gu, (letter) => fold(letter).charAt(0))
@@ -103,7 +107,7 @@ export function datesIn(row: Print): PrintedDate[] {
       const days = orders
         .map((order) => [order, dayFrom(parts, order, misreadLetters)])
         .filter(([, day]) => day);
-      if (days.length === 0) continue;
+      if (days.length === 0 || hasLostDigit(parts)) continue;
       const certainty = certaintyOfDigits(row, match.index, whole.length);
       dates.push({
         days: Object.fromEntries(days),
