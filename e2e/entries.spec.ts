@@ -94,6 +94,22 @@ test('a sale is two taps and its digits, and its deletion is confirmed and can b
   await expect(entryRows(page)).toHaveText([/\+£4\.20/]);
 });
 
+test('Undo does not lie over the form for the entry that replaces a deleted one', async ({
+  page,
+}) => {
+  await openApp(page);
+  await typeEntry(page, { amount: '12' });
+  await entryRows(page).click();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+
+  await button(page, 'Manual').click();
+  await field(page, 'Amount').fill('21');
+  // Counted at once, since a toast also leaves by itself.
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
+
 test('a bad amount is explained, and no way of leaving loses it without a question', async ({
   page,
 }) => {

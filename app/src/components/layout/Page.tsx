@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clearToastUnlessFailed } from '../overlays/toast';
 import { Backdrop } from './Backdrop';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { TabHead, TopBar, type Heading } from './TopBar';
@@ -21,6 +23,7 @@ export function TabPage({ title, subtitle, action, ...body }: Props) {
 export function Page({ title, subtitle, action, isForm, ...body }: Props & { isForm?: boolean }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  useEffect(clearToastUnlessFailed, []);
   return (
     <Backdrop>
       <TopBar {...{ title, subtitle, action, isForm }} onLeave={navigation.goBack} />

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { onBackKey } from '../../device/backKey';
 import { takeFocus } from '../../device/focus';
+import { clearToastUnlessFailed } from './toast';
 
 interface Props extends ViewProps {
   title: string;
@@ -13,6 +14,7 @@ export function Overlay({ title, onClose, ...props }: Props) {
   // Listening anew at each render would put it ahead of an overlay that opened above it.
   const close = useEffectEvent(onClose);
   useEffect(() => onBackKey(() => close()), []);
+  useEffect(clearToastUnlessFailed, []);
 
   return <View {...props} ref={takeFocus} role="dialog" aria-modal aria-label={title} />;
 }

@@ -27,6 +27,11 @@ export const toast = (text: string, options?: Omit<Message, 'text'>) =>
 
 export const clearToast = () => useMessage.setState(null, true);
 
+/** For when something new opens: a toast would cover it, and its Undo could be hit by mistake. */
+export function clearToastUnlessFailed() {
+  if (!useMessage.getState()?.failed) clearToast();
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
