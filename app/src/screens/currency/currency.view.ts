@@ -1,10 +1,12 @@
 import { CURRENCIES, type Currency, type Denomination } from '@tillnote/core/money/currency';
 import { compareText, fold } from '@tillnote/core/text';
 
-/** The ledger's own first, then a match on the code, then by name. */
+/** The ledger's own first, then codes and names that start as typed, then the rest by name. */
 export function matchingCurrencies(query: string, currentCode: string): Currency[] {
   const words = fold(query).split(' ');
-  const rank = ({ code }: Currency) => (code === currentCode ? 0 : fold(code) === words[0] ? 1 : 2);
+  const startsAsTyped = (text: string) => fold(text).startsWith(fold(query));
+  const rank = ({ code, name }: Currency) =>
+    [code === currentCode, startsAsTyped(code), startsAsTyped(name), true].indexOf(true);
   return CURRENCIES.filter(({ code, name, countries }) =>
     words.every((word) => fold(`${code} ${name} ${countries.join(' ')}`).includes(word)),
   ).sort((a, b) => rank(a) - rank(b) || compareText(a.name, b.name));
