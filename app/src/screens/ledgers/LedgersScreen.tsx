@@ -13,20 +13,17 @@ import { Text } from '../../components/common/Text';
 import { Page } from '../../components/layout/Page';
 import { Row } from '../../components/layout/Stack';
 import { useLedgers } from '../../context/ledgers';
-import { useRuntime } from '../../context/runtime';
 import { useStanding } from '../../hooks/useStanding';
 import { useNavigator } from '../../navigation/routes';
-import { renameLedger } from '../../services/books/ledgers';
 import { isOwn } from '../../storage/ledgers';
 import type { Ledger } from '../../storage/schema';
-import { NameDialog } from '../shared/NameDialog';
 import { useLeaveLedger } from '../sharing/useLeaveLedger';
 import { describeLedger } from './ledgers.view';
+import { RenameLedgerDialog } from './RenameLedgerDialog';
 import { useDeleteLedger } from './useDeleteLedger';
 import { useNewLedger } from './useNewLedger';
 
 export function LedgersScreen() {
-  const runtime = useRuntime();
   const navigation = useNavigator();
   const ledgers = useLedgers();
   const isPro = !!useStanding()?.isPro;
@@ -86,14 +83,7 @@ export function LedgersScreen() {
       <Text variant="detail" tone="muted">
         A ledger is the book of one shop. Ledgers that you join do not count toward your plan.
       </Text>
-      {renaming && (
-        <NameDialog
-          title="Rename ledger"
-          defaultValue={renaming.name}
-          onSave={(name) => renameLedger(runtime, renaming.id, name)}
-          onClose={() => setRenaming(null)}
-        />
-      )}
+      {renaming && <RenameLedgerDialog ledger={renaming} onClose={() => setRenaming(null)} />}
       {newLedger.dialog}
     </Page>
   );

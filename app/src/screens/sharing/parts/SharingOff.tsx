@@ -8,6 +8,7 @@ import { Intro } from '../../../components/common/Intro';
 import { MenuRow } from '../../../components/common/MenuRow';
 import { Text } from '../../../components/common/Text';
 import { useTurnOnSharing } from '../useTurnOnSharing';
+import { ShopName } from './ShopName';
 
 export function SharingOff({ ledgerId }: { ledgerId: string }) {
   const turnOn = useTurnOnSharing(ledgerId);
@@ -31,6 +32,7 @@ export function SharingOff({ ledgerId }: { ledgerId: string }) {
           detail="No sale is lowered or removed unseen"
         />
       </RowsCard>
+      <ShopName />
       <Button label="Turn on sharing" busy={turnOn.busy} onPress={turnOn.run} />
       <Text variant="detail" tone="muted" center>
         This ledger and its photos are sent to the Tillnote server, and erased there when you stop.
