@@ -37,6 +37,11 @@ export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 /** How much larger than usual the user has set their text. */
 export const useFontScale = () => useWindowDimensions().fontScale * extraFontScale;
 
+const LARGE_TEXT_SCALE = 1.2;
+
+/** True when words need the room that an icon or a button beside them would take. */
+export const useIsTextLarge = () => useFontScale() > LARGE_TEXT_SCALE;
+
 const COMFORTABLE_WIDTH = 375;
 
 /** True on a narrow phone or with large text, where things side by side need to be stacked. */

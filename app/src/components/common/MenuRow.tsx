@@ -3,9 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../theme/lettering';
 import { radius, rim, space, wash, type Tone } from '../../theme/look';
 import { stylesFor } from '../../theme/useLook';
-import { Stack } from '../layout/Stack';
+import { Row, Stack } from '../layout/Stack';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -18,9 +19,10 @@ interface Wording {
 }
 
 function RowWording({ title, detail, icon, tone }: Wording) {
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      {icon && <Icon icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <Icon icon={icon} tone={tone} />}
       <Stack grow gap="none">
         <Text variant="strong" tone={tone}>
           {title}
@@ -43,16 +45,21 @@ interface MenuRowProps extends Wording {
 
 export function MenuRow({ onPress, children, ...wording }: MenuRowProps) {
   const styles = useStyles();
-  const content = (
-    <>
-      <RowWording {...wording} />
-      {children}
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const isTextLarge = useIsTextLarge();
+  if (!onPress) {
+    return (
+      <View style={[styles.row, styles.wrapping]}>
+        <Row grow style={isTextLarge && styles.wholeLine}>
+          <RowWording {...wording} />
+        </Row>
+        {children}
+      </View>
+    );
+  }
   return (
     <Tap onPress={onPress} style={styles.row}>
-      {content}
+      <RowWording {...wording} />
+      {children}
       <Icon icon={ChevronRight} size={18} />
     </Tap>
   );
@@ -101,11 +108,13 @@ const useStyles = stylesFor((look) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     minHeight: 56,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
+  wholeLine: { minWidth: '100%' },
   choice: { borderRadius: radius.md, borderWidth: 1, borderColor: look.border },
   chosen: { backgroundColor: wash(look, 'accent'), borderColor: rim(look, 'accent') },
   track: {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
+import { useFontScale } from '../../theme/lettering';
 import { radius, rim, space, TOUCH_SIZE, wash, type Tone } from '../../theme/look';
 import { stylesFor, useLook } from '../../theme/useLook';
 import { Row } from '../layout/Stack';
@@ -21,16 +22,19 @@ interface Props {
 export function Notice({ message, tone = 'muted', icon, offer, onDismiss }: Props) {
   const styles = useStyles();
   const look = useLook();
+  const fontScale = useFontScale();
   const isTrouble = tone === 'bad' || tone === 'warn';
+  // Over a tinted light page, a wash turns muddy.
+  const backgroundColor = look.isDark ? wash(look, tone) : look.card;
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}
       gap="sm"
-      style={[styles.notice, { backgroundColor: wash(look, tone), borderColor: rim(look, tone) }]}
+      style={[styles.notice, { backgroundColor, borderColor: rim(look, tone) }]}
     >
       <Icon icon={icon ?? (isTrouble ? CircleAlert : Info)} tone={tone} size={18} />
       <Row grow wrap gap="none">
-        <Text variant="detail" style={styles.message}>
+        <Text variant="detail" style={[styles.message, { flexBasis: 150 * fontScale }]}>
           {message}
         </Text>
         {offer && <Button kind="link" {...offer} />}
@@ -55,6 +59,6 @@ const useStyles = stylesFor(() => ({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10, paddingRight: space.xs },
+  message: { flexGrow: 1, paddingVertical: 10, paddingRight: space.xs },
   close: { marginRight: -space.md, marginLeft: -space.sm },
 }));

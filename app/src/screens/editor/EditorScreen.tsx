@@ -1,14 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { Page } from '../../components/layout/Page';
 import { useRuntime } from '../../context/runtime';
 import type { ScreenProps } from '../../navigation/routes';
-import { useFontScale } from '../../theme/lettering';
 import { editorTitle, saveLabel } from './editor.view';
 import { readOpening, type Opening } from './opening.model';
 import { CaptureCard } from './parts/CaptureCard';
@@ -23,26 +22,19 @@ import { ReceiptCard } from './parts/ReceiptCard';
 import { useEditor } from './useEditor';
 import { useEditorExits } from './useEditorExits';
 
-const LARGE_TEXT = 1.2;
-
 function OpenEditor({ opening }: { opening: Opening }) {
   const amountField = useRef<TextInput>(null);
   const editor = useEditor(opening);
   const { save, remove, recordAgain } = useEditorExits(editor, () => amountField.current?.focus());
   const { original, capture } = opening;
   const { forms, destination } = editor;
-  // At large text a longer button would leave the title no room.
-  const saveWording =
-    useFontScale() > LARGE_TEXT
-      ? { label: 'Save' }
-      : { icon: Check, label: saveLabel(forms.length) };
 
   return (
     <Page
       isForm
       title={editorTitle(opening, forms.length)}
       subtitle={destination.ledger.name}
-      action={<Button {...saveWording} busy={save.busy} onPress={save.run} />}
+      action={<SaveButton label={saveLabel(forms.length)} busy={save.busy} onPress={save.run} />}
     >
       <EditorNotices editor={editor} />
       {capture && <CaptureCard capture={capture} onRecordAgain={recordAgain.run} />}

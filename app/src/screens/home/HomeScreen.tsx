@@ -4,6 +4,7 @@ import { TabPage } from '../../components/layout/Page';
 import { useLedger } from '../../context/ledgers';
 import { useRuntime } from '../../context/runtime';
 import { useToday } from '../../hooks/useToday';
+import { useIsTextLarge } from '../../theme/lettering';
 import { BackupHint } from '../backup/BackupHint';
 import { SyncNotice } from '../sharing/SyncNotice';
 import { SummaryHint } from '../summary/SummaryHint';
@@ -17,10 +18,11 @@ export function HomeScreen() {
   const { locale } = useRuntime();
   const ledger = useLedger();
   const today = useToday();
+  const dayStyle = useIsTextLarge() ? 'weekdayDate' : 'heading';
   return (
     <TabPage
       title="Home"
-      subtitle={formatDay(today, locale, 'heading')}
+      subtitle={formatDay(today, locale, dayStyle)}
       action={<LedgerSwitcher />}
       footer={!ledger.readOnly && <AddButtons />}
     >

@@ -1,11 +1,11 @@
 import { MAX_NOTE_LENGTH } from '@tillnote/core/limits';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Check from 'lucide-react-native/icons/check';
 import Tags from 'lucide-react-native/icons/tags';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { AmountField } from '../../components/forms/AmountField';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { Segments } from '../../components/forms/Segments';
 import { TextField } from '../../components/forms/TextField';
 import { Page } from '../../components/layout/Page';
@@ -33,7 +33,7 @@ function RuleEditor({ rule, book }: { rule: RepeatRule | null; book: CategoryBoo
       isForm
       title={TITLE}
       subtitle={ledger.name}
-      action={<Button icon={Check} label="Save" busy={save.busy} onPress={save.run} />}
+      action={<SaveButton busy={save.busy} onPress={save.run} />}
     >
       <Card icon={Banknote} title="Money">
         <Segments

@@ -61,7 +61,7 @@ export function TotalCards({ totals, before, soFar = totals, money }: Props) {
             <Text
               variant="figure"
               size={size ?? undefined}
-              tone={tone}
+              tone={totals[field] < 0 ? 'bad' : tone}
               tabular
               maxFontSizeMultiplier={1.5}
             >

@@ -8,7 +8,7 @@ import { Tap } from '../../../components/common/Tap';
 import { Text } from '../../../components/common/Text';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useRuntime } from '../../../context/runtime';
-import { useFontScale } from '../../../theme/lettering';
+import { useIsTextLarge } from '../../../theme/lettering';
 import { radius, space } from '../../../theme/look';
 import { stylesFor } from '../../../theme/useLook';
 import { FigureLine } from '../../shared/FigureLine';
@@ -21,17 +21,16 @@ const MARKS = {
   'Brought back': { icon: RotateCcw, tone: 'info' },
 } as const;
 
-/** Beyond this, a long amount needs the mark's room. */
-const MAX_SCALE_WITH_MARK = 1.3;
-
 export function StepRow({ step, onPress }: { step: Step; onPress?(): unknown }) {
   const styles = useStyles();
   const { locale } = useRuntime();
-  const hasMark = useFontScale() <= MAX_SCALE_WITH_MARK;
+  const isTextLarge = useIsTextLarge();
+  // Left to wrap by itself, a line breaks between an amount and its sign.
+  const gap = isTextLarge ? '\n' : ' ';
   const { deed, who, at, title, figure, differences } = step;
   const row = (
     <Row testID="history-step" style={styles.row}>
-      {hasMark && <IconTile {...MARKS[deed]} size={36} round />}
+      {!isTextLarge && <IconTile {...MARKS[deed]} size={36} round />}
       <Stack grow gap="xs">
         <Text variant="strong">{`${deed} by ${who}`}</Text>
         <FigureLine label={title} figure={figure} detail={formatMoment(at, locale)} />
@@ -39,7 +38,7 @@ export function StepRow({ step, onPress }: { step: Step; onPress?(): unknown }) 
           <Stack gap="xs" style={styles.differences}>
             {differences.map(({ label, from, to }) => (
               <Text key={label} variant="detail" tone="muted" tabular>
-                {`${label}: ${from} → `}
+                {`${label}:${gap}${from} →${gap}`}
                 <Text variant="label" tabular>
                   {to}
                 </Text>
