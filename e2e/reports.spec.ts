@@ -43,7 +43,9 @@ test('Reports is sound with no entry, with one income and with one expense', asy
   await typeEntry(page, { type: 'Expense', amount: '45', date: '2027-02-11' });
   await openTab(page, 'Reports');
   await expect(pieChart(page)).toHaveAccessibleName(/Income by category/);
-  await expect(shown(page, '1 Mar – 11 Mar 2027 against 1 Feb – 11 Feb 2027')).toBeVisible();
+  await expect(page.getByTestId('screen-Reports')).toContainText(
+    '1 Mar – 11 Mar 2027 against 1 Feb – 11 Feb 2027',
+  );
   await expectOneCategoryOf45(page);
 
   await button(page, 'Previous month').click();

@@ -3,12 +3,16 @@ import { AxeBuilder } from '@axe-core/playwright';
 const CONTROLS =
   'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]';
 
+const AXE_OPTIONS = { resultTypes: ['violations'] };
+
+/** Loading axe into a page costs more than a check, so it is loaded only once. */
+const runAxe = async (page) =>
+  (await page.evaluate((options) => globalThis.axe?.run(options), AXE_OPTIONS)) ??
+  new AxeBuilder({ page }).setLegacyMode().options(AXE_OPTIONS).analyze();
+
 /** Axe also asks that every control has a name. */
 async function axeFindings(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const { violations } = await runAxe(page);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
