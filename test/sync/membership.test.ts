@@ -1,6 +1,8 @@
 import { staffTokenKey } from '../../app/src/services/account/tokens';
+import { photoPath } from '../../app/src/services/books/photoFiles';
 import { leaveLedger } from '../../app/src/services/sharing/leaveLedger';
-import { removeMember } from '../../app/src/services/sharing/members';
+import { removeMember, setMemberRole } from '../../app/src/services/sharing/members';
+import { fetchPhoto } from '../../app/src/services/sync/photoSync';
 import { listLedgers } from '../../app/src/storage/ledgers';
 import { startTestServer } from '../../server/src/testing/testServer';
 import { LOSING_REPLIES, OFFLINE, ONLINE, openPhone, syncInTurn } from './testing/phone';
@@ -17,6 +19,24 @@ async function staffOf(owner) {
     .filter(({ active, role }) => active && role !== 'owner')
     .map((member) => member.displayName);
 }
+
+test("a demoted member loses others' photos, even if the app is killed as it hears", async () => {
+  const { owner, sam } = await staffedShop(server, 'full');
+  const { receiptPhotoId } = await owner.addWithPhoto(500);
+  await syncInTurn(owner, sam);
+  await fetchPhoto(sam.runtime, await sam.ledger(), receiptPhotoId);
+  await owner.run(setMemberRole, sam.uid, 'entry_only');
+
+  const { database, files } = sam.runtime;
+  const { write } = database;
+  database.write = jest.fn().mockImplementationOnce(write).mockRejectedValue(new Error('Killed'));
+  await expect(sam.sync()).rejects.toThrow('Killed');
+  database.write = write;
+  expect(await sam.ledger()).toMatchObject({ role: 'entry_only' });
+
+  await sam.sync();
+  expect(await files.exists(photoPath(receiptPhotoId))).toBe(false);
+});
 
 describe('joining', () => {
   it('drops an untouched starter ledger, and keeps one that has been used', async () => {

@@ -10,10 +10,13 @@ export const putPhotos = (tx: Writer, rows: readonly Photo[]) =>
   upsertRows(tx, photos, [photos.id], rows);
 
 /** A deleted entry still uses its photo, since it can be brought back. */
-export function deleteUnusedPhotos(tx: Writer): Promise<Photo[]> {
-  const users = tx
-    .select({ id: entries.id })
-    .from(entries)
-    .where(eq(entries.receiptPhotoId, photos.id));
-  return tx.delete(photos).where(notExists(users)).returning();
-}
+const isUnused = (db: Reader) =>
+  notExists(
+    db.select({ id: entries.id }).from(entries).where(eq(entries.receiptPhotoId, photos.id)),
+  );
+
+export const hasUnusedPhotos = async (db: Reader) =>
+  !!(await db.select().from(photos).where(isUnused(db)).limit(1).get());
+
+export const deleteUnusedPhotos = (tx: Writer): Promise<Photo[]> =>
+  tx.delete(photos).where(isUnused(tx)).returning();

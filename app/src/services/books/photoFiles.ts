@@ -1,4 +1,4 @@
-import { deleteUnusedPhotos, findPhoto } from '../../storage/photos';
+import { deleteUnusedPhotos, findPhoto, hasUnusedPhotos } from '../../storage/photos';
 import type { Photo } from '../../storage/schema';
 import type { Runtime } from '../runtime';
 
@@ -18,6 +18,7 @@ export async function readPhoto(runtime: Runtime, id: string): Promise<Uint8Arra
 }
 
 export async function clearUnusedPhotos(runtime: Runtime): Promise<void> {
+  if (!(await runtime.database.read(hasUnusedPhotos))) return;
   const unused = await runtime.database.write(deleteUnusedPhotos);
   for (const { localPath } of unused) await runtime.files.remove(localPath);
 }

@@ -1,3 +1,4 @@
+import { can } from '@tillnote/core/roles';
 import { MAX_PULL_SPAN } from '@tillnote/core/wire/sync';
 import type { Remote } from '../../backend/sharing/sharingApi';
 import { getChanges, postChanges } from '../../backend/sync/syncApi';
@@ -59,7 +60,8 @@ async function pull(runtime: Runtime, remote: Remote, linked: Linked): Promise<L
     const page = await coming.page;
     const ahead = page.cursor < page.head ? fetchPage(remote, page, span) : null;
     linked = await runtime.database.write((tx) => storePage(tx, before, page));
-    if (page.role !== before.ledger.role) await clearUnusedPhotos(runtime);
+    // Not only at the demotion, since the app may have been killed just then.
+    if (!can(page.role, 'seeOthersEntries')) await clearUnusedPhotos(runtime);
     if (linked.link.cursor === page.head) return linked;
 
     span = nextSpan(coming.span, runtime.clock.now() - startedAt);
