@@ -6,9 +6,9 @@ import { fetchPhoto } from '../../app/src/services/sync/photoSync';
 import { databaseText } from '../../server/src/testing/databaseText';
 import { serverPerTest } from '../../server/src/testing/serverPerTest';
 import { ENGINES, startTestServer } from '../../server/src/testing/testServer';
-import { syncInTurn } from './testing/phone';
+import { OFFLINE, ONLINE, syncInTurn } from './testing/phone';
 import { snapshotLedger } from './testing/serverSnapshot';
-import { addMany, setPlan, staffedShop } from './testing/shop';
+import { addMany, setPlan, staffedShop, YEAR } from './testing/shop';
 
 const photoFor = async (phone, { receiptPhotoId }) =>
   Buffer.from(await fetchPhoto(phone.runtime, await phone.ledger(), receiptPhotoId));
@@ -40,6 +40,24 @@ describe.each(ENGINES)('a server on %s that is restored from a backup', (engine)
     expect(await sam.amounts()).toEqual([700]);
     expect(await photoFor(kim, sale)).toEqual(sale.jpeg);
     expect(await tablet.history(sale.id)).toHaveLength(2);
+  });
+
+  it('lets an edit on a slow clock beat the version that it was made on, which it has lost', async () => {
+    const { owner, sam } = await staffedShop(server);
+    const restore = await backUp(owner);
+    const { id } = await sam.add(500);
+    sam.network = async (deliver) => {
+      Object.assign(sam, { network: OFFLINE, clockError: -YEAR });
+      await sam.edit(id, { amountMinor: 600 });
+      return deliver();
+    };
+    await expect(sam.sync()).rejects.toThrow('Needs internet');
+    await owner.sync();
+
+    await restore();
+    Object.assign(sam, { network: ONLINE, clockError: 0 });
+    await syncInTurn(sam, owner, sam);
+    expect([await owner.amounts(), await sam.amounts()]).toEqual([[600], [600]]);
   });
 
   it('is told again whom the owner has removed or demoted', async () => {

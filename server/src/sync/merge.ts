@@ -32,7 +32,9 @@ export function startMerge(access: Access, records: HeldRecord[], deviceNow: num
     if (!edit) return Math.min(value.updatedAt, now);
     const last = lastStamped.get(key);
     const madeOn = last?.sent === edit.madeOn ? last.stamp : (edit.madeOn ?? 0);
-    const updatedAt = Math.min(madeOn, held.get(key)?.value.updatedAt ?? 0);
+    // A stamp in the past is believed even where a restored server has lost that version.
+    const updatedAt =
+      madeOn <= now ? madeOn : Math.min(madeOn, held.get(key)?.value.updatedAt ?? 0);
     return nextStamp(Math.min(edit.madeAt - clockError, now), { updatedAt });
   }
 
