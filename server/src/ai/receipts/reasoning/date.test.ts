@@ -80,13 +80,19 @@ test('the date beside a time beats another date', () => {
 });
 
 test('day and month the other way round are offered, and flagged when that day is recent', () => {
-  const old = readText('03/04/2019 10:15');
-  expect(old.dateChoices).toEqual(['2019-04-03']);
+  const old = readText('03/04/2026 10:15');
+  expect(old.dateChoices).toEqual(['2026-04-03']);
   expect(old.unsure).not.toContain('date');
 
   const recent = readText('05/12/2026 10:15');
   expect(recent).toMatchObject({ date: '2026-05-12', dateChoices: ['2026-12-05'] });
   expect(recent.unsure).toContain('date');
+});
+
+test('a date from a year ago is given, and flagged', () => {
+  const draft = readText('12/28/2025 10:15');
+  expect(draft.date).toBe('2025-12-28');
+  expect(draft.unsure).toContain('date');
 });
 
 test('looks that disagree leave the date blank, until one more settles it', () => {

@@ -19,6 +19,8 @@ const CLARITY = { enough: 0.6, sure: 0.85 };
 /** How many times the runner-up's weight the winner needs. */
 const LEAD = 1.4;
 const RECENT_DAYS = 45;
+/** An older date may have a misread year, and would file the entry out of sight. */
+const PLAUSIBLE_DAYS = 360;
 /** A till across a time zone may be a day ahead. */
 const MAX_DAYS_AHEAD = 1;
 
@@ -75,12 +77,15 @@ export function findDate(looks: Line[][], { today, locale }: AiContext): Receipt
   const isBelievable = Math.max(...clarities) >= CLARITY.enough || (sources.length > 1 && !second);
   const isFound = isBelievable && best.weight >= LEAD * (second?.weight ?? 0);
   const isClear = isFound && sumOf(clarities) >= CLARITY.sure;
+  const isPlausible =
+    isRecent(best.value) ||
+    (daysBetween(best.value, today) <= PLAUSIBLE_DAYS && !swapped.some(isRecent));
   const day = isFound ? best.value : null;
   const others = [best.value, ...swapped, ...ranked.map(({ value }) => value)];
   return {
     day,
     isClear,
-    isSure: isClear && !second && (isRecent(best.value) || !swapped.some(isRecent)),
+    isSure: isClear && !second && isPlausible,
     others: [...new Set(others)].filter((other) => other !== day),
   };
 }
