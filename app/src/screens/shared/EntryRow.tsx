@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { formatSignedMoney, type MoneyStyle } from '@tillnote/core/money/format';
 import { signedAmount } from '@tillnote/core/records';
 import { memo } from 'react';
@@ -19,8 +20,7 @@ const SYNC_FLAGS: Partial<Record<Entry['syncState'], EntryLineProps['flag']>> = 
   error: { label: 'Refused', tone: 'bad' },
 };
 
-/** Memoised for long lists: give it a stable `onPress`. */
-export const EntryRow = memo(function EntryRow({ entry, category, money, author, onPress }: Props) {
+function PlainEntryRow({ entry, category, money, author, onPress }: Props) {
   const facts = [
     entry.note && category.name,
     SOURCE_LABELS[entry.source].label,
@@ -44,4 +44,7 @@ export const EntryRow = memo(function EntryRow({ entry, category, money, author,
   ) : (
     row
   );
-});
+}
+
+/** Drawn again only when a value changes, wherever it moves in its list. Keep `onPress` stable. */
+export const EntryRow = memo(PlainEntryRow, (old, next) => replaceEqualDeep(old, next) === old);
