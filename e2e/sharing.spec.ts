@@ -5,6 +5,7 @@ import {
   entryRows,
   field,
   goBack,
+  goHome,
   heading,
   newEmail,
   openSetting,
@@ -18,11 +19,6 @@ import { expect, openApp, test } from './support/test';
 
 const tab = (page, name) => page.getByRole('tab', { name });
 const historySteps = (page) => page.getByTestId('history-step').filter({ visible: true });
-
-async function goHome(page) {
-  await goBack(page);
-  await openTab(page, 'Home');
-}
 
 /** Leaves the owner on Sharing, with one sale of their own, and gives Sam's phone on Home. */
 async function shareWithSam(owner, newPhone) {
@@ -82,6 +78,25 @@ test('acceptance 9: Entry only has no totals, Reports or Ask AI', async ({
   await openTab(sam, 'Settings');
   await expect(button(sam, /^Ledgers/)).toBeVisible();
   await expect(button(sam, /^(Sharing|Day closes|Categories)/)).toHaveCount(0);
+});
+
+test('when Pro lapses staff are told why, and what they had queued goes through on renewal', async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await shareWithSam(owner, newPhone);
+  await goHome(owner);
+  await sam.context().setOffline(true);
+  await typeEntry(sam, { type: 'Income', amount: '7', note: 'Two coffees' });
+  await setPlan(owner, 'Expired');
+  await sam.context().setOffline(false);
+  await expect(shown(sam, 'read-only until its owner renews Pro')).toBeVisible();
+  await expect(button(sam, 'Manual')).toBeHidden();
+  await expect(entryRows(owner)).toHaveCount(1);
+
+  await setPlan(owner, 'Pro');
+  await expect(totalCard(owner, 'Income')).toContainText('907.00');
+  await expect(button(sam, 'Manual')).toBeVisible();
 });
 
 test('acceptance 10: after Stop sharing, staff lose the ledger and the owner has every entry', async ({

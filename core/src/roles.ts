@@ -30,3 +30,5 @@ export const ROLE_LABELS: Record<Role, string> = {
   full: 'Full access',
   entry_only: 'Entry only',
 };
+
+export const READ_ONLY_REASON = 'This ledger is read-only until its owner renews Pro.';

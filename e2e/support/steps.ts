@@ -61,13 +61,6 @@ export async function completeSignIn(page, email) {
   await expect(heading(page, 'Check your email')).toBeHidden();
 }
 
-/** Takes effect from the next load. */
-export function followSystemTheme(page) {
-  return page.addInitScript(() =>
-    localStorage.setItem('preferences', '{"state":{"appearance":"system"},"version":0}'),
-  );
-}
-
 /** From a page that was opened from a tab. */
 export async function goHome(page) {
   await goBack(page);

@@ -24,6 +24,8 @@ export interface Services {
   purchaseVerifier: PurchaseVerifier | undefined;
   now: () => number;
   accountDeletionSteps: AccountDeletionStep[];
+  /** Told when a purchase starts or ends an account's Pro. */
+  planListeners: ((uid: string) => Promise<void>)[];
   /** Run every hour, by every instance. */
   cleanUps: (() => Promise<unknown>)[];
 }

@@ -38,6 +38,7 @@ async function openServices(settings: Settings, parts: ServerParts): Promise<Ser
     purchaseVerifier,
     now,
     accountDeletionSteps: [],
+    planListeners: [],
     cleanUps: [attempts.forgetLapsed, () => media.removeAbandoned(now())],
   };
 }

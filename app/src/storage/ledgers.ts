@@ -2,7 +2,7 @@ import { STARTER_CATEGORIES } from '@tillnote/core/categories';
 import { denominationOf } from '@tillnote/core/money/currency';
 import { ledgerSettingsSchema, nextStamp, type RecordOf } from '@tillnote/core/records';
 import { Refusal } from '@tillnote/core/refusal';
-import { can, type Ability } from '@tillnote/core/roles';
+import { can, type Ability, READ_ONLY_REASON } from '@tillnote/core/roles';
 import { eq, like } from 'drizzle-orm';
 import { v4 as newId } from 'uuid';
 import { z } from 'zod';
@@ -39,7 +39,7 @@ export async function ledgerToChange(db: Reader, id: string, ability: Ability): 
   const ledger = await findLedger(db, id);
   if (!ledger) throw new Refusal('That ledger is no longer on this device.');
   if (!can(ledger.role, ability)) throw new Refusal('Ask the owner of this ledger to do that.');
-  if (ledger.readOnly) throw new Refusal('This ledger is read-only until its owner renews Pro.');
+  if (ledger.readOnly) throw new Refusal(READ_ONLY_REASON);
   return ledger;
 }
 

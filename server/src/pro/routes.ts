@@ -14,7 +14,7 @@ function blameTheStore(cause: unknown): never {
   throw new ApiError('unavailable', 'The store could not be reached. Try again later.', { cause });
 }
 
-export function proRoutes(api: Api, { db, now, purchaseVerifier }: Services) {
+export function proRoutes(api: Api, { db, now, purchaseVerifier, planListeners }: Services) {
   api.post(
     '/v1/purchases',
     {
@@ -29,8 +29,13 @@ export function proRoutes(api: Api, { db, now, purchaseVerifier }: Services) {
       if (!purchaseVerifier) throw new ApiError('unavailable', 'This server takes no purchases.');
       const buyer = callerOf(request, BUYERS);
       const purchase = await purchaseVerifier.verify(request.body.proof).catch(blameTheStore);
+      const before = await entitlementOf(db, buyer, now());
       await recordPurchase(db, buyer, purchase);
-      return { entitlement: await entitlementOf(db, buyer, now()) };
+      const entitlement = await entitlementOf(db, buyer, now());
+      if (buyer.kind === 'account' && entitlement.isPro !== before.isPro) {
+        for (const tell of planListeners) await tell(buyer.uid);
+      }
+      return { entitlement };
     },
   );
 }

@@ -19,6 +19,9 @@ export async function sharingRoutes(api: Api, services: Services) {
   liveRoute(api, services, notices.listen);
 
   services.cleanUps.push(() => removeForgottenPhotos(services));
+  services.planListeners.push(async (uid) => {
+    for (const { id } of await ledgersOf(services.db, uid)) notices.announce({ ledgerId: id });
+  });
   services.accountDeletionSteps.push(async (tx, uid) => {
     if ((await ledgersOf(tx, uid)).length > 0) {
       throw new ApiError('conflict', 'Stop sharing your ledgers first, so that no entry is lost.');

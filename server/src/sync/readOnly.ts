@@ -1,3 +1,4 @@
+import { READ_ONLY_REASON } from '@tillnote/core/roles';
 import type { Db } from '../db/schema';
 import { ApiError } from '../http/apiError';
 import { hasPro } from '../pro/entitlements';
@@ -9,6 +10,6 @@ export const isReadOnly = async (db: Db, { ledger, role }: Access, now: number) 
 
 export async function refuseIfReadOnly(db: Db, access: Access, now: number): Promise<void> {
   if (await isReadOnly(db, access, now)) {
-    throw new ApiError('read_only', 'This ledger is read-only until its owner renews Pro.');
+    throw new ApiError('read_only', READ_ONLY_REASON);
   }
 }

@@ -1,3 +1,4 @@
+import { READ_ONLY_REASON } from '@tillnote/core/roles';
 import { countOf } from '@tillnote/core/text';
 import { isOwn } from '../../storage/ledgers';
 import type { SyncStatus } from '../../storage/sync/status';
@@ -28,7 +29,7 @@ function troubleOf({ ledger, link, waiting, refused, refusal }: SyncStatus): Syn
       unsent > 0 ? ` Your ${countOf(unsent, 'unsent change')} will go through then.` : '';
     return {
       kind: 'readOnly',
-      message: `This ledger is read-only until its owner renews Pro.${kept}`,
+      message: `${READ_ONLY_REASON}${kept}`,
     };
   }
   if (problem && unsent > 0) return { kind: 'unsent', message: lead + problem.message };

@@ -1,3 +1,4 @@
+import { READ_ONLY_REASON } from '@tillnote/core/roles';
 import Lock from 'lucide-react-native/icons/lock';
 import { Notice } from '../../../components/common/Notice';
 import { useStored } from '../../../hooks/useStored';
@@ -7,9 +8,7 @@ import { newsOf } from '../editor.view';
 import type { Opening } from '../opening.model';
 import type { Editor } from '../useEditor';
 
-export const ReadOnlyNotice = () => (
-  <Notice icon={Lock} tone="warn" message="This ledger is read-only until its owner renews Pro." />
-);
+export const ReadOnlyNotice = () => <Notice icon={Lock} tone="warn" message={READ_ONLY_REASON} />;
 
 function EntryNews({ original, opening }: { original: Entry; opening: Opening }) {
   const key = ['openEntry', original.ledgerId, original.id];
