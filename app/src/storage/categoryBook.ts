@@ -19,6 +19,8 @@ export interface CategoryBook {
   ofType(type: EntryType): Category[];
   other(type: EntryType): Category;
   named(type: EntryType, name: string): Category | undefined;
+  /** Those in use that have a word which starts with the folded text. */
+  withWord(start: string): Category[];
   /** The category that an entry counts under now, whatever became of the one it was filed in. */
   of(entry: Filed): Category;
 }
@@ -51,6 +53,7 @@ export function categoryBook(all: Category[]): CategoryBook {
   const live = all
     .filter(({ deleted }) => !deleted)
     .sort((a, b) => rank(a) - rank(b) || compareText(a.name, b.name));
+  const words = live.map(({ name }) => ` ${fold(name)}`);
   const ofType = (type: EntryType) => live.filter((category) => category.type === type);
   const other = (type: EntryType) => ofType(type).find(isOther) ?? awaitedOther(type);
 
@@ -60,6 +63,7 @@ export function categoryBook(all: Category[]): CategoryBook {
     ofType,
     other,
     named: (type, name) => ofType(type).find((category) => fold(category.name) === fold(name)),
+    withWord: (start) => live.filter((_, index) => words[index]?.includes(` ${start}`)),
     of({ type, categoryId }) {
       let category = byId.get(categoryId);
       // Bounded, because two phones can each remove a category into the other.

@@ -56,12 +56,11 @@ export function searchTerms(query: string, book: CategoryBook, conventions: Amou
     .filter(Boolean)
     .slice(0, MAX_SEARCH_WORDS)
     .map((text): SearchTerm => {
-      const amount = parseAmount(text, conventions);
-      const named = book.live.filter(({ name }) => ` ${fold(name)}`.includes(` ${text}`));
+      const amount = /^[a-z]+$/.test(text) ? null : parseAmount(text, conventions);
       return {
         text,
-        categories: named.map((category) => categoryScope(book, category)),
-        amountMinor: amount.ok ? amount.amountMinor : undefined,
+        categories: book.withWord(text).map((category) => categoryScope(book, category)),
+        amountMinor: amount?.ok ? amount.amountMinor : undefined,
       };
     });
 }
