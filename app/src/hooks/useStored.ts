@@ -6,19 +6,32 @@ import type { StoredValue } from '../storage/storedValue';
 /** A query whose key starts with this is read again after every write. */
 export const STORED = 'stored';
 
+/** The `meta` of a query that the user waits on after a save. Reads take turns. */
+export const READ_FIRST = {};
+
 export function refreshOnWrites(database: Database, client: QueryClient): () => void {
   const stored = { queryKey: [STORED] };
-  // A first read that is under way would otherwise be kept, though it began before the write.
-  return database.onWrite(() => {
-    void client.cancelQueries(stored).then(() => client.invalidateQueries(stored));
-  });
+  async function refresh() {
+    // A first read that is under way would otherwise be kept, though it began before the write.
+    await client.cancelQueries(stored);
+    for (const isFirst of [true, false]) {
+      void client.invalidateQueries({
+        ...stored,
+        predicate: ({ meta }) => (meta === READ_FIRST) === isFirst,
+      });
+    }
+  }
+  return database.onWrite(() => void refresh());
 }
 
 /** Reads from the device's database and stays current. `key` names all that `read` depends on. */
 export function useStored<Data>(
   key: readonly unknown[],
   read: (db: Reader) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'subscribed' | 'placeholderData' | 'gcTime'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'subscribed' | 'placeholderData' | 'gcTime' | 'meta'
+  >,
 ) {
   const { database } = useRuntime();
   return useQuery({

@@ -3,13 +3,16 @@ import { useRef, useState } from 'react';
 import { failedWith } from '../backend/client';
 import { toast } from '../components/overlays/toast';
 
+const NOTICEABLE_MS = 150;
+
 /**
  * Work that a press starts. Presses while it runs are ignored, and a failure is always shown:
- * as a toast, or with `inline` by the screen, from `error`.
+ * as a toast, or with `inline` by the screen, from `error`. With `isQuick`, the screen is drawn
+ * as busy only if the work takes a noticeable time.
  */
 export function useTask<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  { inline = false } = {},
+  { inline = false, isQuick = false } = {},
 ) {
   // State alone would let through a second tap that lands before the next render.
   const isRunning = useRef(false);
@@ -25,11 +28,13 @@ export function useTask<Args extends unknown[]>(
   function run(...args: Args) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setBusy(true);
+    setBusy(!isQuick);
+    const slow = setTimeout(() => setBusy(true), NOTICEABLE_MS);
     setError(null);
     void work(...args)
       .catch(report)
       .finally(() => {
+        clearTimeout(slow);
         isRunning.current = false;
         setBusy(false);
       });

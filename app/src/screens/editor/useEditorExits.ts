@@ -64,7 +64,7 @@ export function useEditorExits(editor: Editor, focusAmount: () => void) {
     else clearToast();
   }
 
-  const save = useTask(async () => {
+  async function saveAndLeave() {
     if (await hasNothingToSave()) return leave();
 
     const checked = new Map<EntryForm, ConfirmedEntry>();
@@ -84,7 +84,9 @@ export function useEditorExits(editor: Editor, focusAmount: () => void) {
     await saveEntries(runtime, ledger.id, entries, original);
     leave();
     sayWhereItWent(entries);
-  });
+  }
+
+  const save = useTask(saveAndLeave, { isQuick: true });
 
   const remove = useTask(async (entry: Entry) => {
     const setDeleted = (deleted: boolean) =>

@@ -8,7 +8,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { useLedger } from '../../../context/ledgers';
 import { useCategoryBook } from '../../../hooks/useCategoryBook';
 import { useMoney } from '../../../hooks/useMoney';
-import { useStored } from '../../../hooks/useStored';
+import { READ_FIRST, useStored } from '../../../hooks/useStored';
 import { useNavigator } from '../../../navigation/routes';
 import type { CategoryBook } from '../../../storage/categoryBook';
 import { DayHeading } from '../../shared/DayHeading';
@@ -25,7 +25,9 @@ export function RecentRecords({ today }: { today: Day }) {
   const openEntry = useOpenEntry();
   const authorOf = useAuthorName(ledger);
   const categories = useCategoryBook(ledger.id);
-  const recent = useStored(['recent', ledger.id], (db) => readRecentDays(db, ledger.id));
+  const recent = useStored(['recent', ledger.id], (db) => readRecentDays(db, ledger.id), {
+    meta: READ_FIRST,
+  });
   const seesTotals = can(ledger.role, 'seeTotals');
 
   const drawDay = ({ day, entries, netMinor, notShown }: RecentDay, book: CategoryBook) => (
