@@ -4,7 +4,6 @@ import {
   completeSignIn,
   entryRows,
   field,
-  goBack,
   goHome,
   heading,
   newEmail,
