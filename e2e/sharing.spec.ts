@@ -42,14 +42,20 @@ async function shareWithSam(owner, newPhone) {
   return sam;
 }
 
-test("acceptance 8: a member's entry reaches the owner within 10 s of going online", async ({
-  page: owner,
-  newPhone,
-}) => {
+/** Leaves the owner on Home, and Sam offline. */
+async function samWithAnUnsentSale(owner, newPhone) {
   const sam = await shareWithSam(owner, newPhone);
   await goHome(owner);
   await sam.context().setOffline(true);
   await typeEntry(sam, { type: 'Income', amount: '7', note: 'Two coffees' });
+  return sam;
+}
+
+test("acceptance 8: a member's entry reaches the owner within 10 s of going online", async ({
+  page: owner,
+  newPhone,
+}) => {
+  const sam = await samWithAnUnsentSale(owner, newPhone);
   await expect(entryRows(sam)).toHaveText([/Two coffees.*Waiting/]);
   await expect(shown(sam, '1 change not sent yet. Needs internet')).toBeVisible();
 
@@ -83,10 +89,7 @@ test('when Pro lapses staff are told why, and what they had queued goes through 
   page: owner,
   newPhone,
 }) => {
-  const sam = await shareWithSam(owner, newPhone);
-  await goHome(owner);
-  await sam.context().setOffline(true);
-  await typeEntry(sam, { type: 'Income', amount: '7', note: 'Two coffees' });
+  const sam = await samWithAnUnsentSale(owner, newPhone);
   await setPlan(owner, 'Expired');
   await sam.context().setOffline(false);
   await expect(shown(sam, 'read-only until its owner renews Pro')).toBeVisible();

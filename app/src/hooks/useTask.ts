@@ -29,7 +29,7 @@ export function useTask<Args extends unknown[]>(
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(!isQuick);
-    const slow = setTimeout(() => setBusy(true), NOTICEABLE_MS);
+    const slow = isQuick ? setTimeout(() => setBusy(true), NOTICEABLE_MS) : undefined;
     setError(null);
     void work(...args)
       .catch(report)

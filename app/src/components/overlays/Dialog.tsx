@@ -2,11 +2,9 @@ import { type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import { MAX_TITLE_SCALE } from '../../theme/lettering';
 import { radius, space } from '../../theme/look';
 import { stylesFor } from '../../theme/useLook';
-import { Text } from '../common/Text';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayTitle } from './Overlay';
 
 interface Props {
   title: string;
@@ -30,14 +28,7 @@ export function Dialog({ title, onClose, children }: Props) {
       >
         <ScrollView keyboardShouldPersistTaps="handled">
           <Overlay title={title} onClose={onClose} style={styles.content}>
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="figure"
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
-            >
-              {title}
-            </Text>
+            <OverlayTitle title={title} />
             {children}
           </Overlay>
         </ScrollView>

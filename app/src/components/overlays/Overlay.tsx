@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { onBackKey } from '../../device/backKey';
 import { takeFocus } from '../../device/focus';
+import { MAX_TITLE_SCALE } from '../../theme/lettering';
+import { Text } from '../common/Text';
 import { clearToastUnlessFailed } from './toast';
 
 interface Props extends ViewProps {
@@ -18,3 +20,9 @@ export function Overlay({ title, onClose, ...props }: Props) {
 
   return <View {...props} ref={takeFocus} role="dialog" aria-modal aria-label={title} />;
 }
+
+export const OverlayTitle = ({ title }: Pick<Props, 'title'>) => (
+  <Text role="heading" aria-level={2} variant="figure" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+    {title}
+  </Text>
+);

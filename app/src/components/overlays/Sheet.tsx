@@ -10,14 +10,13 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_TITLE_SCALE } from '../../theme/lettering';
 import { radius, space } from '../../theme/look';
 import { stylesFor, useLook } from '../../theme/useLook';
 import { IconButton } from '../common/Button';
 import { Text } from '../common/Text';
 import { COLUMN } from '../layout/Backdrop';
 import { Row, Stack } from '../layout/Stack';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayTitle } from './Overlay';
 
 interface Props {
   title: string;
@@ -83,14 +82,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
         <Overlay title={title} onClose={onClose} style={COLUMN}>
           <Row style={styles.head}>
             <Stack grow gap="none">
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="figure"
-                maxFontSizeMultiplier={MAX_TITLE_SCALE}
-              >
-                {title}
-              </Text>
+              <OverlayTitle title={title} />
               {!!subtitle && (
                 <Text variant="detail" tone="muted">
                   {subtitle}

@@ -5,7 +5,7 @@ import { signedAmount } from '@tillnote/core/records';
 import { ROLE_LABELS } from '@tillnote/core/roles';
 import type { CategoryBook } from '../../storage/categoryBook';
 
-export type Deed = 'Recorded' | 'Changed' | 'Deleted' | 'Brought back';
+type Deed = 'Recorded' | 'Changed' | 'Deleted' | 'Brought back';
 
 /** One version of an entry, as a person reads it. */
 export interface Step {

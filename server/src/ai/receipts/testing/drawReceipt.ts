@@ -11,7 +11,7 @@ const MARGIN = 40;
 const ROW_HEIGHT = 40;
 
 /** Its total is 19.80, and its date 21 May 2026. */
-export const SAMPLE_RECEIPT = `
+const SAMPLE_RECEIPT = `
   Harbour Wholesale
   14 Quay Street
   21 May 2026 09:41
